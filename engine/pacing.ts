@@ -1,0 +1,25 @@
+const SLICE_MS = 8;
+
+export class Cancelled extends Error {}
+
+/** Cuts long work into slices, so that the interface is served between them. */
+export class Pacer {
+  private sliceEnd = performance.now() + SLICE_MS;
+  private cancelled = false;
+
+  /** `rest` hands the thread back to its host. Without one, the work runs straight through. */
+  constructor(private readonly rest?: () => Promise<void>) {}
+
+  /** Lets other work run if this slice is spent. Throws `Cancelled` once the work is no longer wanted. */
+  async breathe(): Promise<void> {
+    if (this.rest && performance.now() >= this.sliceEnd) {
+      await this.rest();
+      this.sliceEnd = performance.now() + SLICE_MS;
+    }
+    if (this.cancelled) throw new Cancelled();
+  }
+
+  cancel(): void {
+    this.cancelled = true;
+  }
+}

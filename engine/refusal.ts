@@ -1,0 +1,23 @@
+/** Why a file is not opened. Each is the key of a message under `refusal` in the strings. */
+export type RefusalReason =
+  | 'empty'
+  | 'notText'
+  | 'unreadable'
+  | 'vanished'
+  | 'textTooLarge'
+  | 'fileTooLarge'
+  | 'tooManyEntries'
+  | 'noTextInArchive'
+  | 'noTextInSet';
+
+/** The message's second line: a key under `refusalCause` in the strings. */
+export type RefusalCause = 'damaged' | 'passwordProtected' | 'unsupportedCompression' | 'nestedArchive';
+
+export class Refusal extends Error {
+  constructor(
+    readonly reason: RefusalReason,
+    readonly detail?: RefusalCause,
+  ) {
+    super(detail ? `${reason}: ${detail}` : reason);
+  }
+}

@@ -1,0 +1,61 @@
+import { TextDecoder as LegacyDecoder } from 'text-encoding';
+import { Refusal } from '../refusal';
+
+export type Encoding = 'sjis' | 'utf8' | 'utf16';
+export type EncodingMode = 'auto' | 'sjis' | 'utf8';
+
+/** How the bytes of one file are read. */
+export interface Charset {
+  encoding: Encoding;
+  label: 'shift_jis' | 'utf-8' | 'utf-16le' | 'utf-16be';
+  /** Where the text starts, after any byte-order mark. */
+  firstByte: number;
+}
+
+const SAMPLE_BYTES = 64 * 1024;
+const PLAIN: Record<'sjis' | 'utf8', Charset> = {
+  sjis: { encoding: 'sjis', label: 'shift_jis', firstByte: 0 },
+  utf8: { encoding: 'utf8', label: 'utf-8', firstByte: 0 },
+};
+const MARKED: [mark: number[], charset: Charset][] = [
+  [[0xef, 0xbb, 0xbf], { encoding: 'utf8', label: 'utf-8', firstByte: 3 }],
+  [[0xff, 0xfe], { encoding: 'utf16', label: 'utf-16le', firstByte: 2 }],
+  [[0xfe, 0xff], { encoding: 'utf16', label: 'utf-16be', firstByte: 2 }],
+];
+
+/** The platform decodes UTF-8 fastest, and on Hermes it decodes nothing else. */
+export function decoderFor(label: Charset['label']): TextDecoder {
+  return label === 'utf-8' ? new TextDecoder(label, { ignoreBOM: true }) : new LegacyDecoder(label);
+}
+
+function isUtf8(bytes: Uint8Array): boolean {
+  let start = 0;
+  while (bytes[start] < 0x80) start++;
+  try {
+    // Streaming, because the sample may end inside a character.
+    const stream = start + SAMPLE_BYTES < bytes.length;
+    new TextDecoder('utf-8', { fatal: true }).decode(bytes.subarray(start, start + SAMPLE_BYTES), { stream });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export function chooseCharset(bytes: Uint8Array, mode: EncodingMode): Charset {
+  const marked = MARKED.find(([mark]) => mark.every((byte, i) => bytes[i] === byte));
+  if (marked) return marked[1];
+  if (mode !== 'auto') return PLAIN[mode];
+  return isUtf8(bytes) ? PLAIN.utf8 : PLAIN.sjis;
+}
+
+const NEVER_IN_TEXT = /[\0-\x08\x0e-\x19\x1c-\x1f]/g;
+const FOREIGN_FORMAT = /^(?:%PDF-|\{\\rtf)/;
+
+/** Refuses a file whose opening characters show that it is no text. Zero padding at the end is let through. */
+export function refuseUnlessText(opening: string): void {
+  let end = opening.length;
+  while (end > 0 && opening.charCodeAt(end - 1) === 0) end--;
+  const controls = opening.slice(0, end).match(NEVER_IN_TEXT)?.length ?? 0;
+  const onlyPadding = end === 0 && opening.length > 0;
+  if (onlyPadding || controls > 4 + end / 50 || FOREIGN_FORMAT.test(opening)) throw new Refusal('notText');
+}
