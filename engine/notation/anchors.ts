@@ -1,0 +1,14 @@
+import { lastAtMost } from '../search';
+
+/** The source offset of a unit. */
+export function offsetOfUnit(anchors: ArrayLike<number>, unit: number): number {
+  const pair = 2 * lastAtMost(anchors.length / 2, (i) => anchors[2 * i], unit);
+  return anchors[pair + 1] + unit - anchors[pair];
+}
+
+/** The first unit at or after a source offset, or `length` if there is none. */
+export function unitAtOffset(anchors: ArrayLike<number>, length: number, offset: number): number {
+  const pair = 2 * lastAtMost(anchors.length / 2, (i) => anchors[2 * i + 1], offset);
+  if (pair < 0) return 0;
+  return Math.min(anchors[pair] + offset - anchors[pair + 1], anchors[pair + 2] ?? length);
+}

@@ -1,0 +1,75 @@
+import rowsByCode from './jisx0213.json';
+
+const ROWS: Record<string, string | undefined> = rowsByCode;
+
+/** The character at a plane, row and cell of JIS X 0213, if there is one. */
+export function jisCharacter(plane: number, row: number, cell: number): string | null {
+  return ROWS[`${plane}-${row}`]?.split(' ')[cell - 1] || null;
+}
+
+/** Splits at the commas that stand outside quotes and inner annotations. */
+function fieldsOf(text: string): string[] {
+  const fields = [];
+  let depth = 0;
+  let start = 0;
+  for (let i = 0; i < text.length; i++) {
+    if ('「［'.includes(text[i])) depth++;
+    else if ('」］'.includes(text[i])) depth = Math.max(0, depth - 1);
+    else if (depth === 0 && '、，,'.includes(text[i])) {
+      fields.push(text.slice(start, i).trim());
+      start = i + 1;
+    }
+  }
+  return [...fields, text.slice(start).trim()];
+}
+
+const LEVELLED_CODE = /水準\D{0,6}([12])-(\d{1,2})-(\d{1,2})(?!\d)/;
+const BARE_CODE = /^(?:面区点番号)?([12])-(\d{1,2})-(\d{1,2})$/;
+const UNICODE = /U\+([0-9A-F]{4,6})/i;
+const REFERENCE = /-\d|\d-|ページ数|^\d+$|U\+|水準/i;
+const NOT_A_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
+
+/** A field's part after any quote, with widths and hyphens evened out. */
+const codePart = (field: string): string =>
+  field
+    .slice(Math.max(field.lastIndexOf('」'), field.lastIndexOf('］')) + 1)
+    .normalize('NFKC')
+    .replace(/\s/g, '')
+    .replace(/[‐‑−–—―]|(?<=\d)ー/g, '-');
+
+function firstMatch(codes: string[], pattern: RegExp): RegExpExecArray | null {
+  return codes.map((code) => pattern.exec(code)).find(Boolean) ?? null;
+}
+
+function characterOf(codes: string[], canDraw: (character: string) => boolean): string | null {
+  const jis = (match: RegExpExecArray | null): string | null =>
+    match && jisCharacter(Number(match[1]), Number(match[2]), Number(match[3]));
+  const levelled = jis(firstMatch(codes, LEVELLED_CODE));
+  if (levelled) return levelled;
+  const unicode = firstMatch(codes, UNICODE);
+  if (!unicode) return jis(firstMatch(codes, BARE_CODE));
+  const codePoint = parseInt(unicode[1], 16);
+  const character = codePoint <= 0x10ffff ? String.fromCodePoint(codePoint) : '\0';
+  return !NOT_A_CHARACTER.test(character) && canDraw(character) ? character : null;
+}
+
+export interface Gaiji {
+  character: string | null;
+  /** Still markup, since it may hold another gaiji. */
+  description: string;
+}
+
+/** Reads the inside of the annotation after a ※. */
+export function readGaiji(inside: string, canDraw: (character: string) => boolean): Gaiji {
+  const fields = fieldsOf(inside);
+  const codes = fields.map(codePart);
+  const described = fields.filter((_, i) => i === 0 || !REFERENCE.test(codes[i])).join('、');
+  return {
+    character: characterOf(codes, canDraw),
+    description: described.replace(/^「※」は、?/, '').replace(/^「([^「」]*)」$/, '$1'),
+  };
+}
+
+/** Whether the annotation after a ※ is a remark on a real ※, and so no gaiji. */
+export const remarksOnMark = (inside: string): boolean =>
+  /^\s*(?:「[^「」]*※」は、?(?:底本|ママ)|底本)/.test(inside);

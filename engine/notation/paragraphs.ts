@@ -1,0 +1,148 @@
+import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, PICTURE, SHEET_BREAK } from './charClasses';
+import type { BreakKind } from './keywords';
+import { FLUSH, type Indentation, type ParagraphFormat } from './section';
+import type { TextBuffer } from './textBuffer';
+
+/** The code of every control unit. Its class says which it is. */
+const CONTROL = 10;
+
+/** Cuts the text into paragraphs, gives each its format, and decides which empty lines and breaks count. */
+export class Paragraphs {
+  readonly formats: ParagraphFormat[] = [];
+  /** The first unit of the paragraph being written. */
+  start = 0;
+  private spacesEnd = 0;
+  /** The end of the last paragraph with something in it. After it come only breaks, then empty lines. */
+  private contentEnd = 0;
+  private breaksEnd = 0;
+  private emptyLines = 0;
+  private emptyLineOffset = 0;
+  private lineHasAnnotation = false;
+  private indentation: Indentation;
+  private raiseFrom = 0;
+  private centred = false;
+
+  constructor(
+    private readonly buffer: TextBuffer,
+    public block: Indentation,
+    private readonly opensFile: boolean,
+  ) {
+    this.indentation = block;
+  }
+
+  /** Whether nothing that follows can change what has been written. */
+  get isSettled(): boolean {
+    return this.contentEnd > 0 && this.contentEnd === this.buffer.length && !this.centred;
+  }
+
+  private get isBlank(): boolean {
+    const { classes, length } = this.buffer;
+    while (this.spacesEnd < length && isSpace(classes[this.spacesEnd])) this.spacesEnd++;
+    return this.spacesEnd === length;
+  }
+
+  noteAnnotation(): void {
+    this.lineHasAnnotation = true;
+  }
+
+  /** Spaces that carry a reading are content, even if they were passed over as blank. */
+  keepFrom(unit: number): void {
+    if (unit < this.spacesEnd) this.spacesEnd = unit;
+  }
+
+  centre(): void {
+    this.centred = true;
+  }
+
+  openBlock(amounts: Partial<Indentation>): void {
+    this.block = { ...FLUSH, wrapped: amounts.first ?? 0, ...amounts };
+    if (this.isBlank) this.indentation = this.block;
+  }
+
+  indentLine(amounts: Partial<Indentation>): void {
+    const wrapped = amounts.first ?? this.indentation.wrapped;
+    this.indentation = { ...this.indentation, wrapped, ...amounts };
+    if (amounts.raise !== undefined) this.raiseFrom = this.isBlank ? 0 : this.buffer.length;
+  }
+
+  endLine(offset: number): void {
+    if (this.lineHasAnnotation || !this.isBlank) this.endParagraph(offset);
+    else {
+      this.emptyLines++;
+      this.emptyLineOffset = offset;
+      this.buffer.put(CONTROL, PARAGRAPH_END, offset);
+      this.begin();
+    }
+    this.lineHasAnnotation = false;
+    this.indentation = this.block;
+  }
+
+  /** Returns the picture's unit. */
+  addPicture(offset: number): number {
+    this.endParagraph(offset);
+    this.recordFormat();
+    this.buffer.put(CONTROL, PICTURE, offset + 1);
+    this.endContent();
+    return this.buffer.length - 1;
+  }
+
+  addBreak(kind: BreakKind, offset: number): void {
+    const { buffer } = this;
+    this.endParagraph(offset);
+    buffer.truncate(this.breaksEnd);
+    const followsBreak = this.breaksEnd > this.contentEnd;
+    const leavesBlankPage =
+      followsBreak && this.emptyLines === 1 && !(this.opensFile && this.contentEnd === 0);
+    if (leavesBlankPage) buffer.put(CONTROL, BLANK_PAGE, this.emptyLineOffset);
+    if (leavesBlankPage || !followsBreak) buffer.put(CONTROL, PAGE_BREAK, offset + 1);
+    if (kind === 'sheet') buffer.classes[buffer.length - 1] = SHEET_BREAK;
+    this.breaksEnd = buffer.length;
+    this.emptyLines = 0;
+    this.centred = false;
+    this.begin();
+  }
+
+  /** Drops the empty lines and breaks that close the file. A sheet break stays, for the file that may follow. */
+  endFile(): void {
+    const { buffer, contentEnd } = this;
+    const hasSheetBreak = buffer.classes.subarray(contentEnd, this.breaksEnd).includes(SHEET_BREAK);
+    if (hasSheetBreak) buffer.classes[contentEnd] = SHEET_BREAK;
+    buffer.truncate(contentEnd + (hasSheetBreak ? 1 : 0));
+  }
+
+  /** Ends the paragraph being written, or drops it if it holds only spaces. */
+  private endParagraph(offset: number): void {
+    if (this.isBlank) {
+      this.buffer.truncate(this.start);
+      this.begin();
+      return;
+    }
+    this.recordFormat();
+    this.buffer.put(CONTROL, PARAGRAPH_END, Math.max(offset, this.buffer.nextOffset));
+    this.endContent();
+  }
+
+  private recordFormat(): void {
+    const { start, raiseFrom, centred } = this;
+    const { first, wrapped } = this.indentation;
+    const raise =
+      raiseFrom > 0 && raiseFrom >= this.buffer.length ? this.block.raise : this.indentation.raise;
+    const last = this.formats[this.formats.length - 1] ?? { ...FLUSH, raiseFrom: 0, centred: false };
+    const isSame = last.first === first && last.wrapped === wrapped && last.raise === raise;
+    if (isSame && !centred && !last.centred && raiseFrom === 0 && last.raiseFrom === 0) return;
+    const tail = raiseFrom < this.buffer.length ? raiseFrom : 0;
+    this.formats.push({ at: start, first, wrapped, raise, raiseFrom: tail, centred });
+  }
+
+  private endContent(): void {
+    this.contentEnd = this.breaksEnd = this.buffer.length;
+    this.emptyLines = 0;
+    this.centred = false;
+    this.begin();
+  }
+
+  private begin(): void {
+    this.start = this.spacesEnd = this.buffer.length;
+    this.raiseFrom = 0;
+  }
+}
