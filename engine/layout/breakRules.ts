@@ -1,0 +1,71 @@
+import {
+  CLASS_BITS,
+  CLOSER,
+  DASH,
+  HALF_CLOSER,
+  HALF_OPENER,
+  HYPHEN,
+  isSpace,
+  JOINED,
+  LEADER,
+  MIDDLE_DOT,
+  NON_STARTER,
+  OPENER,
+  PARAGRAPH_END,
+  STOP,
+  TRAILING_KANA,
+  WIDE_ALPHANUMERIC,
+  WORD,
+} from '../notation/charClasses';
+import type { Section } from '../notation/section';
+
+const setOf = (...kinds: number[]): number => kinds.reduce((set, kind) => set | (1 << kind), 0);
+const has = (set: number, kind: number): boolean => (set & (1 << kind)) !== 0;
+
+/** JLReq 3.1.7 and 3.1.8. */
+const NEVER_FIRST = setOf(CLOSER, STOP, MIDDLE_DOT, NON_STARTER, TRAILING_KANA, HALF_CLOSER, HYPHEN, JOINED);
+const NEVER_LAST = setOf(OPENER, HALF_OPENER);
+const WORD_ENDS = setOf(WORD, HALF_CLOSER);
+const WORD_STARTS = setOf(WORD, HALF_OPENER);
+const HUGS_WHAT_PRECEDES = setOf(CLOSER, STOP, HALF_CLOSER, HYPHEN, JOINED);
+const REPEAT_MARK_TAIL = 0x3035;
+const NUMBER_SEPARATOR = /[．，・]/;
+
+const isWideDigit = (code: number): boolean => code >= 0xff10 && code <= 0xff19;
+
+/** The class of the cell that ends just before `unit`. */
+export function classBefore(classes: Uint8Array, unit: number): number {
+  let i = unit - 1;
+  while (i > 0 && (classes[i] & CLASS_BITS) === JOINED) i--;
+  return i < 0 ? PARAGRAPH_END : classes[i] & CLASS_BITS;
+}
+
+const isRun = (before: number, after: number): boolean =>
+  before === after && (after === DASH || after === LEADER);
+const isInWord = (before: number, after: number): boolean =>
+  has(WORD_ENDS, before) && has(WORD_STARTS, after);
+
+/** Whether the characters on each side of `unit`'s start let a line end there. Ruby is not considered. */
+export function allowsBreak({ units, classes }: Section, unit: number): boolean {
+  const after = classes[unit] & CLASS_BITS;
+  if (after === PARAGRAPH_END) return true;
+  if (has(NEVER_FIRST, after)) return false;
+  const before = classBefore(classes, unit);
+  if (has(NEVER_LAST, before) || isInWord(before, after)) return false;
+  if (isSpace(after)) return isSpace(before);
+  // JLReq 3.1.10. A long rule may break where it leaves a pair on each side.
+  if (isRun(before, after)) return units[unit - 2] === units[unit] && units[unit + 1] === units[unit];
+  if (after !== WIDE_ALPHANUMERIC) return true;
+  if (before === WIDE_ALPHANUMERIC) return false;
+  const isDecimal = isWideDigit(units[unit]) && isWideDigit(units[unit - 2]);
+  return !(isDecimal && NUMBER_SEPARATOR.test(String.fromCharCode(units[unit - 1])));
+}
+
+/** Whether a line may be stretched just before `unit` (JLReq 3.8.4). */
+export function allowsStretch({ units, classes }: Section, unit: number): boolean {
+  const after = classes[unit] & CLASS_BITS;
+  if (has(HUGS_WHAT_PRECEDES, after) || isSpace(after) || units[unit] === REPEAT_MARK_TAIL) return false;
+  const before = classBefore(classes, unit);
+  if (has(NEVER_LAST, before) || isRun(before, after)) return false;
+  return !isInWord(before === HYPHEN ? WORD : before, after);
+}

@@ -1,0 +1,93 @@
+import { CLASS_OF, isSideways, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
+import { textOf } from '../notation/section';
+import { glyphForm } from './glyphForm';
+import type { Cell } from './justify';
+import type { LineBreaker } from './lineBreaker';
+import { CELL } from './metrics';
+import type { PageRuby } from './page';
+
+/** In ruby em: what parts a long reading from the next one, so that the eye sees two. */
+const PARTING = 0.2;
+
+interface ReadingCell {
+  text: string;
+  kind: number;
+  advance: number;
+}
+
+function readingCells(line: LineBreaker, reading: string): ReadingCell[] {
+  const cells: ReadingCell[] = [];
+  for (let i = 0; i < reading.length; i++) {
+    const code = reading.charCodeAt(i);
+    const kind = CLASS_OF[code];
+    if (kind === JOINED && cells.length > 0) cells[cells.length - 1].text += reading[i];
+    else cells.push({ text: reading[i], kind, advance: line.metrics.inReading(code, kind) });
+  }
+  return cells;
+}
+
+/** A base too long for one line shares its reading out in proportion. */
+function readingOver(line: LineBreaker, ruby: number, from: number, to: number): string {
+  const { rubies, readings } = line.section;
+  const [start, end] = [rubies[3 * ruby], rubies[3 * ruby + 1]];
+  const [readingStart, readingEnd] = [rubies[3 * ruby - 1] ?? 0, rubies[3 * ruby + 2]];
+  const cut = (unit: number): number => {
+    let at = readingStart + Math.round(((unit - start) / (end - start)) * (readingEnd - readingStart));
+    while (at > readingStart && at < readingEnd && CLASS_OF[readings.charCodeAt(at)] === JOINED) at++;
+    return at;
+  };
+  return readings.slice(cut(from), cut(to));
+}
+
+function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number, x: number): PageRuby {
+  const { section, metrics } = line;
+  const { rubySize, bodySize, cellPitch, textBox } = metrics.geometry;
+  const [from, to] = [cells[first].unit, cells[last].end];
+  const reading = readingOver(line, line.rubyAt(from), from, to);
+  const letters = readingCells(line, reading);
+  const natural = letters.reduce((sum, { advance }) => sum + advance, 0);
+
+  let top = cells[first].top - cells[first].padBefore;
+  let room = cells[last].top + cells[last].advance + cells[last].padAfter - top;
+  const isLong = natural > room || cells[first].padBefore > 0;
+  if (isLong) {
+    const before = first > 0 ? line.overhang(from - 1, -1) : 0;
+    const after = last < cells.length - 1 ? line.overhang(to, 1) : 0;
+    const reach = Math.max(0, Math.min(natural - room, before + after));
+    const upward = Math.min(before, Math.max(reach / 2, reach - after));
+    const partBefore = first > 0 && section.classes[from - 1] & (RUBY_START | RUBY_REST) ? PARTING : 0;
+    const partAfter = last < cells.length - 1 && section.classes[to] & RUBY_START ? PARTING : 0;
+    top += partBefore * metrics.rubyEm - upward;
+    room += reach - (partBefore + partAfter) * metrics.rubyEm;
+  }
+
+  // A short reading is spread 1:2:1 (JLReq 3.3.6), unless it is a word. One with too little room shrinks.
+  const scale = Math.min(1, room / natural);
+  const spare = Math.max(0, room - natural);
+  const gap = letters.some(({ kind }) => isSideways(kind)) ? 0 : spare / letters.length;
+  const size = rubySize * Math.min(1, scale / 0.9);
+  const dp = cellPitch / CELL;
+  top += (spare - gap * (letters.length - 1)) / 2;
+  const glyphs = letters.map(({ text, kind, advance }) => {
+    const middle = textBox.y + (top + (advance * scale) / 2) * dp;
+    const length = (advance / metrics.rubyEm) * size;
+    top += advance * scale + gap;
+    const form = glyphForm(text, kind);
+    return { text, form, x: x + bodySize / 2 + size / 2, y: middle - length / 2, length, size, bold: false };
+  });
+  return { base: textOf(section.units, from, to), reading, glyphs };
+}
+
+/** The readings of a justified line whose middle is at `x`. */
+export function placeRubies(line: LineBreaker, cells: Cell[], x: number): PageRuby[] {
+  const { classes } = line.section;
+  const rubies = [];
+  for (let first = 0; first < cells.length; first++) {
+    if (!(classes[cells[first].unit] & (RUBY_START | RUBY_REST))) continue;
+    let last = first;
+    while (last + 1 < cells.length && classes[cells[last + 1].unit] & RUBY_REST) last++;
+    rubies.push(placeOne(line, cells, first, last, x));
+    first = last;
+  }
+  return rubies;
+}
