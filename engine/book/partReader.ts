@@ -1,0 +1,164 @@
+import { SectionParser } from '../notation/parser';
+import { FLUSH, type Indentation, type NotationContext, type Section } from '../notation/section';
+import type { Pacer } from '../pacing';
+import { Refusal } from '../refusal';
+import { lastAtMost } from '../search';
+import type { Encoding, EncodingMode } from '../source/encoding';
+import type { PictureSize, TextPart } from '../source/textPart';
+import { decodeWholeLines } from '../source/wholeLines';
+import { readOpening, type Opening } from './describeText';
+import { Lookups } from './lookups';
+
+/** A few pages: small enough to decode and parse well within one slice on a phone. */
+const SECTION_BYTES = 4 * 1024;
+const EXTENSION_BYTES = 128;
+const UNDECODABLE_SHARE = 0.01;
+
+export type BookNote = { kind: 'undecodable'; encoding: Encoding } | { kind: 'skipped'; name: string };
+
+export interface BookOptions {
+  encodingMode: EncodingMode;
+  autoTcy: boolean;
+  showImages: boolean;
+  canDraw(character: string): Promise<boolean>;
+  onNote(note: BookNote): void;
+  pacer: Pacer;
+}
+
+/** All that is needed to read a section without reading those before it. */
+export interface SectionStart {
+  byte: number;
+  offset: number;
+  block: Indentation;
+}
+
+interface Chunk {
+  text: string;
+  offset: number;
+}
+
+function countUndecodable(text: string): number {
+  let count = 0;
+  for (let at = text.indexOf('\ufffd'); at >= 0; at = text.indexOf('\ufffd', at + 1)) count++;
+  return count;
+}
+
+/** Decodes and parses one text file, a section at a time and only when asked. */
+export class PartReader {
+  /** Reading a section finds the start of the next. */
+  starts: SectionStart[] = [];
+  /** Why the file cannot be read, once that is known. */
+  failure: Refusal | null = null;
+  readonly pictures: Lookups<PictureSize | null>;
+  private readonly glyphs: Lookups<boolean>;
+  private readonly sections: Promise<Section>[] = [];
+  private opened: Promise<Opening | null> | null = null;
+  private bytes: Uint8Array = new Uint8Array(0);
+  private readonly tally = { sections: 0, characters: 0, undecodable: 0 };
+
+  constructor(
+    readonly part: TextPart,
+    private readonly options: BookOptions,
+  ) {
+    this.pictures = new Lookups(async (path) => (await part.findPicture(path)?.measure()) ?? null, null);
+    this.glyphs = new Lookups(options.canDraw, true);
+  }
+
+  /** Null past the last section, and for a file that cannot be read. */
+  async section(index: number): Promise<Section | null> {
+    const opening = await (this.opened ??= this.open());
+    if (!opening || index >= this.starts.length) return null;
+    return (this.sections[index] ??= this.read(index, opening));
+  }
+
+  /** The section that holds an offset. It reads on as far as it must. -1 if the file cannot be read. */
+  async sectionAt(offset: number): Promise<number> {
+    if (!(await (this.opened ??= this.open()))) return -1;
+    for (;;) {
+      const count = this.starts.length;
+      const index = lastAtMost(count, (i) => this.starts[i].offset, Math.max(0, offset));
+      if (index < count - 1) return index;
+      await this.section(index);
+      if (this.starts.length === count) return index;
+      await this.options.pacer.breathe();
+    }
+  }
+
+  private async open(): Promise<Opening | null> {
+    try {
+      this.bytes = await this.part.read(this.options.pacer);
+      const opening = readOpening(this.bytes, this.options.encodingMode);
+      this.starts[0] = { byte: opening.charset.firstByte, offset: 0, block: FLUSH };
+      return opening;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      this.failure = error;
+      this.options.onNote({ kind: 'skipped', name: this.part.name });
+      return null;
+    }
+  }
+
+  private async read(index: number, opening: Opening): Promise<Section> {
+    const { pacer, autoTcy, showImages } = this.options;
+    const { bytes } = this;
+    const start = this.starts[index];
+    let hasMissed = false;
+    const onMiss = (): void => void (hasMissed = true);
+    const context: NotationContext = {
+      hasLegend: opening.legend !== null,
+      autoTcy,
+      pictureSize: (path) => (showImages ? this.pictures.get(path, onMiss) : null),
+      canDraw: (character) => this.glyphs.get(character, onMiss),
+    };
+    let parser = new SectionParser(context, start.block, index === 0);
+    const parse = async ({ text, offset }: Chunk): Promise<void> => {
+      parser.feed(text, offset);
+      while (parser.step()) await pacer.breathe();
+    };
+
+    const chunks: Chunk[] = [];
+    let { byte, offset } = start;
+    let least = index === 0 ? Math.max(SECTION_BYTES, opening.byteLength) : SECTION_BYTES;
+    for (;;) {
+      const { text, end } = await decodeWholeLines(bytes, opening.charset, byte, least, pacer);
+      const legend = offset === 0 && opening.legend;
+      const shown = legend
+        ? [
+            { text: text.slice(0, legend.start), offset },
+            { text: text.slice(legend.end), offset: legend.end },
+          ]
+        : [{ text, offset }];
+      for (const chunk of shown) await parse(chunk);
+      chunks.push(...shown);
+      this.tally.undecodable += countUndecodable(text);
+      byte = end;
+      offset += text.length;
+      if (byte >= bytes.length || parser.isSettled) break;
+      least = EXTENSION_BYTES;
+      if (chunks.length > 8) await pacer.breathe();
+    }
+    while (hasMissed) {
+      hasMissed = false;
+      await this.pictures.answerAll(() => pacer.breathe());
+      await this.glyphs.answerAll(() => pacer.breathe());
+      parser = new SectionParser(context, start.block, index === 0);
+      for (const chunk of chunks) await parse(chunk);
+    }
+
+    const endsFile = byte >= bytes.length;
+    if (!endsFile) this.starts[index + 1] = { byte, offset, block: parser.block };
+    this.count(offset - start.offset, opening);
+    return parser.finish(endsFile);
+  }
+
+  /** Once every section is read, the bytes can go and the encoding can be judged. */
+  private count(characters: number, { charset }: Opening): void {
+    const { tally } = this;
+    tally.characters += characters;
+    if (++tally.sections < this.starts.length) return;
+    this.bytes = new Uint8Array(0);
+    if (tally.undecodable > tally.characters * UNDECODABLE_SHARE) {
+      this.options.onNote({ kind: 'undecodable', encoding: charset.encoding });
+    }
+  }
+}
