@@ -1,0 +1,96 @@
+import type { SkFont, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
+import { dataOf, NO_HINTING, type SkiaApi } from './skia';
+
+/** Glyphs are measured and shaped at this size and scaled, so nothing is rounded to a pixel of the page. */
+export const REFERENCE_SIZE = 200;
+/** The share of the em box that stands above the baseline in a Japanese font. */
+export const ASCENT = 0.88;
+const PROBE_PIXELS = 24;
+const UNASSIGNED = '\u{10fffd}';
+
+/** One loaded font file. */
+export class Face {
+  private readonly reference: SkFont;
+  private readonly sized = new Map<number, SkFont>();
+  private readonly glyphs = new Map<string, { id: number; width: number }>();
+  private readonly provider;
+  private verticalForms: boolean | undefined;
+
+  private constructor(
+    private readonly skia: SkiaApi,
+    private readonly typeface: SkTypeface,
+  ) {
+    this.reference = this.font(REFERENCE_SIZE);
+    this.provider = skia.TypefaceFontProvider.Make();
+    this.provider.registerFont(typeface, 'page');
+  }
+
+  /** Null if the bytes are no font. */
+  static from(skia: SkiaApi, bytes: Uint8Array): Face | null {
+    const typeface = skia.Typeface.MakeFreeTypeFaceFromData(dataOf(skia, bytes));
+    return typeface && new Face(skia, typeface);
+  }
+
+  font(size: number): SkFont {
+    let font = this.sized.get(size);
+    if (!font) {
+      font = this.skia.Font(this.typeface, size);
+      font.setHinting(NO_HINTING);
+      font.setLinearMetrics(true);
+      this.sized.set(size, font);
+    }
+    return font;
+  }
+
+  /** The glyph of one code point, 0 if the font lacks it, and its width in em. */
+  glyph(character: string): { id: number; width: number } {
+    if (!this.glyphs.has(character)) this.lookUp([character]);
+    return this.glyphs.get(character)!;
+  }
+
+  /** Finds many code points' glyphs in two native calls. */
+  lookUp(characters: string[]): void {
+    const wanted = characters.filter((character) => !this.glyphs.has(character));
+    if (wanted.length === 0) return;
+    const ids = this.reference.getGlyphIDs(wanted.join(''));
+    const widths = this.reference.getGlyphWidths(ids);
+    wanted.forEach((character, i) =>
+      this.glyphs.set(character, { id: ids[i], width: widths[i] / REFERENCE_SIZE }),
+    );
+  }
+
+  /** Shapes a cluster at the reference size. What the font lacks comes from the system's fonts. */
+  shape(text: string, isVertical: boolean, paint: SkPaint): SkParagraph {
+    const builder = this.skia.ParagraphBuilder.Make({}, this.provider);
+    const fontFeatures = isVertical ? [{ name: 'vert', value: 1 }] : [];
+    builder.pushStyle(
+      { fontFamilies: ['page'], fontSize: REFERENCE_SIZE, locale: 'ja', fontFeatures },
+      paint,
+    );
+    const paragraph = builder.addText(text).build();
+    paragraph.layout(REFERENCE_SIZE * 100);
+    return paragraph;
+  }
+
+  get hasVerticalForms(): boolean {
+    return (this.verticalForms ??= this.inkOf('「', true) !== this.inkOf('「', false));
+  }
+
+  /** Skia does not say whether a fallback font was found, so the ink is compared with that of no character. */
+  systemDraws(character: string): boolean {
+    return this.inkOf(character, false) !== this.inkOf(UNASSIGNED, false);
+  }
+
+  private inkOf(text: string, isVertical: boolean): string {
+    const surface = this.skia.Surface.Make(PROBE_PIXELS, PROBE_PIXELS)!;
+    const canvas = surface.getCanvas();
+    const paragraph = this.shape(text, isVertical, this.skia.Paint());
+    canvas.clear(this.skia.Color('transparent'));
+    canvas.scale(PROBE_PIXELS / REFERENCE_SIZE / 1.5, PROBE_PIXELS / REFERENCE_SIZE / 1.5);
+    paragraph.paint(canvas, 0, 0);
+    const image = surface.makeImageSnapshot();
+    const ink = image.encodeToBase64();
+    for (const resource of [image, paragraph, surface]) resource.dispose();
+    return ink;
+  }
+}

@@ -1,0 +1,141 @@
+import type { SkCanvas, SkParagraph, SkPoint } from '@shopify/react-native-skia';
+import type { Glyph } from '../engine/layout/page';
+import { ASCENT, REFERENCE_SIZE, type Face } from './face';
+import type { Pens } from './pens';
+import type { Typefaces } from './typefaces';
+
+/** In em. */
+const RULE_WIDTH = 0.045;
+const RULE_END_GAP = 0.05;
+/** How far the baseline lies from the middle of the em box. */
+const BASELINE = ASCENT - 0.5;
+const SHAPED_LIMIT = 1000;
+
+interface Batch {
+  face: Face;
+  size: number;
+  weight: number;
+  isSideways: boolean;
+  ids: number[];
+  points: SkPoint[];
+}
+
+interface Shaped {
+  passes: SkParagraph[];
+  width: number;
+  baseline: number;
+}
+
+export const firstCodePoint = (text: string): string =>
+  text.length === 1 ? text : String.fromCodePoint(text.codePointAt(0)!);
+
+/** Draws a page's characters: plain ones in a few batches, and the rest shaped one by one. */
+export class GlyphPainter {
+  private readonly shaped = new Map<string, Shaped>();
+
+  constructor(
+    private readonly typefaces: Typefaces,
+    private readonly pens: Pens,
+    private readonly isBold: boolean,
+  ) {}
+
+  paint(canvas: SkCanvas, glyphs: Glyph[]): void {
+    const batches: Batch[] = [];
+    for (let i = 0; i < glyphs.length; i++) {
+      const glyph = glyphs[i];
+      if (glyph.form !== 'rule') {
+        if (!this.addToBatch(batches, glyph)) this.paintShaped(canvas, glyph);
+        continue;
+      }
+      while (
+        glyphs[i + 1]?.form === 'rule' &&
+        glyphs[i + 1].x === glyph.x &&
+        touches(glyphs[i], glyphs[i + 1])
+      )
+        i++;
+      this.paintRule(canvas, glyph, glyphs[i]);
+    }
+    for (const { face, size, weight, isSideways, ids, points } of batches) {
+      canvas.save();
+      if (isSideways) canvas.rotate(90, 0, 0);
+      for (const pen of this.pens.forText(size, weight))
+        canvas.drawGlyphs(ids, points, 0, 0, face.font(size), pen);
+      canvas.restore();
+    }
+  }
+
+  private weightOf(glyph: Glyph): number {
+    return Number(glyph.bold) + Number(this.isBold);
+  }
+
+  private addToBatch(batches: Batch[], glyph: Glyph): boolean {
+    const { text, form, x, y, length, size } = glyph;
+    const isSideways = form === 'sideways';
+    if ((form !== 'upright' && !isSideways) || firstCodePoint(text) !== text) return false;
+    const face = this.typefaces.faceOf(text, false);
+    if (!face) return false;
+    const { id, width } = face.glyph(text);
+    if (width * size > length * 1.1) return false;
+
+    const weight = this.weightOf(glyph);
+    let batch = batches.find(
+      (other) =>
+        other.face === face &&
+        other.size === size &&
+        other.weight === weight &&
+        other.isSideways === isSideways,
+    );
+    if (!batch) batches.push((batch = { face, size, weight, isSideways, ids: [], points: [] }));
+    batch.ids.push(id);
+    batch.points.push(
+      isSideways
+        ? { x: y + (length - width * size) / 2, y: BASELINE * size - x }
+        : { x: x - (width * size) / 2, y: y + ASCENT * size },
+    );
+    return true;
+  }
+
+  /** Centred in its box, and condensed if it is wider. */
+  private paintShaped(canvas: SkCanvas, glyph: Glyph): void {
+    const { x, y, length, size, form } = glyph;
+    const { passes, width, baseline } = this.shape(glyph);
+    const scale = size / REFERENCE_SIZE;
+    canvas.save();
+    canvas.translate(x, y + length / 2);
+    if (form === 'sideways') canvas.rotate(90, 0, 0);
+    canvas.scale(Math.min(scale, length / Math.max(1, width)), scale);
+    for (const pass of passes) pass.paint(canvas, -width / 2, BASELINE * REFERENCE_SIZE - baseline);
+    canvas.restore();
+  }
+
+  private shape(glyph: Glyph): Shaped {
+    const isVertical = glyph.form === 'vertical';
+    const weight = this.weightOf(glyph);
+    const key = `${Number(isVertical)}${weight}${glyph.text}`;
+    let shaped = this.shaped.get(key);
+    if (!shaped) {
+      if (this.shaped.size >= SHAPED_LIMIT) this.dispose();
+      const face = this.typefaces.faceOf(firstCodePoint(glyph.text), isVertical) ?? this.typefaces.lastResort;
+      const passes = this.pens
+        .forText(REFERENCE_SIZE, weight)
+        .map((pen) => face.shape(glyph.text, isVertical, pen));
+      const baseline = Math.round(passes[0].getLineMetrics()[0]?.baseline ?? 0);
+      this.shaped.set(key, (shaped = { passes, width: passes[0].getMaxIntrinsicWidth(), baseline }));
+    }
+    return shaped;
+  }
+
+  /** Dashes in a row are one rule, which no font's glyphs would give. */
+  private paintRule(canvas: SkCanvas, first: Glyph, last: Glyph): void {
+    const { x, y, size } = first;
+    const pen = this.pens.stroke(size * RULE_WIDTH * (1 + this.weightOf(first) / 2));
+    canvas.drawLine(x, y + size * RULE_END_GAP, x, last.y + last.length - size * RULE_END_GAP, pen);
+  }
+
+  dispose(): void {
+    for (const { passes } of this.shaped.values()) for (const pass of passes) pass.dispose();
+    this.shaped.clear();
+  }
+}
+
+const touches = (glyph: Glyph, next: Glyph): boolean => next.y - glyph.y - glyph.length < 0.01;

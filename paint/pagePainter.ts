@@ -1,0 +1,102 @@
+import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { Box } from '../engine/layout/geometry';
+import type { Glyph, Page, PagePicture } from '../engine/layout/page';
+import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
+import { firstCodePoint, GlyphPainter } from './glyphPainter';
+import { MarkPainter } from './markPainter';
+import { Pens } from './pens';
+import type { PictureCache } from './pictureCache';
+import { LINEAR_FILTER, LINEAR_MIPMAP, type SkiaApi } from './skia';
+import type { Typefaces } from './typefaces';
+
+export interface Ink {
+  textColor: string;
+  bgColor: string;
+  bold: boolean;
+  bodySize: number;
+}
+
+/** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
+const PICTURE_GROUND = '#E9E6DF';
+
+const glyphsOf = (page: Page): Glyph[] =>
+  page.lines.flatMap((line) => [...line.glyphs, ...line.rubies.flatMap((ruby) => ruby.glyphs)]);
+
+/** Turns a laid-out page into Skia calls. */
+export class PagePainter {
+  private readonly glyphs: GlyphPainter;
+  private readonly marks: MarkPainter;
+  private readonly ground: SkPaint | null;
+
+  constructor(
+    private readonly skia: SkiaApi,
+    private readonly typefaces: Typefaces,
+    private readonly pictures: PictureCache,
+    private readonly ink: Ink,
+    private readonly background: SkImage | null = null,
+  ) {
+    const pens = new Pens(skia, ink.textColor);
+    this.glyphs = new GlyphPainter(typefaces, pens, ink.bold);
+    this.marks = new MarkPainter(skia, pens);
+    const [red, green, blue] = skia.Color(ink.bgColor);
+    const isDark = 0.299 * red + 0.587 * green + 0.114 * blue < 0.5;
+    this.ground = isDark || background ? new Pens(skia, PICTURE_GROUND).fill : null;
+  }
+
+  /** Loads what a page needs. Null if it can be painted now; otherwise ask again afterwards. */
+  prepare(page: Page): Promise<void> | null {
+    const characters = new Set(glyphsOf(page).map(({ text }) => firstCodePoint(text)));
+    return (
+      this.typefaces.prepare([...characters]) ?? this.pictures.prepare(page.pictures.map(({ file }) => file))
+    );
+  }
+
+  paint(canvas: SkCanvas, page: Page, width: number, height: number): void {
+    canvas.drawColor(this.skia.Color(this.ink.bgColor));
+    if (this.background) {
+      const scale = Math.max(width / this.background.width(), height / this.background.height());
+      const cover = { width: this.background.width() * scale, height: this.background.height() * scale };
+      this.paintImage(canvas, this.background, {
+        x: (width - cover.width) / 2,
+        y: (height - cover.height) / 2,
+        ...cover,
+      });
+    }
+    for (const picture of page.pictures) this.paintPicture(canvas, picture);
+    this.glyphs.paint(canvas, glyphsOf(page));
+    for (const line of page.lines) {
+      for (const sideLine of line.sideLines) this.marks.paintSideLine(canvas, sideLine);
+      for (const dot of line.dots) this.marks.paintDot(canvas, dot);
+    }
+  }
+
+  dispose(): void {
+    this.glyphs.dispose();
+  }
+
+  private paintImage(canvas: SkCanvas, image: SkImage, { x, y, width, height }: Box): void {
+    const source = { x: 0, y: 0, width: image.width(), height: image.height() };
+    const paint = this.skia.Paint();
+    canvas.drawImageRectOptions(image, source, { x, y, width, height }, LINEAR_FILTER, LINEAR_MIPMAP, paint);
+    paint.dispose();
+  }
+
+  private paintPicture(canvas: SkCanvas, { file, ...box }: PagePicture): void {
+    const image = this.pictures.get(file);
+    if (!image) return this.paintPlaceholder(canvas, box);
+    if (this.ground) canvas.drawRect(box, this.ground);
+    this.paintImage(canvas, image, box);
+  }
+
+  /** For a picture whose header was sound, so that it was given room, and whose body was not. */
+  private paintPlaceholder(canvas: SkCanvas, { x, y, width, height }: Box): void {
+    const size = this.ink.bodySize;
+    const natural = [...PICTURE_PLACEHOLDER].reduce(
+      (sum, letter) => sum + this.typefaces.measure(letter.charCodeAt(0)),
+      0,
+    );
+    const length = Math.min(natural * size, Math.max(height, size));
+    const place = { x: x + width / 2, y: y + (height - length) / 2, length };
+    this.glyphs.paint(canvas, [{ text: PICTURE_PLACEHOLDER, form: 'sideways', ...place, size, bold: false }]);
+  }
+}
