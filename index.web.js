@@ -1,0 +1,11 @@
+import '@expo/metro-runtime';
+import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+
+// Skia's modules read CanvasKit as they are evaluated, so the app is required only once it has loaded.
+LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(
+  () => require('expo-router/entry'),
+  (error) => {
+    console.error(error);
+    document.getElementById('start-failure').hidden = false;
+  },
+);
