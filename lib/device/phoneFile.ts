@@ -1,0 +1,14 @@
+import type { File } from 'expo-file-system';
+import type { PickedFile } from '@/lib/library/pickedFile';
+
+export function fromPhoneFile(file: File, name: string): PickedFile {
+  let size: number | undefined;
+  return {
+    name,
+    // Asked only when wanted: in an Android folder each answer is a call into another app.
+    get size() {
+      return (size ??= file.size ?? 0);
+    },
+    read: () => file.bytes(),
+  };
+}

@@ -1,0 +1,43 @@
+import { getDocumentAsync } from 'expo-document-picker';
+import type { PickedFile } from '@/lib/library/pickedFile';
+import { adoptPick } from './pickedAssets';
+
+export { pickFolder } from './pickFolder';
+
+/** Providers label files inconsistently, so these are wide, and the import judges by the bytes. */
+const MEDIA_TYPES = {
+  books: [
+    'text/plain',
+    'application/zip',
+    'application/x-zip-compressed',
+    'application/octet-stream',
+    'image/*',
+  ],
+  font: ['*/*'],
+  picture: ['image/*'],
+};
+
+async function pick(kind: keyof typeof MEDIA_TYPES): Promise<PickedFile[] | null> {
+  const { assets } = await getDocumentAsync({
+    type: MEDIA_TYPES[kind],
+    multiple: kind === 'books',
+    copyToCacheDirectory: true,
+    base64: false,
+  });
+  return assets?.length ? adoptPick(kind, assets) : null;
+}
+
+/** Texts and archives, with any pictures picked beside them. Null when the reader cancels. */
+export function pickBookFiles(): Promise<PickedFile[] | null> {
+  return pick('books');
+}
+
+/** Null when the reader cancels. */
+export async function pickFontFile(): Promise<PickedFile | null> {
+  return (await pick('font'))?.[0] ?? null;
+}
+
+/** Null when the reader cancels. Rejects when the system refuses access. */
+export async function pickPicture(): Promise<PickedFile | null> {
+  return (await pick('picture'))?.[0] ?? null;
+}
