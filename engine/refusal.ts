@@ -8,7 +8,10 @@ export type RefusalReason =
   | 'fileTooLarge'
   | 'tooManyEntries'
   | 'noTextInArchive'
-  | 'noTextInSet';
+  | 'noTextInSet'
+  | 'notFont'
+  | 'notPicture'
+  | 'notStored';
 
 /** The message's second line: a key under `refusalCause` in the strings. */
 export type RefusalCause = 'damaged' | 'passwordProtected' | 'unsupportedCompression' | 'nestedArchive';

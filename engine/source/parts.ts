@@ -1,0 +1,36 @@
+import type { Pacer } from '../pacing';
+import { Refusal } from '../refusal';
+import type { PictureFinder } from './pictures';
+import type { TextPart } from './textPart';
+
+interface Member {
+  name: string;
+  size: number;
+  read(pacer: Pacer): Promise<Uint8Array>;
+}
+
+/** The position at which each member of a work starts. */
+export function charStartsOf(members: readonly { size: number }[]): number[] {
+  let next = 0;
+  return members.map(({ size }) => {
+    const start = next;
+    next += size + 1;
+    return start;
+  });
+}
+
+export function asParts(members: readonly Member[], findPicture: PictureFinder): TextPart[] {
+  const charStarts = charStartsOf(members);
+  return members.map(({ name, size, read }, i) => ({
+    name,
+    size,
+    charStart: charStarts[i],
+    async read(pacer) {
+      const bytes = await read(pacer);
+      // A file that has grown since it was listed would run into the next member's positions.
+      if (bytes.length > size) throw new Refusal('unreadable');
+      return bytes;
+    },
+    findPicture: (path) => findPicture(name, path),
+  }));
+}

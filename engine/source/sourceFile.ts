@@ -1,0 +1,30 @@
+import type { Pacer } from '../pacing';
+
+/** A file on disk or in memory, read by ranges. */
+export interface SourceFile {
+  /** Its path in the set, separated by '/'. */
+  readonly name: string;
+  readonly size: number;
+  /** The bytes from `start` up to `end`, or to the end of the file if that is nearer. Rejects with a `Refusal`. */
+  read(start: number, end: number): Promise<Uint8Array>;
+}
+
+/** One member of a set: a loose file, or an entry of an archive. */
+export interface SetEntry<F extends SourceFile = SourceFile> {
+  readonly name: string;
+  readonly size: number;
+  /** The file itself, or the archive that holds the entry. */
+  readonly file: F;
+  /** All of it, verified. Rejects with a `Refusal`. */
+  read(pacer: Pacer): Promise<Uint8Array>;
+  /** At least its first `length` bytes, where it has as many. Not verified. */
+  readStart(length: number): Promise<Uint8Array>;
+}
+
+export function viewOfBytes(bytes: Uint8Array): DataView {
+  return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
+}
+
+export function startsWithBytes(bytes: Uint8Array, mark: string): boolean {
+  return Array.from(mark).every((character, i) => bytes[i] === character.charCodeAt(0));
+}
