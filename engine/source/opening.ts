@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES, MAX_TEXT_BYTES, WARNING_BYTES } from './limits';
 import { asParts } from './parts';
 import { isTextName } from './paths';
 import { sequenceAround, type SequenceMode } from './sequence';
-import type { SetEntry, SourceFile } from './sourceFile';
+import type { ProgressListener, SetEntry, SourceFile } from './sourceFile';
 import type { TextPart } from './textPart';
 import { archiveSet, isArchive } from './zip/archive';
 
@@ -33,6 +33,7 @@ export type Opened<F extends SourceFile> = OpenedContents<F> | OpenedText<F>;
 export interface OpeningOptions {
   sequenceMode: SequenceMode;
   pacer: Pacer;
+  onProgress?: ProgressListener;
 }
 
 function textBytesWithinLimit(members: readonly SetEntry[]): number {
@@ -44,11 +45,11 @@ function textBytesWithinLimit(members: readonly SetEntry[]): number {
 async function openText<F extends SourceFile>(
   set: FileSet<F>,
   entry: SetEntry<F>,
-  { sequenceMode, pacer }: OpeningOptions,
+  { sequenceMode, pacer, onProgress }: OpeningOptions,
 ): Promise<OpenedText<F>> {
   const members = sequenceAround(entry, set.entries, sequenceMode);
   const large = Math.max(textBytesWithinLimit(members), entry.file.size) > WARNING_BYTES;
-  const bytes = await entry.read(pacer);
+  const bytes = await entry.read(pacer, onProgress);
   const inHand = { name: entry.name, size: bytes.length, read: async () => bytes };
   const parts = asParts(
     members.map((member) => (member === entry ? inHand : member)),

@@ -1,5 +1,8 @@
 import type { Pacer } from '../pacing';
 
+/** Hears how much of a long step is done, from 0 to 1. */
+export type ProgressListener = (fraction: number) => void;
+
 /** A file on disk or in memory, read by ranges. */
 export interface SourceFile {
   /** Its path in the set, separated by '/'. */
@@ -16,7 +19,7 @@ export interface SetEntry<F extends SourceFile = SourceFile> {
   /** The file itself, or the archive that holds the entry. */
   readonly file: F;
   /** All of it, verified. Rejects with a `Refusal`. */
-  read(pacer: Pacer): Promise<Uint8Array>;
+  read(pacer: Pacer, onProgress?: ProgressListener): Promise<Uint8Array>;
   /** At least its first `length` bytes, where it has as many. Not verified. */
   readStart(length: number): Promise<Uint8Array>;
 }

@@ -25,6 +25,8 @@ export const workSchema = placeSchema.extend({
   /** The key of the first text's stored file, or of its archive. Empty until the file has been hashed. */
   sourceUri: z.string(),
   zipEntry: z.string().nullable(),
+  /** The first text's length in bytes. */
+  textSize: count,
   /** The key of the stored list of the work's files. Null for one text that has no loose pictures. */
   sequenceGroup: z.string().nullable(),
   /** One list of shifts for each time that positions moved. */

@@ -6,20 +6,31 @@ import { placeSchema, workSchema, type Work } from './work';
 
 const RECENT_PLACES = 16;
 
-export const worksRecord = new StoredRecord<readonly Work[]>('works', {
-  ...listShape(workSchema),
-  storable: (works) => works.filter((work) => !work.unsaved),
-});
-
 /** A page turn writes only this short list, however long the list of works is. */
 const placesRecord = new StoredRecord('places', listShape(placeSchema));
 
+function withLatestPlaces(works: readonly Work[]): readonly Work[] {
+  const places = new Map(placesRecord.state.get().map((place) => [place.id, place]));
+  return works.map((work) => {
+    const place = places.get(work.id);
+    return place && place.revision > work.revision ? { ...work, ...place } : work;
+  });
+}
+
+const list = listShape(workSchema);
+
+export const worksRecord = new StoredRecord<readonly Work[]>('works', {
+  ...list,
+  parse(data) {
+    const { value, whole } = list.parse(data);
+    return { value: withLatestPlaces(value), whole };
+  },
+  storable: (works) => works.filter((work) => !work.unsaved),
+});
+
 export async function loadWorks(): Promise<void> {
-  await Promise.all([worksRecord.load(), placesRecord.load()]);
-  for (const place of placesRecord.state.get()) {
-    const work = findWork(place.id);
-    if (work && place.revision > work.revision) worksRecord.state.set(changed(allWorks(), place.id, place));
-  }
+  await placesRecord.load();
+  await worksRecord.load();
 }
 
 /** Removed works too, most recently opened first. */

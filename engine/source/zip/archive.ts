@@ -33,7 +33,7 @@ export async function archiveSet<F extends SourceFile>(file: F, pacer: Pacer): P
     name: record.name,
     size: record.size,
     file,
-    read: (entryPacer) => extractEntry(file, record, entryPacer),
+    read: (entryPacer, onProgress) => extractEntry(file, record, entryPacer, onProgress),
     readStart: (length) => extractStart(file, record, length),
   }));
   return { archive: file, entries, findPicture: pictureFinder(() => entries) };

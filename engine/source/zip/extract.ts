@@ -3,7 +3,7 @@ import { Inflate } from 'fflate';
 import { Pacer } from '../../pacing';
 import { Refusal } from '../../refusal';
 import { MAX_FILE_BYTES } from '../limits';
-import { viewOfBytes, type SourceFile } from '../sourceFile';
+import { viewOfBytes, type ProgressListener, type SourceFile } from '../sourceFile';
 import type { DirectoryRecord } from './directory';
 import { archiveRefusal } from './faults';
 
@@ -71,6 +71,7 @@ export async function extractEntry(
   file: SourceFile,
   record: DirectoryRecord,
   pacer: Pacer,
+  onProgress?: ProgressListener,
 ): Promise<Uint8Array> {
   refuseKnownFaults(record);
   const content = new Uint8Array(record.size);
@@ -81,6 +82,7 @@ export async function extractEntry(
     content.set(piece, length);
     length += piece.length;
     crc = crc32(piece, crc);
+    if (piece.length > 0) onProgress?.(length / record.size);
     return true;
   });
   if (length !== record.size || crc !== record.crc) throw archiveRefusal('damaged');
