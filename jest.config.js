@@ -18,6 +18,7 @@ function phoneProject({ watchPlugins, ...preset }, displayName, testMatch) {
     ...common,
     displayName,
     testMatch,
+    testPathIgnorePatterns: ['<rootDir>/test/bundles/'],
     moduleNameMapper: { ...preset.moduleNameMapper, ...common.moduleNameMapper },
     testEnvironment: '@shopify/react-native-skia/jestEnv.js',
     // Skia's environment is Node's, which would pick each package's server build.
@@ -40,10 +41,7 @@ module.exports = {
       displayName: 'node',
       testMatch: [`<rootDir>/${PLAIN_FOLDERS}/**/*.test.ts`],
     },
-    phoneProject(androidPreset, 'android', [
-      '<rootDir>/{lib,theme,shared,features,test}/**/*.test.ts?(x)',
-      '!<rootDir>/test/bundles/**',
-    ]),
+    phoneProject(androidPreset, 'android', ['<rootDir>/{lib,theme,shared,features,test}/**/*.test.ts?(x)']),
     phoneProject(iosPreset, 'ios', ['<rootDir>/lib/device/**/*.test.ts?(x)']),
   ],
 };
