@@ -1,0 +1,38 @@
+import type { ReactNode } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { GAP } from '@/theme/measures';
+import { Icon, type IconName } from './Icon';
+import { Words } from './Words';
+
+interface Props {
+  /** An icon's name, or a picture of the caller's own. */
+  figure?: IconName | Exclude<ReactNode, string>;
+  title: string;
+  /** The cause, or what to do next. */
+  hint?: string;
+  /** Buttons, or a progress line. */
+  children?: ReactNode;
+}
+
+/** Fills a screen that is empty, waiting or has failed. */
+export function Message({ figure, title, hint, children }: Props) {
+  return (
+    <ScrollView contentContainerStyle={styles.message}>
+      {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
+      <Words kind="title" role="status" style={styles.centred}>
+        {title}
+      </Words>
+      {hint && (
+        <Words tone="inkQuiet" style={styles.centred}>
+          {hint}
+        </Words>
+      )}
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.x3, padding: GAP.x6 },
+  centred: { maxWidth: 420, textAlign: 'center' },
+});

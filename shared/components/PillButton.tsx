@@ -1,0 +1,50 @@
+import { StyleSheet } from 'react-native';
+import { CORNER, GAP } from '@/theme/measures';
+import { useTones } from '@/theme/tones';
+import { Icon, type IconName } from './Icon';
+import { Tappable, type TappableProps } from './Tappable';
+import { Words } from './Words';
+
+const LOOKS = {
+  main: { fill: 'inkStrong', rim: 'inkStrong', text: 'onFill' },
+  quiet: { fill: 'surface', rim: 'inkFaint', text: 'inkStrong' },
+  destructive: { fill: 'vermilion', rim: 'vermilion', text: 'onFill' },
+} as const;
+
+interface Props extends Omit<TappableProps, 'children'> {
+  label: string;
+  icon?: IconName;
+  look?: keyof typeof LOOKS;
+}
+
+export function PillButton({ label, icon, look = 'main', style, ...rest }: Props) {
+  const tones = useTones();
+  const { fill, rim, text } = LOOKS[look];
+  return (
+    <Tappable
+      aria-label={label}
+      {...rest}
+      style={[styles.pill, { backgroundColor: tones[fill], borderColor: tones[rim] }, style]}
+    >
+      {icon && <Icon name={icon} size={18} tone={text} />}
+      <Words kind="action" tone={text} style={styles.label}>
+        {label}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  pill: {
+    minHeight: 48,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.x2,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x2,
+    borderRadius: CORNER.round,
+    borderWidth: StyleSheet.hairlineWidth,
+  },
+  label: { flexShrink: 1, textAlign: 'center' },
+});

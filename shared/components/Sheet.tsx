@@ -1,0 +1,64 @@
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { GAP } from '@/theme/measures';
+import { useTones } from '@/theme/tones';
+import { SheetBody } from './SheetBody';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  hint?: string;
+  children: ReactNode;
+  /** A pull down, a tap outside, Android's back button or Escape. */
+  onDismiss: () => void;
+}
+
+/** Asks or tells something over the whole screen, for as long as it is mounted. */
+export function Sheet({ title, hint, children, onDismiss }: Props) {
+  const tones = useTones();
+  const { top } = useSafeAreaInsets();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
+      aria-label={title}
+      onRequestClose={onDismiss}
+    >
+      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
+      <GestureHandlerRootView style={[styles.fill, { backgroundColor: tones.veil }]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          testID="sheet-outside"
+          onPress={onDismiss}
+          style={StyleSheet.absoluteFill}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          onAccessibilityEscape={onDismiss}
+          style={[styles.fill, styles.foot, { paddingTop: top + GAP.x2 }]}
+        >
+          <SheetBody onDismiss={onDismiss}>
+            <View style={styles.titles}>
+              <Words kind="title" role="heading" numberOfLines={5}>
+                {title}
+              </Words>
+              {!!hint && <Words tone="inkBody">{hint}</Words>}
+            </View>
+            {children}
+          </SheetBody>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  foot: { justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  titles: { gap: GAP.x1, paddingHorizontal: GAP.x1, paddingBottom: GAP.x1 },
+});

@@ -1,0 +1,37 @@
+import { StyleSheet, View } from 'react-native';
+import { goBack } from '@/lib/navigation';
+import { t } from '@/lib/i18n/strings';
+import { GAP, THUMB } from '@/theme/measures';
+import { IconButton } from './IconButton';
+import { Words } from './Words';
+
+interface Props {
+  title: string;
+  subtitle?: string;
+  /** Whether the title is a book's, and so set in Mincho. */
+  ofBook?: boolean;
+}
+
+export function TitleBar({ title, subtitle, ofBook = false }: Props) {
+  return (
+    <View style={styles.bar}>
+      <IconButton icon="chevron-left" size={26} label={t('common.back')} onPress={goBack} />
+      <View style={styles.titles}>
+        <Words kind={ofBook ? 'book' : 'title'} role="heading" numberOfLines={1} style={styles.centred}>
+          {title}
+        </Words>
+        {!!subtitle && (
+          <Words kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.centred}>
+            {subtitle}
+          </Words>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: GAP.x1 },
+  titles: { flex: 1, marginRight: THUMB },
+  centred: { textAlign: 'center' },
+});
