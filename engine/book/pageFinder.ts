@@ -32,8 +32,11 @@ export class PageFinder {
     return NO_TEXT;
   }
 
-  /** Beside a page that is not in the index, the indexed neighbour may repeat lines but never skips one. */
-  async beside(leaf: Leaf, direction: Direction, known: (Leaf | null)[] = []): Promise<Leaf | null> {
+  /**
+   * Beside a page that is not in the index, the indexed neighbour may repeat lines but never skips one.
+   * `ready` is the neighbour found earlier, which is kept if it is still the right one.
+   */
+  async beside(leaf: Leaf, direction: Direction, ready: Leaf | null): Promise<Leaf | null> {
     const { index, paginator } = this;
     const { start, end, page } = leaf;
     if (!start) return null;
@@ -41,9 +44,9 @@ export class PageFinder {
     if (number !== null) {
       const isIndexed = index.starts[number - 1] >= page.offset;
       const wanted = direction === 'next' ? number + 1 : isIndexed ? number - 1 : number;
-      const reused = known.find((other) => other?.page.offset === index.starts[wanted - 1] && other !== null);
-      return reused ?? this.numbered(wanted);
+      return ready && ready.page.offset === index.starts[wanted - 1] ? ready : this.numbered(wanted);
     }
+    if (ready) return ready;
     if (direction === 'next') return this.leafFrom(await paginator.pageStartFrom(end, false));
     return this.leafFrom(await startEndingAt(paginator, await paginator.book.unitBefore(start)));
   }

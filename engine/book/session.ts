@@ -108,7 +108,7 @@ export class ReadingSession implements Reading {
   turn(direction: Direction): Promise<boolean> {
     return this.enqueue(async () => {
       const { current } = this.leaves;
-      const leaf = current && (this.leaves[direction] ?? (await this.finder.beside(current, direction)));
+      const leaf = current && (await this.finder.beside(current, direction, this.leaves[direction]));
       if (!leaf) return false;
       const behind =
         direction === 'next' ? { previous: current, next: null } : { next: current, previous: null };
@@ -203,10 +203,9 @@ export class ReadingSession implements Reading {
       const { finder, leaves } = this;
       const { current } = leaves;
       if (!current || finder.paginator.geometry !== this.state.geometry) return;
-      const known = [leaves.next, leaves.previous];
-      const isLoose = finder.index.pageOf(current.page.offset) === null;
-      const next = (isLoose && leaves.next) || (await finder.beside(current, 'next', known));
-      const previous = (isLoose && leaves.previous) || (await finder.beside(current, 'previous', known));
+      const next = await finder.beside(current, 'next', leaves.next);
+      const previous = await finder.beside(current, 'previous', leaves.previous);
+      if (next === leaves.next && previous === leaves.previous) return;
       this.leaves = { current, next, previous };
       this.publish({});
     });
@@ -221,7 +220,7 @@ export class ReadingSession implements Reading {
       if (!hasArrived && !index.isComplete && performance.now() < publishedAt + PROGRESS_EVERY_MS) return;
       publishedAt = performance.now();
       this.publish({});
-      if (hasArrived) this.settleLoosePage();
+      if (this.state.pageNumber !== null) this.settleLoosePage();
     };
     await index.build(finder.paginator, report);
     if (finder !== this.finder) return;
@@ -234,8 +233,8 @@ export class ReadingSession implements Reading {
   private settleLoosePage(): void {
     const { index } = this.finder;
     const page = this.state.current;
-    const isGone =
-      page?.lines.length === 0 && page.pictures.length === 0 && !index.starts.includes(page.offset);
+    const isBlank = this.leaves.current?.start && page?.lines.length === 0 && page.pictures.length === 0;
+    const isGone = isBlank && !index.starts.includes(page.offset);
     if (isGone) this.jump(null, false);
     else this.findNeighbours();
   }

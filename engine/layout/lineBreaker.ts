@@ -17,7 +17,7 @@ import { CELL, VARIES } from './metrics';
 import { Ruler } from './ruler';
 
 /** Beyond this a squeezed line looks worse than a stretched one. */
-const MOST_SQUEEZE = 2 * CELL;
+const MOST_SQUEEZE = 1.5 * CELL;
 const UNFORMATTED: ParagraphFormat = { ...FLUSH, at: 0, raiseFrom: 0, centred: false };
 
 /**
@@ -93,8 +93,10 @@ export class LineBreaker extends Ruler {
 
   /** The blank that a unit can give up to a line that ends at `end`. */
   squeezable(unit: number, end: number): number {
-    const isLast = unit === end - 1;
-    return isLast || this.section.classes[unit] > CLASS_BITS ? 0 : this.blankOf(unit) - this.flushTrim(unit);
+    const byte = this.section.classes[unit];
+    // The blank above a paragraph's opening bracket is its indent, which must match the others on the page.
+    const isAtEdge = unit === end - 1 || (unit === this.start && byte === OPENER);
+    return isAtEdge || byte > CLASS_BITS ? 0 : this.blankOf(unit);
   }
 
   private loadFormat(unit: number): void {

@@ -7,7 +7,7 @@ import { CELL } from './metrics';
 import type { PageRuby } from './page';
 
 /** In ruby em: what parts a long reading from the next one, so that the eye sees two. */
-const PARTING = 0.2;
+const PARTING = 0.12;
 
 interface ReadingCell {
   text: string;
@@ -49,31 +49,30 @@ function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number,
 
   let top = cells[first].top - cells[first].padBefore;
   let room = cells[last].top + cells[last].advance + cells[last].padAfter - top;
-  const isLong = natural > room || cells[first].padBefore > 0;
-  if (isLong) {
+  let parting = 0;
+  if (natural > room || cells[first].padBefore > 0) {
     const before = first > 0 ? line.overhang(from - 1, -1) : 0;
     const after = last < cells.length - 1 ? line.overhang(to, 1) : 0;
     const reach = Math.max(0, Math.min(natural - room, before + after));
-    const upward = Math.min(before, Math.max(reach / 2, reach - after));
-    const partBefore = first > 0 && section.classes[from - 1] & (RUBY_START | RUBY_REST) ? PARTING : 0;
-    const partAfter = last < cells.length - 1 && section.classes[to] & RUBY_START ? PARTING : 0;
-    top += partBefore * metrics.rubyEm - upward;
-    room += reach - (partBefore + partAfter) * metrics.rubyEm;
+    top -= Math.min(before, Math.max(reach / 2, reach - after));
+    room += reach;
+    const step = letters.length > 1 ? PARTING * metrics.rubyEm : 0;
+    if (first > 0 && section.classes[from - 1] & (RUBY_START | RUBY_REST)) top += parting = step;
+    if (last < cells.length - 1 && section.classes[to] & RUBY_START) parting += step;
   }
 
   // A short reading is spread 1:2:1 (JLReq 3.3.6), unless it is a word. One with too little room shrinks.
   const scale = Math.min(1, room / natural);
-  const spare = Math.max(0, room - natural);
-  const gap = letters.some(({ kind }) => isSideways(kind)) ? 0 : spare / letters.length;
-  const size = rubySize * Math.min(1, scale / 0.9);
+  const spare = room - parting - natural * scale;
+  const isWord = letters.some(({ kind }) => isSideways(kind));
+  const gap = spare < 0 ? spare / Math.max(1, letters.length - 1) : isWord ? 0 : spare / letters.length;
+  const size = rubySize * scale;
   const dp = cellPitch / CELL;
   top += (spare - gap * (letters.length - 1)) / 2;
   const glyphs = letters.map(({ text, kind, advance }) => {
-    const middle = textBox.y + (top + (advance * scale) / 2) * dp;
-    const length = (advance / metrics.rubyEm) * size;
+    const [y, length] = [textBox.y + top * dp, advance * scale * dp];
     top += advance * scale + gap;
-    const form = glyphForm(text, kind);
-    return { text, form, x: x + bodySize / 2 + size / 2, y: middle - length / 2, length, size, bold: false };
+    return { text, form: glyphForm(text, kind), x: x + (bodySize + size) / 2, y, length, size, bold: false };
   });
   return { base: textOf(section.units, from, to), reading, glyphs };
 }

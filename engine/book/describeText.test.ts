@@ -1,0 +1,86 @@
+import fc from 'fast-check';
+import { typeset } from '../../test/typeset';
+import { decoderFor } from '../source/encoding';
+import { describeText } from './describeText';
+
+const utf8 = (text) => new TextEncoder().encode(text);
+const utf16 = (text) => Buffer.from(`\ufeff${text}`, 'utf16le');
+const bytes = (...parts) => new Uint8Array(parts.flatMap((part) => [...part]));
+/** 東京 and 表 in Shift_JIS. */
+const TOKYO = [0x93, 0x8c, 0x8b, 0x9e];
+const TABLE = [0x95, 0x5c];
+
+test.each([
+  ['｜港《みなと》の朝［＃「港の朝」は大見出し］\n副題\n著者\n誰か訳\n\n本文', '港の朝', '著者'],
+  ['\n\n題\n著者\n-----\n本文', '題', '著者'],
+  ['題\n\n著者ではない', '題', null],
+  ['朝になった。\n著者\n\n本文', '本', null],
+  [`${'題'.repeat(61)}\n\n本文`, '本', null],
+  ['一\n二\n三\n四\n五\n六\n七\n\n本文', '本', null],
+])('the head of %j', (text, title, author) => {
+  expect(describeText(utf8(text), '棚/本.TXT', 'auto')).toMatchObject({ title, author });
+});
+
+test.each([
+  ['empty', []],
+  ['empty', [0xef, 0xbb, 0xbf, 0x20, 13, 10]],
+  [
+    'notText',
+    [0x89, 0x50, 0x4e, 0x47, 13, 10, 26, 10, 0, 0, 0, 13, 73, 72, 68, 82, 0, 0, 0, 1, 0, 0, 0, 1, 8],
+  ],
+  ['notText', utf8('%PDF-1.7\n')],
+  ['notText', new Uint8Array(5000)],
+])('refuses a file as %s', (reason, content) => {
+  expect(() => describeText(bytes(content), 'a.txt', 'auto')).toThrow(reason);
+});
+
+test.each([
+  ['sjis', bytes(utf8('a'.repeat(70_000)), TOKYO), 'auto'],
+  ['utf8', bytes(utf8('あ'.repeat(30_000)), [0xff]), 'auto'],
+  ['utf8', utf8('ascii'), 'auto'],
+  ['sjis', utf8('ascii'), 'sjis'],
+  ['utf16', utf16('題'), 'utf8'],
+])('settles on %s', (encoding, content, mode) =>
+  expect(describeText(content, 'a.txt', mode).encoding).toBe(encoding),
+);
+
+test('a long text reads the same in every encoding and with every line end', async () => {
+  const text = `${'東京'.repeat(12_000)}a\n${'表a東京\n\n'.repeat(1500)}表`;
+  const { lineTexts } = await typeset(text);
+  for (const lineEnd of ['\n', '\r\n', '\r']) {
+    const saved = text.replaceAll('\n', lineEnd);
+    const sjis = bytes(
+      saved.match(/東京|[^]/g).flatMap((word) => ({ 東京: TOKYO, 表: TABLE })[word] ?? word.charCodeAt(0)),
+    );
+    for (const content of [utf8(`\ufeff${saved}`), sjis, utf16(saved), utf16(saved).swap16()]) {
+      expect((await typeset([content])).lineTexts).toEqual(lineTexts);
+    }
+  }
+});
+
+test('a note names the encoding when more than 1 character in 100 is undecodable', async () => {
+  const damaged = (count) => bytes(Array(100).fill(TOKYO).flat(), Array(count).fill(0xfd));
+  expect((await typeset([damaged(2)])).notes).toEqual([]);
+  expect((await typeset([damaged(3)])).notes).toEqual([{ kind: 'undecodable', encoding: 'sjis' }]);
+});
+
+test("the patched decoder's quick loop agrees with its general one, wherever the bytes are cut", () => {
+  // An undecodable first byte sends all the rest through the general loop.
+  const general = (content) =>
+    decoderFor('shift_jis')
+      .decode(bytes([0xff], content))
+      .slice(1);
+  for (let lead = 0; lead < 256; lead++) {
+    for (let trail = 0; trail < 256; trail++) {
+      const pair = bytes([lead, trail]);
+      if (decoderFor('shift_jis').decode(pair) !== general(pair))
+        throw new Error(`Differs at ${lead}, ${trail}`);
+    }
+  }
+  const property = fc.property(fc.uint8Array({ maxLength: 12 }), fc.nat(12), (content, cut) => {
+    const decoder = decoderFor('shift_jis');
+    const text = decoder.decode(content.slice(0, cut), { stream: true }) + decoder.decode(content.slice(cut));
+    expect(text).toBe(general(content));
+  });
+  fc.assert(property, { seed: 4, numRuns: 2000 });
+});
