@@ -3,7 +3,7 @@ import type { Pacer } from '@/engine/pacing';
 import type { Folder } from './keys';
 
 const KEY = /^(books|fonts|backgrounds|cache)\/([\da-f-]+)$/;
-/** Writing blocks the thread, so a long file is appended piece by piece. */
+/** Writing blocks the thread, so a long file is written piece by piece. */
 const PIECE_BYTES = 1024 * 1024;
 
 function directoryOf(folder: Folder): Directory {
@@ -39,10 +39,16 @@ export async function readFromDisk(key: string, start = 0, end = Infinity): Prom
 export async function writeToDisk(key: string, bytes: Uint8Array, pacer: Pacer): Promise<void> {
   const file = fileOf(key);
   file.create({ intermediates: true, overwrite: true });
-  for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
-    // A copy, so that native code is never handed a view into a longer buffer.
-    file.write(bytes.slice(at, at + PIECE_BYTES), { append: true });
-    await pacer.breathe();
+  // On iOS only a handle reports a full disk as an error: `file.write` appends with a call that raises.
+  const handle = file.open(FileMode.WriteOnly);
+  try {
+    for (let at = 0; at < bytes.length; at += PIECE_BYTES) {
+      // A copy, so that native code is never handed a view into a longer buffer.
+      handle.writeBytes(bytes.slice(at, at + PIECE_BYTES));
+      await pacer.breathe();
+    }
+  } finally {
+    handle.close();
   }
 }
 

@@ -15,7 +15,8 @@ async function sha256(bytes: Uint8Array): Promise<Uint8Array> {
 /** A key made of a file's length and hash, so the same bytes are stored once and no name reaches the disk. */
 export async function keyForContent(folder: Folder, bytes: Uint8Array, pacer: Pacer): Promise<string> {
   const pieces = Math.ceil(bytes.length / PIECE_BYTES);
-  const digests = new Uint8Array(pieces * DIGEST_BYTES);
+  // One byte more, because an empty array has no address to give to native code.
+  const digests = new Uint8Array(pieces * DIGEST_BYTES + 1);
   for (let i = 0; i < pieces; i++) {
     digests.set(await sha256(bytes.subarray(i * PIECE_BYTES, (i + 1) * PIECE_BYTES)), i * DIGEST_BYTES);
     await pacer.breathe();

@@ -18,8 +18,6 @@ export async function storeUnderKey(key: string, bytes: Uint8Array, pacer: Pacer
   if (await isStored(key)) return;
   try {
     await writeToDisk(key, bytes, pacer);
-    // A write to a nearly full disk may stop short without an error.
-    if (!(await isStored(key))) throw new Error(`Only part of ${key} was written`);
   } catch (error) {
     await discardFile(key);
     throw error;

@@ -9,14 +9,18 @@ import type { PickedFile } from './pickedFile';
 /** A picked file on its way into storage: loaded at most once, and let go of once it is stored. */
 export class IncomingCopy implements SourceFile {
   readonly name: string;
-  size: number;
+  private loadedSize: number | null = null;
   private loading: Promise<Uint8Array> | null = null;
   private key: string | null = null;
   private isKept = false;
 
   constructor(private readonly picked: PickedFile) {
     this.name = picked.name;
-    this.size = picked.size;
+  }
+
+  /** Asking a picked file may be slow, and its answer may be wrong. */
+  get size(): number {
+    return this.loadedSize ?? this.picked.size;
   }
 
   async read(start: number, end: number): Promise<Uint8Array> {
@@ -49,7 +53,7 @@ export class IncomingCopy implements SourceFile {
   private async load(): Promise<Uint8Array> {
     if (this.size > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
     const bytes = await this.picked.read();
-    this.size = bytes.length;
+    this.loadedSize = bytes.length;
     if (this.size > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
     return bytes;
   }

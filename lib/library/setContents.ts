@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { baseNameOf, isTextName } from '@/engine/source/paths';
 import { sizeInKey } from '@/lib/files/keys';
 import { threadPacer } from '@/lib/threadPacer';
+import type { IncomingCopy } from './incomingCopy';
 import { findSet, type OpenSet } from './openSets';
 import type { Work } from './work';
 import { filesInRecord, readWorkFiles } from './workFiles';
@@ -22,42 +23,51 @@ export interface SetContents {
   rows: ContentsRow[];
 }
 
-/** Loose files are told by name and length, so that listing a folder reads none of them. */
-const looseLabel = (name: string, size: number) => `${size} ${baseNameOf(name)}`;
-
-/** The label of the loose file that a work began with: its first text, or its archive. */
-function pickedAs({ fileName, zipEntry, textSize, sourceUri }: Work): string {
-  if (zipEntry === null) return looseLabel(fileName, textSize);
-  return looseLabel(fileName.slice(0, fileName.indexOf('/')), sizeInKey(sourceUri));
+interface NamedFile {
+  name: string;
+  size: number;
 }
 
-async function worksFrom({ set, choices }: OpenSet, works: readonly Work[]): Promise<Work[]> {
-  const { archive } = set;
-  if (!archive) {
-    const labels = new Set(choices.map(({ name, size }) => looseLabel(name, size)));
-    return works.filter((work) => labels.has(pickedAs(work)));
+/** The loose file that a work began with: its first text, or its archive. */
+function pickedAs({ fileName, zipEntry, textSize, sourceUri }: Work): NamedFile {
+  if (zipEntry === null) return { name: fileName, size: textSize };
+  return { name: fileName.slice(0, fileName.indexOf('/')), size: sizeInKey(sourceUri) };
+}
+
+async function membersOf(work: Work): Promise<NamedFile[]> {
+  return (await readWorkFiles(work).catch(() => filesInRecord(work))).members;
+}
+
+/** Loose files are told by name and length, so that listing a folder reads none of them. */
+function pathsAmongLooseFiles({ choices }: OpenSet) {
+  const namesakes = new Map<string, NamedFile[]>();
+  for (const choice of choices) {
+    const name = baseNameOf(choice.name);
+    namesakes.set(name, [...(namesakes.get(name) ?? []), choice]);
   }
-  const alike = works.filter((work) => work.zipEntry !== null && sizeInKey(work.sourceUri) === archive.size);
-  const key = alike.length > 0 ? await archive.contentKey(threadPacer()) : null;
-  return alike.filter((work) => work.sourceUri === key);
+  const pathsOf = ({ name, size }: NamedFile) =>
+    (namesakes.get(baseNameOf(name)) ?? [])
+      .filter((choice) => choice.size === size)
+      .map((choice) => choice.name);
+  return async (work: Work) => {
+    const paths = pathsOf(pickedAs(work));
+    return paths.length > 0 && work.zipEntry === null ? (await membersOf(work)).flatMap(pathsOf) : paths;
+  };
+}
+
+async function pathsInArchive(archive: IncomingCopy, work: Work): Promise<string[]> {
+  if (work.zipEntry === null || sizeInKey(work.sourceUri) !== archive.size) return [];
+  if (work.sourceUri !== (await archive.contentKey(threadPacer()))) return [];
+  return (await membersOf(work)).map(({ name }) => name);
 }
 
 /** The id of the work that each path belongs to. The most recently opened one wins. */
-export async function workIdsByPath(contents: OpenSet, works: readonly Work[]): Promise<Map<string, string>> {
-  const labelOf = contents.set.archive ? (name: string) => name : looseLabel;
-  const byLabel = new Map<string, string>();
-  for (const work of (await worksFrom(contents, works)).reverse()) {
-    if (!contents.set.archive && work.zipEntry !== null) {
-      byLabel.set(pickedAs(work), work.id);
-      continue;
-    }
-    const { members } = await readWorkFiles(work).catch(() => filesInRecord(work));
-    for (const { name, size } of members) byLabel.set(labelOf(name, size), work.id);
-  }
+async function workIdsByPath(contents: OpenSet): Promise<Map<string, string>> {
+  const { archive } = contents.set;
+  const pathsOf = archive ? (work: Work) => pathsInArchive(archive, work) : pathsAmongLooseFiles(contents);
   const ids = new Map<string, string>();
-  for (const { name, size } of contents.choices) {
-    const id = byLabel.get(labelOf(name, size));
-    if (id) ids.set(name, id);
+  for (const work of allWorks().filter(({ listed }) => listed)) {
+    for (const path of await pathsOf(work)) if (!ids.has(path)) ids.set(path, work.id);
   }
   return ids;
 }
@@ -73,8 +83,7 @@ export function useSetContents(setId: string): SetContents | null {
   useEffect(() => {
     if (!contents) return;
     let isCurrent = true;
-    const listed = allWorks().filter((work) => work.listed);
-    workIdsByPath(contents, listed).then(
+    workIdsByPath(contents).then(
       (ids) => isCurrent && setWorkIds(ids),
       // The rows are complete without their progress.
       () => undefined,
@@ -88,11 +97,14 @@ export function useSetContents(setId: string): SetContents | null {
     const { archive } = contents.set;
     return {
       archiveName: archive && baseNameOf(archive.name),
-      rows: contents.choices.map(({ name, size }) => ({
-        path: name,
-        size,
-        isArchive: !isTextName(name),
-        work: byId.get(workIds.get(name) ?? '') ?? null,
+      rows: contents.choices.map((choice) => ({
+        path: choice.name,
+        // Only for the rows on screen, since a picked folder may be slow to answer.
+        get size() {
+          return choice.size;
+        },
+        isArchive: !isTextName(choice.name),
+        work: byId.get(workIds.get(choice.name) ?? '') ?? null,
       })),
     };
   }, [contents, works, workIds]);

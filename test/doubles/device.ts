@@ -1,0 +1,34 @@
+/** A phone's storage, with the faults that it can have. */
+export class Device {
+  values = new Map<string, string>();
+  /** By URI. */
+  files = new Map<string, Uint8Array>();
+  /** Keys and URIs whose reading fails. */
+  unreadable = new Set<string>();
+  /** Decides each write, given its number from 1 and its key or URI. */
+  failsWrite: (number: number, target: string) => boolean = () => false;
+  /** Lets a test hold a write of AsyncStorage back. */
+  beforeSetItem: () => Promise<unknown> = async () => {};
+  /** The key or URI of each write so far. */
+  writes: string[] = [];
+  hashedBytes = 0;
+  bytesRead = 0;
+
+  reset(): void {
+    Object.assign(this, new Device());
+  }
+
+  /** Ends every fault, and starts counting afresh. */
+  mend(): void {
+    Object.assign(this, new Device(), { values: this.values, files: this.files });
+  }
+
+  /** Whether a write goes through. */
+  accepts(target: string): boolean {
+    return !this.failsWrite(this.writes.push(target), target);
+  }
+
+  filesIn(folder: string): string[] {
+    return [...this.files.keys()].filter((uri) => uri.includes(`/${folder}/`));
+  }
+}

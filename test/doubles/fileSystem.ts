@@ -1,0 +1,114 @@
+import type { Device } from './device';
+
+/** The part of expo-file-system that the app uses, failing where its Android source does. */
+export function fileSystemOn(device: Device) {
+  function contentOf(uri: string): Uint8Array {
+    const content = device.files.get(uri);
+    if (!content) throw new Error(`${uri}: open failed: ENOENT`);
+    return content;
+  }
+
+  function read(uri: string, start: number, end: number): Uint8Array {
+    if (device.unreadable.has(uri)) throw new Error(`${uri}: read failed: EIO`);
+    const bytes = contentOf(uri).slice(start, end);
+    device.bytesRead += bytes.length;
+    return bytes;
+  }
+
+  class Location {
+    uri: string;
+
+    constructor(...steps: (string | Location)[]) {
+      this.uri = steps
+        .map((step) => (typeof step === 'string' ? step : step.uri).replace(/\/$/, ''))
+        .join('/');
+      if (/[[\]|]/.test(this.uri)) throw new Error(`Illegal character in path: ${this.uri}`);
+    }
+
+    get name(): string {
+      return decodeURIComponent(this.uri.slice(this.uri.lastIndexOf('/') + 1));
+    }
+  }
+
+  class Handle {
+    offset = 0;
+
+    constructor(private readonly uri: string) {
+      contentOf(uri);
+    }
+
+    readBytes(length: number): Uint8Array {
+      return read(this.uri, this.offset, (this.offset += length));
+    }
+
+    /** A write that fails is torn: half of it stays. */
+    writeBytes(bytes: Uint8Array): void {
+      const isAccepted = device.accepts(this.uri);
+      const written = isAccepted ? bytes : bytes.subarray(0, bytes.length >> 1);
+      device.files.set(this.uri, new Uint8Array(Buffer.concat([contentOf(this.uri), written])));
+      if (!isAccepted) throw new Error('write failed: ENOSPC');
+    }
+
+    close(): void {}
+  }
+
+  class File extends Location {
+    get exists(): boolean {
+      return device.files.has(this.uri);
+    }
+
+    get size(): number | null {
+      return device.files.get(this.uri)?.length ?? null;
+    }
+
+    async bytes(): Promise<Uint8Array> {
+      return read(this.uri, 0, Infinity);
+    }
+
+    create({ overwrite = false } = {}): void {
+      if (this.exists && !overwrite) throw new Error('Unable to create file: it already exists');
+      if (!device.accepts(this.uri)) throw new Error('Unable to create file');
+      device.files.set(this.uri, new Uint8Array());
+    }
+
+    open(): Handle {
+      return new Handle(this.uri);
+    }
+
+    delete(): void {
+      contentOf(this.uri);
+      if (!device.accepts(this.uri)) throw new Error(`failed to delete '${this.uri}'`);
+      device.files.delete(this.uri);
+    }
+  }
+
+  class Directory extends Location {
+    private get pathsBelow(): string[] {
+      const below = [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
+      return below.map((uri) => uri.slice(this.uri.length + 1));
+    }
+
+    get exists(): boolean {
+      return this.pathsBelow.length > 0;
+    }
+
+    list(): (File | Directory)[] {
+      if (device.unreadable.has(this.uri)) throw new Error('Permission Denial');
+      const children = new Set(this.pathsBelow.map((path) => path.replace(/\/.*/, '/')));
+      return [...children].map((child) =>
+        child.endsWith('/') ? new Directory(this, child) : new File(this, child),
+      );
+    }
+
+    static pickDirectoryAsync = jest.fn(() =>
+      Promise.reject(Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' })),
+    );
+  }
+
+  return {
+    File,
+    Directory,
+    FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
+    Paths: { document: new Directory('file:///app/files'), cache: new Directory('file:///app/cache') },
+  };
+}
