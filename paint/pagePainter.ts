@@ -3,10 +3,11 @@ import type { Box } from '../engine/layout/geometry';
 import type { Glyph, Page, PagePicture } from '../engine/layout/page';
 import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
 import { firstCodePoint, GlyphPainter } from './glyphPainter';
+import { paintImage } from './images';
 import { MarkPainter } from './markPainter';
 import { Pens } from './pens';
 import type { PictureCache } from './pictureCache';
-import { LINEAR_FILTER, LINEAR_MIPMAP, type SkiaApi } from './skia';
+import type { SkiaApi } from './skia';
 import type { Typefaces } from './typefaces';
 
 export interface Ink {
@@ -43,12 +44,9 @@ export class PagePainter {
     this.ground = isDark || background ? new Pens(skia, PICTURE_GROUND).fill : null;
   }
 
-  /** Loads what a page needs. Null if it can be painted now; otherwise ask again afterwards. */
+  /** Loads what a page needs, which until then is left out of it. Null once all is here. */
   prepare(page: Page): Promise<void> | null {
-    const characters = new Set(glyphsOf(page).map(({ text }) => firstCodePoint(text)));
-    return (
-      this.typefaces.prepare([...characters]) ?? this.pictures.prepare(page.pictures.map(({ file }) => file))
-    );
+    return this.prepareFonts(glyphsOf(page)) ?? this.pictures.prepare(page.pictures.map(({ file }) => file));
   }
 
   paint(canvas: SkCanvas, page: Page, width: number, height: number): void {
@@ -56,14 +54,17 @@ export class PagePainter {
     if (this.background) {
       const scale = Math.max(width / this.background.width(), height / this.background.height());
       const cover = { width: this.background.width() * scale, height: this.background.height() * scale };
-      this.paintImage(canvas, this.background, {
+      paintImage(this.skia, canvas, this.background, {
         x: (width - cover.width) / 2,
         y: (height - cover.height) / 2,
         ...cover,
       });
     }
     for (const picture of page.pictures) this.paintPicture(canvas, picture);
-    this.glyphs.paint(canvas, glyphsOf(page));
+    const glyphs = glyphsOf(page);
+    const isLoading = this.prepareFonts(glyphs) !== null;
+    const isReady = ({ text }: Glyph): boolean => this.typefaces.faceOf(firstCodePoint(text), false) !== null;
+    this.glyphs.paint(canvas, isLoading ? glyphs.filter(isReady) : glyphs);
     for (const line of page.lines) {
       for (const sideLine of line.sideLines) this.marks.paintSideLine(canvas, sideLine);
       for (const dot of line.dots) this.marks.paintDot(canvas, dot);
@@ -74,18 +75,16 @@ export class PagePainter {
     this.glyphs.dispose();
   }
 
-  private paintImage(canvas: SkCanvas, image: SkImage, { x, y, width, height }: Box): void {
-    const source = { x: 0, y: 0, width: image.width(), height: image.height() };
-    const paint = this.skia.Paint();
-    canvas.drawImageRectOptions(image, source, { x, y, width, height }, LINEAR_FILTER, LINEAR_MIPMAP, paint);
-    paint.dispose();
+  private prepareFonts(glyphs: Glyph[]): Promise<void> | null {
+    return this.typefaces.prepare([...new Set(glyphs.map(({ text }) => firstCodePoint(text)))]);
   }
 
   private paintPicture(canvas: SkCanvas, { file, ...box }: PagePicture): void {
     const image = this.pictures.get(file);
-    if (!image) return this.paintPlaceholder(canvas, box);
+    if (image === undefined) return;
+    if (image === null) return this.paintPlaceholder(canvas, box);
     if (this.ground) canvas.drawRect(box, this.ground);
-    this.paintImage(canvas, image, box);
+    paintImage(this.skia, canvas, image, box);
   }
 
   /** For a picture whose header was sound, so that it was given room, and whose body was not. */

@@ -1,20 +1,12 @@
 import type { SkImage } from '@shopify/react-native-skia';
 import type { Pacer } from '../engine/pacing';
 import type { PictureFile } from '../engine/source/textPart';
-import { dataOf, type SkiaApi } from './skia';
+import { decodePicture } from './images';
+import type { SkiaApi } from './skia';
 
 /** About 100 MB once decoded. The pictures of the page being painted are kept whatever their size. */
 const PIXEL_BUDGET = 25_000_000;
 const MOST_PICTURES = 64;
-
-/** Null if the bytes are no picture. */
-export function decodePicture(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
-  try {
-    return skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
-  } catch {
-    return null;
-  }
-}
 
 /** The decoded pictures near the page on screen. The one used longest ago goes first. */
 export class PictureCache {

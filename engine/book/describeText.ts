@@ -34,14 +34,20 @@ export function readOpening(bytes: Uint8Array, mode: EncodingMode): Opening {
   }
 }
 
-/** What the Library shows of a text. Throws a `Refusal` if it is empty or no text. */
-export function describeText(
-  bytes: Uint8Array,
-  fileName: string,
-  mode: EncodingMode,
-): { title: string; author: string | null; encoding: Encoding } {
-  const { title, author, charset, isBlank } = readOpening(bytes, mode);
-  if (isBlank) throw new Refusal('empty');
+export interface TextDescription {
+  title: string;
+  author: string | null;
+  encoding: Encoding;
+}
+
+export function describeOpening({ title, author, charset }: Opening, fileName: string): TextDescription {
   const name = fileName.slice(fileName.lastIndexOf('/') + 1);
   return { title: title ?? (name.replace(/\.txt$/i, '') || name), author, encoding: charset.encoding };
+}
+
+/** What the Library shows of a text. Throws a `Refusal` if it is empty or no text. */
+export function describeText(bytes: Uint8Array, fileName: string, mode: EncodingMode): TextDescription {
+  const opening = readOpening(bytes, mode);
+  if (opening.isBlank) throw new Refusal('empty');
+  return describeOpening(opening, fileName);
 }

@@ -6,7 +6,7 @@ import { lastAtMost } from '../search';
 import type { Encoding, EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';
-import { readOpening, type Opening } from './describeText';
+import { describeOpening, readOpening, type Opening, type TextDescription } from './describeText';
 import { Lookups } from './lookups';
 
 /** A few pages: small enough to decode and parse well within one slice on a phone. */
@@ -49,6 +49,8 @@ export class PartReader {
   starts: SectionStart[] = [];
   /** Why the file cannot be read, once that is known. */
   failure: Refusal | null = null;
+  /** Known once the file has been opened. */
+  description: TextDescription | null = null;
   readonly pictures: Lookups<PictureSize | null>;
   private readonly glyphs: Lookups<boolean>;
   private readonly sections: Promise<Section>[] = [];
@@ -89,6 +91,7 @@ export class PartReader {
       this.bytes = await this.part.read(this.options.pacer);
       const opening = readOpening(this.bytes, this.options.encodingMode);
       this.starts[0] = { byte: opening.charset.firstByte, offset: 0, block: FLUSH };
+      this.description = describeOpening(opening, this.part.name);
       return opening;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

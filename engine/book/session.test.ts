@@ -59,7 +59,7 @@ test('changing the size keeps the passage and the place, and changing back gives
   await session.whenIdle();
   const [before, { place, moves }] = [shown(), session.getState()];
   for (const chars of [13, 31, 20]) {
-    session.reshape(shapeOf({ chars }));
+    session.reshape(shapeOf({ chars }).geometry);
     await session.whenIdle();
     expect(shown()).toContain(before.slice(0, 1));
     expect(session.getState()).toMatchObject({ place, moves, pageNumber: session.pageOf(place) });

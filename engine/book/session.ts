@@ -27,6 +27,8 @@ export interface SessionState extends ReadingState {
   geometry: PageGeometry;
   /** How many moves the reader has made. Relayout is none. */
   moves: number;
+  /** Pages turned forward less pages turned back, which tells a turn from a jump. */
+  turns: number;
   error: unknown;
 }
 
@@ -75,9 +77,10 @@ export class ReadingSession implements Reading {
       indexed: 0,
       headings: [],
       moves: 0,
+      turns: 0,
       error: null,
     };
-    this.jump(place, false);
+    this.jump(null, false);
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -112,18 +115,19 @@ export class ReadingSession implements Reading {
       if (!leaf) return false;
       const behind =
         direction === 'next' ? { previous: current, next: null } : { next: current, previous: null };
-      this.show({ current: leaf, ...behind }, { place: leaf.page.offset, moves: this.state.moves + 1 });
+      const turns = this.state.turns + (direction === 'next' ? 1 : -1);
+      this.show(
+        { current: leaf, ...behind },
+        { place: leaf.page.offset, moves: this.state.moves + 1, turns },
+      );
       return true;
     }).then((turned) => turned ?? false);
   }
 
   /** Lays the work out for another page shape. The place stays. */
-  reshape(shape: PageShape): void {
-    if (
-      JSON.stringify([shape.geometry, shape.fontKey]) ===
-      JSON.stringify([this.shape.geometry, this.shape.fontKey])
-    )
-      return;
+  reshape(geometry: PageGeometry): void {
+    if (JSON.stringify(geometry) === JSON.stringify(this.shape.geometry)) return;
+    const shape = { ...this.shape, geometry };
     const keepsPages = shapeKeyOf(shape) === shapeKeyOf(this.shape) && this.finder.index.isComplete;
     this.shape = shape;
     this.restart(keepsPages ? this.finder.index : new PageIndex());

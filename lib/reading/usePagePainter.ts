@@ -1,0 +1,41 @@
+import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { useEffect, useMemo, useState } from 'react';
+import { readBackgroundBytes } from '@/lib/settings/background';
+import type { Settings } from '@/lib/settings/schema';
+import { threadPacer } from '@/lib/threadPacer';
+import { decodePicture } from '@/paint/images';
+import { PagePainter } from '@/paint/pagePainter';
+import { PictureCache } from '@/paint/pictureCache';
+import type { ReadingFonts } from './readingFonts';
+
+let lastBackground: { key: string; image: SkImage | null } | null = null;
+
+function useBackground(key: string | null): SkImage | null {
+  const [background, setBackground] = useState(lastBackground);
+  const isLoaded = background?.key === key;
+  useEffect(() => {
+    if (key === null || isLoaded) return;
+    let isWanted = true;
+    void readBackgroundBytes(key).then((bytes) => {
+      if (isWanted) setBackground((lastBackground = { key, image: bytes && decodePicture(Skia, bytes) }));
+    });
+    return () => void (isWanted = false);
+  }, [key, isLoaded]);
+  return isLoaded ? background.image : null;
+}
+
+/** A painter for one work's pages, in the colours of the settings. */
+export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): PagePainter | null {
+  const { textColor, bgColor, bold, bodySize } = settings;
+  const background = useBackground(settings.bgImageUri);
+  const [pictures] = useState(() => new PictureCache(Skia, threadPacer()));
+  const painter = useMemo(
+    () =>
+      fonts &&
+      new PagePainter(Skia, fonts.typefaces, pictures, { textColor, bgColor, bold, bodySize }, background),
+    [fonts, pictures, textColor, bgColor, bold, bodySize, background],
+  );
+  useEffect(() => () => painter?.dispose(), [painter]);
+  useEffect(() => () => pictures.dispose(), [pictures]);
+  return painter;
+}

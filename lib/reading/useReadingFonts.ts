@@ -1,0 +1,19 @@
+import { useEffect, useState } from 'react';
+import { loadedFonts, loadFonts, type ReadingFonts } from './readingFonts';
+
+/** The fonts last loaded, so that a page stays on screen while another font loads. Throws if none can be. */
+export function useReadingFonts(fontId: string): ReadingFonts | null {
+  const [fonts, setFonts] = useState(() => loadedFonts(fontId));
+  useEffect(() => {
+    let isWanted = true;
+    const rethrow = (error: unknown) => () => {
+      throw error;
+    };
+    loadFonts(fontId).then(
+      (loaded) => isWanted && setFonts(loaded),
+      (error) => isWanted && setFonts(rethrow(error)),
+    );
+    return () => void (isWanted = false);
+  }, [fontId]);
+  return fonts;
+}

@@ -1,0 +1,94 @@
+// Opens files as the app does and prints their pages as JSON, one line a file.
+import { once } from 'node:events';
+import { mkdirSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { Book } from '../../engine/book/book';
+import { describeText } from '../../engine/book/describeText';
+import { PageFinder } from '../../engine/book/pageFinder';
+import { PageIndex } from '../../engine/book/pageIndex';
+import { Paginator } from '../../engine/book/paginator';
+import { Pacer } from '../../engine/pacing';
+import { Refusal } from '../../engine/refusal';
+import { PagePainter } from '../../paint/pagePainter';
+import { PictureCache } from '../../paint/pictureCache';
+import { paintPng, preparePage, startHeadless, type Headless } from './headless';
+import { largeFileMessage, noteMessage, refusalJson } from './messages';
+import { openFile } from './openFile';
+import { readOptions, USAGE, type DumpOptions } from './options';
+import { pageJson } from './pageJson';
+
+const PNG_SCALE = 2;
+
+async function dumpPages(
+  finder: PageFinder,
+  { skia, typefaces }: Headless,
+  options: DumpOptions,
+): Promise<object[]> {
+  const { pngFolder, onlyPage, settings, screen } = options;
+  const pictures = new PictureCache(skia, new Pacer());
+  const painter = new PagePainter(skia, typefaces, pictures, settings);
+  const pages = [];
+  for (let number = 1; number <= finder.index.totalPages!; number++) {
+    const { page } = await finder.holding(finder.index.starts[number - 1] ?? 0);
+    await pictures.prepare(page.pictures.map(({ file }) => file));
+    pages.push(pageJson(page, pictures));
+    if (!pngFolder || (onlyPage ?? number) !== number) continue;
+    await preparePage(painter, page);
+    mkdirSync(pngFolder, { recursive: true });
+    writeFileSync(join(pngFolder, `${number}.png`), paintPng(skia, painter, page, screen, PNG_SCALE));
+  }
+  painter.dispose();
+  pictures.dispose();
+  return pages;
+}
+
+async function dumpFile(path: string, headless: Headless, options: DumpOptions): Promise<object> {
+  const { settings, geometry, entry } = options;
+  const { entries, parts, opened, large } = await openFile(path, {
+    entry,
+    sequenceMode: settings.sequenceMode,
+  });
+  if (!parts || !opened) return { entries };
+  const pacer = new Pacer();
+  const description = describeText(await opened.read(pacer), opened.name, settings.encodingMode);
+  const notes = large ? [largeFileMessage()] : [];
+  const { canDraw, measure } = headless.typefaces;
+  const book = new Book(parts, {
+    ...settings,
+    pacer,
+    canDraw,
+    onNote: (note) => notes.push(noteMessage(note)),
+  });
+  const paginator = new Paginator(book, geometry, measure);
+  const index = new PageIndex();
+  await index.build(paginator);
+  const headings = index.headings.map(({ level, text, charOffset }) => ({
+    level,
+    text,
+    page: index.pageOf(charOffset),
+  }));
+  const pages = await dumpPages(new PageFinder(paginator, index), headless, options);
+  const { charsPerLine, linesPerPage } = geometry;
+  return { entries, ...description, notes, charsPerLine, linesPerPage, headings, pages };
+}
+
+async function main(): Promise<void> {
+  let options;
+  try {
+    options = readOptions(process.argv.slice(2));
+  } catch (error) {
+    console.error(`${(error as Error).message}\n${USAGE}`);
+    process.exit(2);
+  }
+  const headless = await startHeadless();
+  for (const file of options.files) {
+    const result = await dumpFile(file, headless, options).catch((error) => {
+      if (!(error instanceof Refusal)) throw error;
+      process.exitCode = 1;
+      return refusalJson(error);
+    });
+    if (!process.stdout.write(`${JSON.stringify(result)}\n`)) await once(process.stdout, 'drain');
+  }
+}
+
+void main();
