@@ -1,0 +1,83 @@
+import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
+import type { ReadingState } from '@/engine/book/reading';
+import type { Box } from '@/engine/layout/geometry';
+import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
+import { t } from '@/lib/i18n/strings';
+import type { Settings } from '@/lib/settings/schema';
+import { Words } from '@/shared/components/Words';
+import { GAP } from '@/theme/measures';
+
+const UNKNOWN = '…';
+
+interface Props {
+  title: string;
+  state: ReadingState;
+  settings: Settings;
+  header: Box;
+  footer: Box;
+}
+
+const placed = ({ x, y, width, height }: Box): ViewStyle => ({ left: x, top: y, width, height });
+
+/** The title above the page, and the clock, page number and battery below it. */
+export function RunningLines({ title, state: { pageNumber, totalPages }, settings, header, footer }: Props) {
+  const { time, batteryPercent: percent } = useClockAndBattery({
+    clock: settings.showClock,
+    battery: settings.showBattery,
+  });
+  // Their sizes are settings, and the page was laid out round them, so the system's text size has no say.
+  const line = (size: number, style?: TextStyle) => ({
+    kind: 'book' as const,
+    allowFontScaling: false,
+    numberOfLines: 1,
+    style: [styles.text, { color: settings.textColor, fontSize: size, lineHeight: size * 1.5 }, style],
+  });
+  const [page, total] = [pageNumber ?? UNKNOWN, totalPages ?? UNKNOWN];
+  return (
+    <>
+      {settings.showTitle && (
+        <View style={[styles.band, styles.header, placed(header)]}>
+          <Words testID="page-title" {...line(settings.titleSize)}>
+            {title}
+          </Words>
+        </View>
+      )}
+      <View style={[styles.band, placed(footer)]}>
+        <View style={styles.corner}>{time && <Words {...line(settings.pageNumSize)}>{time}</Words>}</View>
+        {settings.showPageNumber && (
+          <Words
+            testID="page-number"
+            aria-label={totalPages === null ? t('reader.counting') : t('reader.pageOf', { page, total })}
+            {...line(settings.pageNumSize)}
+          >
+            {`${page} / ${total}`}
+          </Words>
+        )}
+        <View style={styles.corner}>
+          {percent !== null && (
+            <Words
+              aria-label={t('reader.battery', { percent })}
+              {...line(settings.pageNumSize, styles.battery)}
+            >
+              {`${percent}%`}
+            </Words>
+          )}
+        </View>
+      </View>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: {
+    position: 'absolute',
+    flexDirection: 'row',
+    justifyContent: 'center',
+    paddingHorizontal: GAP.x6,
+    pointerEvents: 'none',
+  },
+  header: { alignItems: 'flex-end' },
+  corner: { flex: 1 },
+  text: { opacity: 0.75, flexShrink: 1, fontVariant: ['tabular-nums'] },
+  battery: { textAlign: 'right' },
+});
