@@ -15,16 +15,23 @@ interface Props extends Omit<TappableProps, 'children'> {
   label: string;
   icon?: IconName;
   look?: keyof typeof LOOKS;
+  /** Shares out the width of a row with the buttons beside it. */
+  wide?: boolean;
 }
 
-export function PillButton({ label, icon, look = 'main', style, ...rest }: Props) {
+export function PillButton({ label, icon, look = 'main', wide = false, style, ...rest }: Props) {
   const tones = useTones();
   const { fill, rim, text } = LOOKS[look];
   return (
     <Tappable
       aria-label={label}
       {...rest}
-      style={[styles.pill, { backgroundColor: tones[fill], borderColor: tones[rim] }, style]}
+      style={[
+        styles.pill,
+        wide && styles.wide,
+        { backgroundColor: tones[fill], borderColor: tones[rim] },
+        style,
+      ]}
     >
       {icon && <Icon name={icon} size={18} tone={text} />}
       <Words kind="action" tone={text} style={styles.label}>
@@ -46,5 +53,6 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.round,
     borderWidth: StyleSheet.hairlineWidth,
   },
+  wide: { flexGrow: 1, flexShrink: 1 },
   label: { flexShrink: 1, textAlign: 'center' },
 });

@@ -1,0 +1,5 @@
+import { BookmarksView } from '@/features/bookmarks/views/BookmarksView';
+
+export default function BookmarksRoute() {
+  return <BookmarksView />;
+}

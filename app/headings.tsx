@@ -1,0 +1,5 @@
+import { HeadingsView } from '@/features/headings/views/HeadingsView';
+
+export default function HeadingsRoute() {
+  return <HeadingsView />;
+}

@@ -1,0 +1,5 @@
+import { LibraryView } from '@/features/library/views/LibraryView';
+
+export default function LibraryRoute() {
+  return <LibraryView />;
+}

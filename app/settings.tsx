@@ -1,0 +1,5 @@
+import { PreferencesView } from '@/features/settings/views/PreferencesView';
+
+export default function PreferencesRoute() {
+  return <PreferencesView />;
+}

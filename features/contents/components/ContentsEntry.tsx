@@ -1,0 +1,45 @@
+import { StyleSheet, View } from 'react-native';
+import { openSetEntry } from '@/lib/library/importFiles';
+import type { ContentsRow } from '@/lib/library/setContents';
+import { Icon } from '@/shared/components/Icon';
+import { ReadingProgress } from '@/shared/components/ReadingProgress';
+import { Tappable } from '@/shared/components/Tappable';
+import { Words } from '@/shared/components/Words';
+import { openBook } from '@/shared/opening/openBook';
+import { GAP } from '@/theme/measures';
+import { formatSize } from '../lib/formatSize';
+
+export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow }) {
+  const { path, size, isArchive, work } = row;
+  const unreadIcon = isArchive ? 'archive' : 'file-text';
+  return (
+    <Tappable onPress={() => openBook((options) => openSetEntry(setId, path, options))} style={styles.entry}>
+      <Icon name={work ? 'book-open' : unreadIcon} tone={work ? 'vermilion' : 'inkFaint'} />
+      <View style={styles.about}>
+        <View style={styles.file}>
+          <Words numberOfLines={3} style={styles.path}>
+            {path}
+          </Words>
+          <Words kind="detail" tone="inkQuiet">
+            {formatSize(size)}
+          </Words>
+        </View>
+        {work && (
+          <>
+            <Words kind="book" tone="inkBody" numberOfLines={1}>
+              {work.title}
+            </Words>
+            <ReadingProgress work={work} />
+          </>
+        )}
+      </View>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', alignItems: 'center', gap: GAP.x3, padding: GAP.x4 },
+  about: { flex: 1, gap: 2 },
+  file: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.x2 },
+  path: { flex: 1 },
+});

@@ -1,0 +1,54 @@
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/lib/i18n/strings';
+import { Icon } from '@/shared/components/Icon';
+import { IconButton } from '@/shared/components/IconButton';
+import { Tappable } from '@/shared/components/Tappable';
+import { Words } from '@/shared/components/Words';
+import { GAP } from '@/theme/measures';
+
+interface Props {
+  name: string;
+  detail: string;
+  chosen: boolean;
+  onChoose: () => void;
+  /** The built-in font has none. */
+  onDelete?: () => void;
+}
+
+export function FontEntry({ name, detail, chosen, onChoose, onDelete }: Props) {
+  return (
+    <View style={styles.entry}>
+      <Tappable role="radio" aria-label={name} aria-checked={chosen} onPress={onChoose} style={styles.choice}>
+        <Icon name={chosen ? 'check-circle' : 'circle'} tone={chosen ? 'vermilion' : 'inkFaint'} />
+        <View style={styles.about}>
+          <Words numberOfLines={2}>{name}</Words>
+          <Words kind="detail" tone="inkQuiet">
+            {detail}
+          </Words>
+        </View>
+      </Tappable>
+      {onDelete && (
+        <IconButton
+          icon="trash-2"
+          size={20}
+          tone="inkQuiet"
+          label={t('fonts.deleteNamed', { name })}
+          onPress={onDelete}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: { flexDirection: 'row', paddingRight: GAP.x1 },
+  choice: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.x3,
+    paddingLeft: GAP.x4,
+    paddingVertical: GAP.x3,
+  },
+  about: { flex: 1 },
+});

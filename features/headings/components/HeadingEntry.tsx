@@ -1,0 +1,51 @@
+import { StyleSheet } from 'react-native';
+import type { Heading } from '@/engine/book/reading';
+import { t } from '@/lib/i18n/strings';
+import { Tappable } from '@/shared/components/Tappable';
+import { Words } from '@/shared/components/Words';
+import { GAP } from '@/theme/measures';
+
+interface Props {
+  heading: Heading;
+  /** Null until the page index reaches it. */
+  page: number | null;
+  /** Whether the reader's place is under this heading. */
+  current: boolean;
+  onPress: () => void;
+}
+
+export function HeadingEntry({ heading: { level, text }, page, current, onPress }: Props) {
+  return (
+    <Tappable
+      aria-label={page === null ? text : `${text}, ${t('common.page', { page })}`}
+      accessibilityHint={t(`headings.level${level}`)}
+      aria-selected={current}
+      onPress={onPress}
+      style={[styles.entry, { paddingLeft: GAP.x4 * level }]}
+    >
+      <Words
+        kind="book"
+        tone={current ? 'vermilion' : 'inkStrong'}
+        numberOfLines={3}
+        style={[styles.text, level === 1 && styles.large]}
+      >
+        {text}
+      </Words>
+      <Words kind="detail" tone={current ? 'vermilion' : 'inkQuiet'}>
+        {page ?? '…'}
+      </Words>
+    </Tappable>
+  );
+}
+
+const styles = StyleSheet.create({
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.x3,
+    paddingRight: GAP.x4,
+    paddingVertical: GAP.x3,
+  },
+  text: { flex: 1 },
+  large: { fontWeight: '600' },
+});

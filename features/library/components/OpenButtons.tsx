@@ -1,0 +1,33 @@
+import { pickBookFiles, pickFolder } from '@/lib/device/pickers';
+import { t } from '@/lib/i18n/strings';
+import { importFiles } from '@/lib/library/importFiles';
+import type { PickedFile } from '@/lib/library/pickedFile';
+import { ActionBar } from '@/shared/components/ActionBar';
+import { PillButton } from '@/shared/components/PillButton';
+import { openBook } from '@/shared/opening/openBook';
+import { showRefusal } from '@/shared/opening/openingState';
+
+async function openFrom(pick: () => Promise<PickedFile[] | null>): Promise<void> {
+  const files = await pick().catch(showRefusal);
+  if (files) await openBook((options) => importFiles(files, options));
+}
+
+export function OpenButtons() {
+  return (
+    <ActionBar>
+      <PillButton
+        wide
+        icon="file-text"
+        label={t('library.openFile')}
+        onPress={() => openFrom(pickBookFiles)}
+      />
+      <PillButton
+        wide
+        look="quiet"
+        icon="folder"
+        label={t('library.openFolder')}
+        onPress={() => openFrom(pickFolder)}
+      />
+    </ActionBar>
+  );
+}

@@ -1,0 +1,72 @@
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import type { Reading } from '@/engine/book/reading';
+import { t } from '@/lib/i18n/strings';
+import { useReadingState } from '@/lib/reading/openReading';
+import { InputBox } from '@/shared/components/InputBox';
+import { InputError } from '@/shared/components/InputError';
+import { PillButton } from '@/shared/components/PillButton';
+import { RangeTrack } from '@/shared/components/RangeTrack';
+import { Words } from '@/shared/components/Words';
+import { GAP, THUMB } from '@/theme/measures';
+import { useTones } from '@/theme/tones';
+import { usePageRequest } from './usePageRequest';
+
+/** The field comes first, so that it is what stays in view above the keyboard. */
+export function PageControls({ reading, onArrive }: { reading: Reading; onArrive: () => void }) {
+  const tones = useTones();
+  const { pageNumber, totalPages } = useReadingState(reading);
+  const { typed, status, edit, submit } = usePageRequest(reading, onArrive);
+  const isCounted = pageNumber !== null && totalPages !== null;
+  const place = isCounted
+    ? t('reader.pageOf', { page: pageNumber, total: totalPages })
+    : t('reader.counting');
+
+  return (
+    <View style={styles.controls}>
+      <View style={styles.row}>
+        <Words kind="action" style={styles.place}>
+          {place}
+        </Words>
+        {status === 'waiting' && (
+          <ActivityIndicator aria-label={t('reader.counting')} color={tones.vermilion} />
+        )}
+        <InputBox
+          label={t('overlay.goToPage')}
+          placeholder={t('overlay.goToPage')}
+          value={typed}
+          invalid={status === 'refused'}
+          inputMode="numeric"
+          enterKeyHint="go"
+          onChangeText={edit}
+          onSubmitEditing={submit}
+          style={styles.field}
+        />
+        <PillButton label={t('overlay.go')} onPress={submit} style={styles.go} />
+      </View>
+      {status === 'refused' && totalPages !== null && (
+        <View style={styles.error}>
+          <InputError text={t('overlay.range', { total: totalPages })} />
+        </View>
+      )}
+      <RangeTrack
+        leftward
+        label={t('overlay.page')}
+        value={isCounted ? pageNumber : 1}
+        valueText={place}
+        // A slider needs two ends, even while it is disabled.
+        range={{ min: 1, max: Math.max(2, totalPages ?? 0), step: 1 }}
+        disabled={!isCounted || totalPages === 1}
+        onChange={(page) => reading.goToPage(page)}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { gap: GAP.x1 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.x2 },
+  place: { flex: 1, fontVariant: ['tabular-nums'] },
+  field: { width: '39%', maxWidth: 180 },
+  go: { minHeight: THUMB },
+  error: { alignItems: 'flex-end' },
+});

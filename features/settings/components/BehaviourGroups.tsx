@@ -1,0 +1,38 @@
+import { t } from '@/lib/i18n/strings';
+import type { Settings } from '@/lib/settings/schema';
+import { BrightnessControl } from '@/shared/components/BrightnessControl';
+import { AmountField } from './AmountField';
+import { ChoiceField } from './ChoiceField';
+import { Field } from './Field';
+import { Group } from './Group';
+import { SwitchField } from './SwitchField';
+
+/** How the Reader, the screen and files behave. */
+export function BehaviourGroups({ settings }: { settings: Settings }) {
+  return (
+    <>
+      <Group title={t('settings.group.reading')}>
+        <ChoiceField name="pageTurn" value={settings.pageTurn} />
+        <AmountField name="animSpeedMs" value={settings.animSpeedMs} />
+        <SwitchField name="showImages" value={settings.showImages} />
+        <SwitchField
+          name="restoreOnResume"
+          value={settings.restoreOnResume}
+          hint={t('settings.restoreOnResumeHint')}
+        />
+      </Group>
+      <Group title={t('settings.group.screen')}>
+        <Field label={t('settings.brightness')}>
+          <BrightnessControl />
+        </Field>
+        <SwitchField name="fullScreen" value={settings.fullScreen} />
+        <SwitchField name="keepAwake" value={settings.keepAwake} />
+        <ChoiceField name="rotation" value={settings.rotation} />
+      </Group>
+      <Group title={t('settings.group.files')}>
+        <ChoiceField name="encodingMode" value={settings.encodingMode} />
+        <ChoiceField name="sequenceMode" value={settings.sequenceMode} hint={t('settings.sequenceHint')} />
+      </Group>
+    </>
+  );
+}

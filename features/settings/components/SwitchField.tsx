@@ -1,0 +1,38 @@
+import { memo } from 'react';
+import { Platform, Pressable, Switch } from 'react-native';
+import { t } from '@/lib/i18n/strings';
+import type { Settings } from '@/lib/settings/schema';
+import { useTones } from '@/theme/tones';
+import { commitChange } from '../hooks/useDraft';
+import { Field } from './Field';
+
+interface Props {
+  name: { [K in keyof Settings]: Settings[K] extends boolean ? K : never }[keyof Settings];
+  value: boolean;
+  hint?: string;
+}
+
+/** The whole row takes a tap. Screen readers and the keyboard meet only the switch. */
+export const SwitchField = memo(function SwitchField({ name, value, hint }: Props) {
+  const tones = useTones();
+  const label = t(`settings.${name}`);
+  const toggle = () => commitChange({ [name]: !value });
+  return (
+    <Pressable accessible={false} tabIndex={-1} onPress={toggle}>
+      <Field
+        label={label}
+        hint={hint}
+        beside={
+          <Switch
+            aria-label={label}
+            value={value}
+            onValueChange={toggle}
+            trackColor={{ false: tones.inkFaint, true: tones.vermilion }}
+            thumbColor={tones.knob}
+            {...(Platform.OS === 'web' && { activeThumbColor: tones.knob })}
+          />
+        }
+      />
+    </Pressable>
+  );
+});

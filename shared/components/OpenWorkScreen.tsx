@@ -1,0 +1,25 @@
+import { Redirect } from 'expo-router';
+import type { ReactNode } from 'react';
+import type { Reading } from '@/engine/book/reading';
+import { useWork } from '@/lib/library/works';
+import { useOpenReading } from '@/lib/reading/openReading';
+import { ScreenFrame } from './ScreenFrame';
+import { TitleBar } from './TitleBar';
+
+interface Props {
+  title: string;
+  children: (open: { workId: string; reading: Reading }) => ReactNode;
+}
+
+/** A screen about the work that is open in the Reader beneath it. A reloaded browser tab has none. */
+export function OpenWorkScreen({ title, children }: Props) {
+  const open = useOpenReading();
+  const work = useWork(open?.workId ?? '');
+  if (!open) return <Redirect href="/" />;
+  return (
+    <ScreenFrame>
+      <TitleBar title={title} subtitle={work?.title} />
+      {children(open)}
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,38 @@
+import { FlashList, type FlashListProps } from '@shopify/flash-list';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { GAP } from '@/theme/measures';
+import { Panel } from './Panel';
+
+type Passed = 'ListHeaderComponent' | 'ListFooterComponent' | 'initialScrollIndex';
+
+interface Props<T> extends Pick<FlashListProps<T>, Passed> {
+  items: readonly T[];
+  keyOf: (item: T, index: number) => string;
+  renderRow: (item: T, index: number) => ReactElement;
+}
+
+/** FlashList would otherwise scroll to keep its first row in place, and hide a row that arrives above it. */
+const STAYS_PUT = { disabled: true };
+
+/** A recycled list of any length that looks like one card of rows. */
+export function PanelList<T>({ items, keyOf, renderRow, ...rest }: Props<T>) {
+  return (
+    <FlashList
+      {...rest}
+      data={items}
+      keyExtractor={keyOf}
+      maintainVisibleContentPosition={STAYS_PUT}
+      contentContainerStyle={styles.content}
+      renderItem={({ item, index }) => (
+        <Panel first={index === 0} last={index === items.length - 1}>
+          {renderRow(item, index)}
+        </Panel>
+      )}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: GAP.x4, paddingTop: GAP.x1, paddingBottom: GAP.x4 },
+});
