@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { SETTING_RANGES } from '../lib/settings/schema';
 
 const run = (characters, maxLength) =>

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { annotatedText, pageSize } from '../../test/annotatedText';
 import { pageText, typeset } from '../../test/typeset';
 

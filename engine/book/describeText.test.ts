@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { typeset } from '../../test/typeset';
 import { decoderFor } from '../source/encoding';
 import { describeText } from './describeText';

@@ -1,5 +1,5 @@
 import CRC32 from 'crc-32';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { annotatedText, pageSize } from '../../test/annotatedText';
 import { bookOf, pageText, partsOf, shapeOf, typeset } from '../../test/typeset';
 import { ENGINE_VERSION } from './outline';

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { annotatedText, anyLayout, withoutSpaces } from '../../test/annotatedText';
 import { typeset } from '../../test/typeset';
 import { DEFAULT_SETTINGS } from '../../lib/settings/schema';

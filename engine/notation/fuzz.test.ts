@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { brokenMarkup, pageSize, withoutSpaces } from '../../test/annotatedText';
 import { typeset } from '../../test/typeset';
 

@@ -1,0 +1,112 @@
+import { jisCharacter } from '../engine/notation/gaiji';
+import { Pacer } from '../engine/pacing';
+import { startHeadless } from '../scripts/pages/headless';
+import { DARK, difference, paintedPage, totalInk, withOnly } from '../test/paintedPage';
+import { typeset } from '../test/typeset';
+import { PictureCache } from './pictureCache';
+
+let headless;
+beforeAll(async () => (headless = await startHeadless()));
+
+async function paint(text, options = {}) {
+  const laidOut = await typeset(text, {
+    chars: 4,
+    lines: 1,
+    measure: headless.typefaces.measure,
+    ...options,
+  });
+  return { ...laidOut, ...(await paintedPage(headless, laidOut.pages[0], laidOut.area, options)) };
+}
+
+function png(side, color) {
+  const surface = headless.skia.Surface.Make(side, side);
+  surface.getCanvas().clear(headless.skia.Color(color));
+  return surface.makeImageSnapshot().encodeToBytes();
+}
+
+test('the spare font is loaded only for a character that needs it', async () => {
+  const { typefaces } = await startHeadless();
+  expect(typefaces.prepare([...'吾輩は猫、a'])).toBeNull();
+  expect(typefaces.faceOf('≒', false)).toBeNull();
+  await typefaces.prepare(['≒']);
+  expect(typefaces.faceOf('≒', false)).not.toBeNull();
+});
+
+test('all 11,233 characters of JIS X 0213 have a glyph', async () => {
+  const codes = Array.from({ length: 2 * 94 * 94 }, (_, i) => [
+    1 + Math.floor(i / 94 / 94),
+    1 + (Math.floor(i / 94) % 94),
+    1 + (i % 94),
+  ]);
+  const characters = codes.map((code) => jisCharacter(...code)).filter(Boolean);
+  await headless.typefaces.prepare([...new Set(characters.join(''))]);
+  expect(characters).toHaveLength(11_233);
+  expect(characters.filter((character) => !headless.typefaces.faceOf(character, false))).toEqual([]);
+});
+
+test('a character in no font is known to be undrawable', async () => {
+  expect(await headless.typefaces.canDraw('\u{2d000}')).toBe(false);
+  expect(await headless.typefaces.canDraw('≒')).toBe(true);
+});
+
+test('a character from the spare font is drawn in the body and in a reading', async () => {
+  const [spare, missing] = [await paint('｜≒《≒》'), await paint('｜\u{2d000}《\u{2d000}》')];
+  for (const part of ['glyphs', 'rubies']) {
+    const [a, b] = await Promise.all(
+      [spare, missing].map(({ pages, area }) => paintedPage(headless, withOnly(pages[0], part), area)),
+    );
+    expect(totalInk(a)).toBeGreaterThan(10);
+    expect(difference(a, b)).toBeGreaterThan(totalInk(a));
+  }
+});
+
+test('punctuation and small kana take their vertical forms', async () => {
+  const shapeOf = async (text) => {
+    const { bounds, glyphs } = await paint(text);
+    const { left, top, right, bottom } = bounds();
+    const [x, y] = [(left + right) / 2 - glyphs[0].x, (top + bottom) / 2 - glyphs[0].y - 9];
+    return { isTall: bottom - top > right - left, isRight: x > 1, isHigh: y < -1 };
+  };
+  expect(await shapeOf('。')).toMatchObject({ isRight: true, isHigh: true });
+  expect(await shapeOf('っ')).toMatchObject({ isRight: true });
+  expect(await shapeOf('（')).toMatchObject({ isTall: false, isHigh: false });
+  for (const text of ['ー', '〜', '…', 'mmm'])
+    expect([text, (await shapeOf(text)).isTall]).toEqual([text, true]);
+});
+
+test('two dashes are one unbroken rule, even with spacing', async () => {
+  const { glyphs, inkAt } = await paint('――', { charSpacing: 0.5 });
+  for (let y = glyphs[0].y + 2; y < glyphs[1].y + 16; y += 0.5)
+    expect(inkAt(glyphs[0].x, y)).toBeGreaterThan(0.9);
+});
+
+test('tate-chu-yoko is condensed into its cell', async () => {
+  const { left, right } = (await paint('1945［＃「1945」は縦中横］')).bounds();
+  expect(right - left).toBeGreaterThan(15);
+  expect(right - left).toBeLessThan(18.5);
+});
+
+test.each(['国', '「'])('bold adds ink to %s', async (text) => {
+  expect(totalInk(await paint(text, { bold: true }))).toBeGreaterThan(1.3 * totalInk(await paint(text)));
+});
+
+test('a transparent drawing gets a light ground on a dark page, and a damaged one the placeholder', async () => {
+  const size = { width: 100, height: 100 };
+  const pictures = {
+    'clear.png': { ...size, bytes: png(100, 'transparent') },
+    'bad.png': { ...size, bytes: new Uint8Array(9) },
+  };
+  const options = { ...DARK, pictures, chars: 8, lines: 4 };
+  const clear = await paint('［＃（clear.png）入る］', options);
+  expect(clear.inkAt(clear.area.width / 2, clear.area.height / 2)).toBeGreaterThan(0.8);
+  const { left, top, right, bottom } = (await paint('［＃（bad.png）入る］', options)).bounds();
+  expect([right - left < 20, bottom - top > 50]).toEqual([true, true]);
+});
+
+test('the picture cache lets go of those used longest ago', async () => {
+  const cache = new PictureCache(headless.skia, new Pacer());
+  const bytes = png(4, 'red');
+  const files = Array.from({ length: 100 }, (_, i) => ({ name: `${i}`, read: async () => bytes }));
+  for (const file of files) await cache.prepare([file]);
+  expect([cache.get(files[0]), cache.get(files[99]).width()]).toEqual([undefined, 4]);
+});
