@@ -2,7 +2,7 @@ import { INLINE_PICTURE, isSideways, PICTURE } from '../notation/charClasses';
 import { textOf, type PictureRef } from '../notation/section';
 import type { PictureFile, PictureSize } from '../source/textPart';
 import type { PageGeometry } from './geometry';
-import { glyphForm } from './glyphForm';
+import { closeGaps, glyphForm } from './glyphForm';
 import { cellTop, justify, type Cell } from './justify';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
@@ -45,11 +45,7 @@ function glyphsOf({ section, metrics }: LineBreaker, cells: Cell[], x: number): 
       bold: Boolean(section.layers.heading?.[cell.unit]),
     };
   });
-  // A dash runs on into the next, across any spacing.
-  glyphs.forEach((glyph, i) => {
-    if (glyph.form === 'rule' && glyphs[i + 1]?.form === 'rule') glyph.length = glyphs[i + 1].y - glyph.y;
-  });
-  return glyphs;
+  return closeGaps(glyphs);
 }
 
 /** How far the rows move left to centre those after ページの左右中央, in lines. */

@@ -6,7 +6,7 @@ import {
   TATE_CHU_YOKO,
   TRAILING_KANA,
 } from '../notation/charClasses';
-import type { GlyphForm } from './page';
+import type { Glyph, GlyphForm } from './page';
 
 /** The rest of Vertical_Orientation's Tu and Tr, whose glyphs change in vertical text. */
 const OTHER_VERTICAL = /[〜～〰゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
@@ -18,4 +18,18 @@ export function glyphForm(text: string, kind: number): GlyphForm {
   const changes =
     isPunctuation(kind) || kind === TRAILING_KANA || kind === LEADER || OTHER_VERTICAL.test(text);
   return changes ? 'vertical' : 'upright';
+}
+
+/** A dash runs on into the next, and the halves of a くの字点 meet, across any spacing. */
+export function closeGaps(glyphs: Glyph[]): Glyph[] {
+  for (let i = 1; i < glyphs.length; i++) {
+    const [above, below] = [glyphs[i - 1], glyphs[i]];
+    const gap = below.y - above.y - above.length;
+    if (above.form === 'rule' && below.form === 'rule') above.length += gap;
+    else if (below.text === '〵' && (above.text === '〳' || above.text === '〴')) {
+      above.y += gap / 2;
+      below.y -= gap / 2;
+    }
+  }
+  return glyphs;
 }

@@ -1,6 +1,6 @@
 import { CLASS_OF, isSideways, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
 import { textOf } from '../notation/section';
-import { glyphForm } from './glyphForm';
+import { closeGaps, glyphForm } from './glyphForm';
 import type { Cell } from './justify';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
@@ -74,7 +74,7 @@ function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number,
     top += advance * scale + gap;
     return { text, form: glyphForm(text, kind), x: x + (bodySize + size) / 2, y, length, size, bold: false };
   });
-  return { base: textOf(section.units, from, to), reading, glyphs };
+  return { base: textOf(section.units, from, to), reading, glyphs: closeGaps(glyphs) };
 }
 
 /** The readings of a justified line whose middle is at `x`. */

@@ -52,6 +52,13 @@ test('cells take their form from their vertical orientation', async () => {
   );
 });
 
+test('the halves of a くの字点 meet, in spaced text and in a spread reading', async () => {
+  const { lines } = await typeset('いろ／＼の｜七日七日《なぬか／＼》', { charSpacing: 0.5 });
+  for (const glyphs of [lines[0].glyphs.slice(2, 4), lines[0].rubies[0].glyphs.slice(-2)]) {
+    expect(glyphs[0].y + glyphs[0].length).toBeCloseTo(glyphs[1].y);
+  }
+});
+
 describe('readings', () => {
   const readingOf = (line, i = 0) => line.rubies[i].glyphs;
 

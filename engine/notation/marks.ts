@@ -5,7 +5,8 @@ import { nearestMatches } from './nearestMatches';
 import type { TextBuffer } from './textBuffer';
 
 const BLOCK_LINES = 200;
-const CLOSER_REACH = 8;
+/** More open ranges than this in one layer are a slip, and would make the work grow with their square. */
+const MOST_OPEN = 8;
 
 /** A styled range, in source offsets, which stay true when empty lines are dropped from the buffer. */
 export interface Mark {
@@ -68,14 +69,16 @@ export class Marks {
     this.openedOnLine.push(mark);
     const stack = this.stacks.get(style.layer) ?? [];
     this.stacks.set(style.layer, stack);
-    stack.push(mark);
+    if (stack.push(mark) <= MOST_OPEN) return;
+    const oldest = stack.shift()!;
+    if (oldest.end === oldest.start) Object.assign(oldest, { end: offset, isOpen: false });
   }
 
   close(style: Style, offset: number): void {
     const stack = this.dropExpired(this.stacks.get(style.layer) ?? []);
     // Ranges of two kinds may cross, so the closer looks for its own kind before it takes the innermost.
     let index = stack.length - 1;
-    for (let i = index; i >= 0 && i >= stack.length - CLOSER_REACH; i--) {
+    for (let i = index; i >= 0; i--) {
       if (stack[i].style.value !== style.value || stack[i].lastLine < this.line) continue;
       index = i;
       break;
