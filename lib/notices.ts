@@ -1,4 +1,5 @@
-import { Observable, useObserved } from './observable';
+import { useSyncExternalStore } from 'react';
+import { Observable } from './observable';
 
 /** Each is the key of a message under `notice` in the strings. */
 export type NoticeKey =
@@ -38,5 +39,5 @@ export function currentNotice(): Notice | null {
 
 /** The notice to show now. */
 export function useNotice(): Notice | null {
-  return useObserved(waiting)[0] ?? null;
+  return useSyncExternalStore(waiting.subscribe, currentNotice);
 }

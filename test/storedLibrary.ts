@@ -16,19 +16,19 @@ export const pickOf = (files: Record<string, string | Uint8Array>) =>
 export async function launch() {
   jest.resetModules();
   const lib = {
-    ...require('@/lib/bookmarks/store'),
-    ...require('@/lib/files/workCache'),
-    ...require('@/lib/fonts/linkedFolder'),
-    ...require('@/lib/fonts/store'),
-    ...require('@/lib/library/backgroundCopy'),
-    ...require('@/lib/library/importFiles'),
-    ...require('@/lib/library/loadParts'),
-    ...require('@/lib/library/works'),
-    ...require('@/lib/notices'),
-    ...require('@/lib/settings/background'),
-    ...require('@/lib/settings/store'),
-    ...require('@/lib/storedData'),
-    ...require('@/engine/pacing'),
+    ...jest.requireActual('@/lib/bookmarks/store'),
+    ...jest.requireActual('@/lib/files/workCache'),
+    ...jest.requireActual('@/lib/fonts/linkedFolder'),
+    ...jest.requireActual('@/lib/fonts/store'),
+    ...jest.requireActual('@/lib/library/backgroundCopy'),
+    ...jest.requireActual('@/lib/library/importFiles'),
+    ...jest.requireActual('@/lib/library/loadParts'),
+    ...jest.requireActual('@/lib/library/works'),
+    ...jest.requireActual('@/lib/notices'),
+    ...jest.requireActual('@/lib/settings/background'),
+    ...jest.requireActual('@/lib/settings/store'),
+    ...jest.requireActual('@/lib/storedData'),
+    ...jest.requireActual('@/engine/pacing'),
   };
   await (
     await lib.loadStoredData()

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bytesOf, fileOf, pngHeader } from '../../test/sourceFiles';
 import { Pacer } from '../pacing';
 import { looseSet } from './fileSet';

@@ -52,7 +52,7 @@ test('a font whose file is gone cannot be read, and leaves the list', async () =
 describe('a linked folder', () => {
   beforeEach(async () => {
     device.files.set(`${FOLDER}/a.ttf`, fontBytes('a')).set(`${FOLDER}/fake.ttf`, bytesOf('words'));
-    require('expo-file-system').Directory.pickDirectoryAsync.mockResolvedValueOnce({ uri: FOLDER });
+    jest.requireMock('expo-file-system').Directory.pickDirectoryAsync.mockResolvedValueOnce({ uri: FOLDER });
     await app.linkFontFolder();
   });
 

@@ -112,7 +112,7 @@ describe('an archive', () => {
   });
 
   test('has its entry inflated once between the import and the Reader', async () => {
-    const push = jest.spyOn(require('fflate').Inflate.prototype, 'push');
+    const push = jest.spyOn(jest.requireActual('fflate').Inflate.prototype, 'push');
     const { workId } = await app.open(archive(), 'sea.txt');
     expect(await app.texts(workId)).toEqual(['海。']);
     expect(push).toHaveBeenCalledTimes(1);

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { zipOf } from '@/test/sourceFiles';
 import { device, launch, picked, pickOf } from '@/test/storedLibrary';
 

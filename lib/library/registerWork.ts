@@ -95,8 +95,8 @@ async function reopenWork(incoming: Incoming, known: KnownWork, pacer: Pacer): P
     handOverParts(workId, null);
     return { kind: 'work', workId };
   }
-  // Storage may hold pictures and members that this pick lacks. An archive is always whole.
-  handOverParts(workId, source && !incoming.set.archive ? null : incoming.parts);
+  // A list of loose files may hold pictures and members that this pick lacks.
+  handOverParts(workId, source?.sequenceGroup && !incoming.set.archive ? null : incoming.parts);
   return { kind: 'work', workId, startAt: startFor(incoming, (moved || before).lastCharOffset) };
 }
 

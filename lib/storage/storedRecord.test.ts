@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { device, launch, picked } from '@/test/storedLibrary';
 
 const dataOf = (key: string) => JSON.parse(device.values.get(key)).data;

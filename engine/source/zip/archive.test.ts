@@ -153,6 +153,11 @@ describe('refusals', () => {
     ['no text', zipOf({ 'fig.png': 'x' }), undefined],
     ['an inner archive', zipOf({ 'in.zip': whole }), 'nestedArchive'],
     ['a missing end', whole.subarray(0, -9), 'damaged'],
+    [
+      'a missing end after an inner archive',
+      zipOf({ 'in.zip': whole }, { level: 0 }).subarray(0, -9),
+      'damaged',
+    ],
     ['a name but nothing else of an archive', bytesOf('plain words'), 'damaged'],
     ['a broken only record', withField(whole, 'signature', 0), 'damaged'],
     ['a wrong CRC', withField(whole, 'crc', 1), 'damaged'],

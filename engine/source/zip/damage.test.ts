@@ -1,5 +1,5 @@
 import { readdirSync, readFileSync } from 'node:fs';
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 import { bytesOf, fileOf, noise, pngHeader, zipOf } from '../../../test/sourceFiles';
 import { Pacer } from '../../pacing';
 import { Refusal } from '../../refusal';

@@ -1,4 +1,4 @@
-import { viewOfBytes, type SourceFile } from '../sourceFile';
+import { startsWithBytes, viewOfBytes, type SourceFile } from '../sourceFile';
 import { archiveRefusal } from './faults';
 
 const END = { signature: 0x06054b50, bytes: 22 };
@@ -45,6 +45,7 @@ export async function locateDirectory(file: SourceFile): Promise<DirectorySpan> 
     if (span) spans.push(span);
   }
   // A comment may hold what looks like an end record, so a shifted one counts only when no exact one does.
-  if (spans.length === 0) throw archiveRefusal('damaged');
+  // If what precedes it is an archive too, that one has lost its end, and this is only one of its entries.
+  if (spans.length === 0 || startsWithBytes(await file.read(0, 2), 'PK')) throw archiveRefusal('damaged');
   return spans[0];
 }
