@@ -11,4 +11,10 @@ fs.copyFileSync(
   path.join(__dirname, '..', 'public', 'canvaskit.wasm'),
 );
 
+// Prebuild copies expo, react and react-native into `dependencies`, which the installed command keeps empty.
+if (process.argv[2] === 'prebuild') {
+  const manifest = fs.readFileSync('package.json');
+  process.on('exit', () => fs.writeFileSync('package.json', manifest));
+}
+
 require('expo/bin/cli');

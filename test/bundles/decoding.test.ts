@@ -18,6 +18,7 @@ const phone: Record<string, any> = { TextDecoder: Utf8OnlyDecoder, TextEncoder }
 beforeAll(() => {
   const entry = join(PROJECT, 'test', 'bundles', 'decodingEntry.ts');
   runExpo(
+    PROJECT,
     'export:embed',
     '--platform=android',
     '--dev=false',

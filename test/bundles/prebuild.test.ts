@@ -11,7 +11,7 @@ const INTERNET = 'android.permission.INTERNET';
 const read = (path: string) => readFileSync(join(copy, path), 'utf8');
 const manifestOf = (variant: string) => join(copy, 'android/app/src', variant, 'AndroidManifest.xml');
 const parseManifest = AndroidConfig.Manifest.readAndroidManifestAsync;
-const prebuild = (...flags: string[]) => runExpo('prebuild', copy, '--no-install', ...flags);
+const prebuild = (...flags: string[]) => runExpo(copy, 'prebuild', '--no-install', ...flags);
 
 /** The manifests of the installed native libraries, which Gradle merges with ours. */
 function libraryManifests(): string[] {
@@ -41,6 +41,10 @@ beforeAll(() => {
   }
   symlinkSync(MODULES, join(copy, 'node_modules'), 'junction');
   prebuild();
+});
+
+test('prebuild leaves package.json as it was', () => {
+  expect(JSON.parse(read('package.json'))).not.toHaveProperty('dependencies');
 });
 
 describe('Android', () => {
