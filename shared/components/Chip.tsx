@@ -9,18 +9,21 @@ interface Props extends Omit<TappableProps, 'children'> {
   chosen: boolean;
 }
 
-/** One option, filled while it is the chosen one. */
+/** One option, ringed in the accent while it is the chosen one. */
 export function Chip({ label, chosen, style, ...rest }: Props) {
   const tones = useTones();
+  const colors = chosen
+    ? { borderColor: tones.vermilion }
+    : { borderColor: tones.well, backgroundColor: tones.well };
   return (
     <Tappable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
       {...rest}
-      style={[styles.chip, { backgroundColor: chosen ? tones.inkStrong : tones.well }, style]}
+      style={[styles.chip, colors, style]}
     >
-      <Words kind="action" tone={chosen ? 'onFill' : 'inkBody'}>
+      <Words kind="action" tone={chosen ? 'vermilion' : 'inkBody'}>
         {label}
       </Words>
     </Tappable>
@@ -32,6 +35,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: GAP.x3,
+    borderWidth: 2,
     borderRadius: CORNER.round,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme/measures';
 import { Icon, type IconName } from './Icon';
 import { Words } from './Words';
@@ -18,7 +18,11 @@ interface Props {
 export function Message({ figure, title, hint, children }: Props) {
   return (
     <ScrollView contentContainerStyle={styles.message}>
-      {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
+      {!!figure && (
+        <View style={styles.figure}>
+          {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
+        </View>
+      )}
       <Words kind="title" role="status" style={styles.centred}>
         {title}
       </Words>
@@ -33,6 +37,14 @@ export function Message({ figure, title, hint, children }: Props) {
 }
 
 const styles = StyleSheet.create({
-  message: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: GAP.x3, padding: GAP.x6 },
+  message: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: GAP.x3,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x2,
+  },
+  figure: { marginBottom: GAP.x1 },
   centred: { maxWidth: 420, textAlign: 'center' },
 });

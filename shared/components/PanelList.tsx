@@ -1,6 +1,6 @@
 import { FlashList, type FlashListProps } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GAP } from '@/theme/measures';
 import { Panel } from './Panel';
 
@@ -15,21 +15,32 @@ interface Props<T> extends Pick<FlashListProps<T>, Passed> {
 /** FlashList would otherwise scroll to keep its first row in place, and hide a row that arrives above it. */
 const STAYS_PUT = { disabled: true };
 
+/** In a browser the router hides a covered screen with `display: none`, and its list would lose its place. */
+const KEEP_COVERED_LAYOUT = Platform.OS === 'web' && (
+  <style href="panel-list" precedence="default">
+    {'[aria-hidden=true]:has([data-testid=panel-list]) { display: flex !important; visibility: hidden }'}
+  </style>
+);
+
 /** A recycled list of any length that looks like one card of rows. */
 export function PanelList<T>({ items, keyOf, renderRow, ...rest }: Props<T>) {
   return (
-    <FlashList
-      {...rest}
-      data={items}
-      keyExtractor={keyOf}
-      maintainVisibleContentPosition={STAYS_PUT}
-      contentContainerStyle={styles.content}
-      renderItem={({ item, index }) => (
-        <Panel first={index === 0} last={index === items.length - 1}>
-          {renderRow(item, index)}
-        </Panel>
-      )}
-    />
+    <>
+      {KEEP_COVERED_LAYOUT}
+      <FlashList
+        testID="panel-list"
+        {...rest}
+        data={items}
+        keyExtractor={keyOf}
+        maintainVisibleContentPosition={STAYS_PUT}
+        contentContainerStyle={styles.content}
+        renderItem={({ item, index }) => (
+          <Panel first={index === 0} last={index === items.length - 1}>
+            {renderRow(item, index)}
+          </Panel>
+        )}
+      />
+    </>
   );
 }
 

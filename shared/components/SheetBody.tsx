@@ -1,5 +1,5 @@
 import { useEffect, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -34,6 +34,8 @@ export function SheetBody({ children, onDismiss }: Props) {
 
   return (
     <View style={[styles.place, { paddingLeft: insets.left, paddingRight: insets.right }]}>
+      {/* On a wide screen there is room to tap outside on both sides of the sheet. */}
+      <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       <Animated.View
         style={[styles.sheet, { backgroundColor: tones.surface, borderColor: tones.edge }, dropStyle]}
       >
@@ -55,7 +57,7 @@ export function SheetBody({ children, onDismiss }: Props) {
 }
 
 const styles = StyleSheet.create({
-  place: { flexShrink: 1, alignItems: 'center', pointerEvents: 'box-none' },
+  place: { flexShrink: 1, alignItems: 'center' },
   sheet: {
     flexShrink: 1,
     width: '100%',

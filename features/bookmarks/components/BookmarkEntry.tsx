@@ -22,34 +22,36 @@ export function BookmarkEntry({ bookmark, page, onOpen, onRename, onDelete }: Pr
   const label = bookmark.label || (auto ? t('bookmarks.auto') : '');
   return (
     <SwipeAway id={id} onSwipedAway={onDelete}>
-      <Tappable
-        onPress={onOpen}
-        onLongPress={onRename}
-        accessibilityActions={[
-          { name: 'rename', label: t('bookmarks.rename') },
-          { name: 'delete', label: t('common.delete') },
-        ]}
-        onAccessibilityAction={({ nativeEvent }) =>
-          nativeEvent.actionName === 'rename' ? onRename() : onDelete()
-        }
-        style={styles.entry}
-      >
-        <Icon name={auto ? 'clock' : 'bookmark'} tone={auto ? 'inkFaint' : 'vermilion'} />
-        <View style={styles.about}>
-          {!!label && <Words kind="action">{label}</Words>}
-          <Words kind="book" tone={snippet ? 'inkStrong' : 'inkQuiet'}>
-            {snippet || t('reader.blankPage')}
-          </Words>
-          <View style={styles.details}>
-            <Words kind="detail" tone="inkBody">
-              {t('common.page', { page: page ?? '…' })}
+      {(isAtRest) => (
+        <Tappable
+          onPress={() => isAtRest() && onOpen()}
+          onLongPress={onRename}
+          accessibilityActions={[
+            { name: 'rename', label: t('bookmarks.rename') },
+            { name: 'delete', label: t('common.delete') },
+          ]}
+          onAccessibilityAction={({ nativeEvent }) =>
+            nativeEvent.actionName === 'rename' ? onRename() : onDelete()
+          }
+          style={styles.entry}
+        >
+          <Icon name={auto ? 'clock' : 'bookmark'} tone={auto ? 'inkFaint' : 'vermilion'} />
+          <View style={styles.about}>
+            {!!label && <Words kind="action">{label}</Words>}
+            <Words kind="book" tone={snippet ? 'inkStrong' : 'inkQuiet'}>
+              {snippet || t('reader.blankPage')}
             </Words>
-            <Words kind="detail" tone="inkQuiet">
-              {formatMoment(createdAt)}
-            </Words>
+            <View style={styles.details}>
+              <Words kind="detail" tone="inkBody">
+                {t('common.page', { page: page ?? '…' })}
+              </Words>
+              <Words kind="detail" tone="inkQuiet">
+                {formatMoment(createdAt)}
+              </Words>
+            </View>
           </View>
-        </View>
-      </Tappable>
+        </Tappable>
+      )}
     </SwipeAway>
   );
 }

@@ -14,7 +14,8 @@ interface Props {
   /** A recycled row comes back with another id, and must not come back swiped. */
   id: string;
   onSwipedAway: () => void;
-  children: ReactNode;
+  /** A browser ends a mouse drag with a click, which the row can tell from a tap by `isAtRest`. */
+  children: (isAtRest: () => boolean) => ReactNode;
 }
 
 /** A row that is deleted by pulling it to the left. */
@@ -45,7 +46,9 @@ export function SwipeAway({ id, onSwipedAway, children }: Props) {
         >
           <Icon name="trash-2" tone="onFill" />
         </Animated.View>
-        <Animated.View style={[{ backgroundColor: tones.surface }, shiftStyle]}>{children}</Animated.View>
+        <Animated.View style={[{ backgroundColor: tones.surface }, shiftStyle]}>
+          {children(() => shift.get() === 0)}
+        </Animated.View>
       </View>
     </GestureDetector>
   );

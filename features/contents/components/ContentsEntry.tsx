@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { baseNameOf, folderOf } from '@/engine/source/paths';
 import { openSetEntry } from '@/lib/library/importFiles';
 import type { ContentsRow } from '@/lib/library/setContents';
 import { Icon } from '@/shared/components/Icon';
@@ -11,15 +12,19 @@ import { formatSize } from '../lib/formatSize';
 
 export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow }) {
   const { path, size, isArchive, work } = row;
+  const folder = folderOf(path);
   const unreadIcon = isArchive ? 'archive' : 'file-text';
   return (
     <Tappable onPress={() => openBook((options) => openSetEntry(setId, path, options))} style={styles.entry}>
       <Icon name={work ? 'book-open' : unreadIcon} tone={work ? 'vermilion' : 'inkFaint'} />
       <View style={styles.about}>
-        <View style={styles.file}>
-          <Words numberOfLines={3} style={styles.path}>
-            {path}
+        {!!folder && (
+          <Words kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="head">
+            {folder}
           </Words>
+        )}
+        <View style={styles.file}>
+          <Words style={styles.name}>{baseNameOf(path)}</Words>
           <Words kind="detail" tone="inkQuiet">
             {formatSize(size)}
           </Words>
@@ -38,8 +43,15 @@ export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow 
 }
 
 const styles = StyleSheet.create({
-  entry: { flexDirection: 'row', alignItems: 'center', gap: GAP.x3, padding: GAP.x4 },
+  entry: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: GAP.x3,
+    minHeight: 56,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x3,
+  },
   about: { flex: 1, gap: 2 },
   file: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.x2 },
-  path: { flex: 1 },
+  name: { flex: 1 },
 });

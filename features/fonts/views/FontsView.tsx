@@ -1,6 +1,6 @@
+import { PreviewedScreen } from '@/features/settings/components/PreviewedScreen';
 import { t } from '@/lib/i18n/strings';
 import { useSettings } from '@/lib/settings/store';
-import { PreviewedScreen } from '@/shared/components/PreviewedScreen';
 import { AddFontButtons } from '../components/AddFontButtons';
 import { FontList } from '../components/FontList';
 

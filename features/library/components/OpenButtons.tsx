@@ -1,3 +1,4 @@
+import { useWindowDimensions } from 'react-native';
 import { pickBookFiles, pickFolder } from '@/lib/device/pickers';
 import { t } from '@/lib/i18n/strings';
 import { importFiles } from '@/lib/library/importFiles';
@@ -7,24 +8,28 @@ import { PillButton } from '@/shared/components/PillButton';
 import { openBook } from '@/shared/opening/openBook';
 import { showRefusal } from '@/shared/opening/openingState';
 
+/** On a narrower screen the icons would push the buttons onto two lines. */
+const WIDTH_FOR_ICONS = 375;
+
 async function openFrom(pick: () => Promise<PickedFile[] | null>): Promise<void> {
   const files = await pick().catch(showRefusal);
   if (files) await openBook((options) => importFiles(files, options));
 }
 
 export function OpenButtons() {
+  const hasIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
   return (
     <ActionBar>
       <PillButton
         wide
-        icon="file-text"
+        icon={hasIcons ? 'file-text' : undefined}
         label={t('library.openFile')}
         onPress={() => openFrom(pickBookFiles)}
       />
       <PillButton
         wide
         look="quiet"
-        icon="folder"
+        icon={hasIcons ? 'folder' : undefined}
         label={t('library.openFolder')}
         onPress={() => openFrom(pickFolder)}
       />

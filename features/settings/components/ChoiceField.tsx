@@ -36,6 +36,6 @@ export const ChoiceField = memo(function ChoiceField({ name, value, hint }: Prop
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2 },
-  third: { flexGrow: 1, minWidth: '22%' },
-  half: { flexGrow: 1, minWidth: '48%' },
+  third: { flexGrow: 1, minWidth: '22%', paddingHorizontal: GAP.x2 },
+  half: { flexGrow: 1, minWidth: '48%', paddingHorizontal: GAP.x2 },
 });

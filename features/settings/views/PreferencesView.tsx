@@ -1,9 +1,9 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { PreviewedScreen } from '@/shared/components/PreviewedScreen';
 import { GAP } from '@/theme/measures';
 import { AppearanceGroups } from '../components/AppearanceGroups';
 import { BehaviourGroups } from '../components/BehaviourGroups';
+import { PreviewedScreen } from '../components/PreviewedScreen';
 import { useDraft } from '../hooks/useDraft';
 
 export function PreferencesView() {

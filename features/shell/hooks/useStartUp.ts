@@ -1,18 +1,26 @@
 import Feather from '@expo/vector-icons/Feather';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
+import { warmUpReading } from '@/lib/reading/warmUp';
 import { loadStoredData } from '@/lib/storedData';
 
 void preventAutoHideAsync();
+
+/** Once in a run: the shell mounts again after a crash, perhaps while a file is being copied in. */
+let loading: Promise<unknown> | undefined;
 
 /** Holds the splash until the stored data and the icons are in. A failure of either never holds it longer. */
 export function useStartUp(): boolean {
   const [isReady, setIsReady] = useState(false);
   useEffect(() => {
-    void Promise.allSettled([loadStoredData(), Feather.loadFont()]).then(() => setIsReady(true));
+    loading ??= Promise.allSettled([loadStoredData(), Feather.loadFont()]);
+    void loading.then(() => setIsReady(true));
   }, []);
   useEffect(() => {
-    if (isReady) hide();
+    if (!isReady) return;
+    hide();
+    // A font that fails here fails again in the Reader, which says so.
+    warmUpReading().catch(() => undefined);
   }, [isReady]);
   return isReady;
 }

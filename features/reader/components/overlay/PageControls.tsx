@@ -25,7 +25,7 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
     <View style={styles.controls}>
       <View style={styles.row}>
         <Words kind="action" style={styles.place}>
-          {place}
+          {isCounted ? t('overlay.place', { page: pageNumber, total: totalPages }) : place}
         </Words>
         {status === 'waiting' && (
           <ActivityIndicator aria-label={t('reader.counting')} color={tones.vermilion} />

@@ -1,23 +1,14 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
-import { PagePreview } from '@/shared/page/PagePreview';
+import { Panel } from '@/shared/components/Panel';
+import { ScreenFrame } from '@/shared/components/ScreenFrame';
+import { TitleBar } from '@/shared/components/TitleBar';
 import { GAP } from '@/theme/measures';
-import { Panel } from './Panel';
-import { ScreenFrame } from './ScreenFrame';
-import { TitleBar } from './TitleBar';
+import { SamplePage } from './SamplePage';
 
-/** The opening of Sōseki's 吾輩は猫である, after a line that shows digits and dots. */
-const SAMPLE = [
-  '第12話　猫［＃「猫」に傍点］',
-  '　吾輩《わがはい》は猫である。名前はまだ無い。',
-  '　どこで生れたかとんと見当《けんとう》がつかぬ。何でも薄暗いじめじめした所でニャーニャー泣いていた事だけは記憶している。' +
-    '吾輩はここで始めて人間というものを見た。しかもあとで聞くとそれは書生という人間中で一番｜獰悪《どうあく》な種族であったそうだ。',
-].join('\n');
-
-const SHARE_OF_HEIGHT = 0.29;
+const SHARE_OF_HEIGHT = 0.33;
 /** The title bar, and a gap under the preview. */
 const SURROUND_HEIGHT = 72;
 
@@ -37,13 +28,8 @@ export function PreviewedScreen({ title, settings, children }: Props) {
     <ScreenFrame wide={isBeside}>
       <TitleBar title={title} />
       <View style={[styles.fill, isBeside && styles.sideBySide]}>
-        <Panel
-          accessible
-          role="img"
-          aria-label={t('settings.preview')}
-          style={isBeside ? styles.beside : styles.above}
-        >
-          <PagePreview settings={settings} text={SAMPLE} height={Math.round(previewHeight)} />
+        <Panel style={isBeside ? styles.beside : styles.above}>
+          <SamplePage settings={settings} height={Math.round(previewHeight)} />
         </Panel>
         <View style={styles.fill}>{children}</View>
       </View>
