@@ -1,7 +1,7 @@
 import Feather from '@expo/vector-icons/Feather';
 import { hide, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, useState } from 'react';
-import { warmUpReading } from '@/lib/reading/warmUp';
+import { warmUpSoon } from '@/features/reader/lib/warmUp';
 import { loadStoredData } from '@/lib/storedData';
 
 void preventAutoHideAsync();
@@ -19,8 +19,7 @@ export function useStartUp(): boolean {
   useEffect(() => {
     if (!isReady) return;
     hide();
-    // A font that fails here fails again in the Reader, which says so.
-    warmUpReading().catch(() => undefined);
+    return warmUpSoon();
   }, [isReady]);
   return isReady;
 }
