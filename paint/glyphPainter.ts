@@ -1,15 +1,14 @@
-import type { SkCanvas, SkParagraph, SkPoint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
 import type { Glyph } from '../engine/layout/page';
 import { ASCENT, REFERENCE_SIZE, type Face } from './face';
 import type { Pens } from './pens';
-import type { Typefaces } from './typefaces';
+import { firstCodePoint, type Typefaces } from './typefaces';
 
 /** In em. */
 const RULE_WIDTH = 0.045;
 const RULE_END_GAP = 0.05;
 /** How far the baseline lies from the middle of the em box. */
 const BASELINE = ASCENT - 0.5;
-const SHAPED_LIMIT = 1000;
 
 interface Batch {
   face: Face;
@@ -20,19 +19,8 @@ interface Batch {
   points: SkPoint[];
 }
 
-interface Shaped {
-  passes: SkParagraph[];
-  width: number;
-  baseline: number;
-}
-
-export const firstCodePoint = (text: string): string =>
-  text.length === 1 ? text : String.fromCodePoint(text.codePointAt(0)!);
-
 /** Draws a page's characters: plain ones in a few batches, and the rest shaped one by one. */
 export class GlyphPainter {
-  private readonly shaped = new Map<string, Shaped>();
-
   constructor(
     private readonly typefaces: Typefaces,
     private readonly pens: Pens,
@@ -98,7 +86,12 @@ export class GlyphPainter {
   /** Centred in its box, and condensed if it is wider. */
   private paintShaped(canvas: SkCanvas, glyph: Glyph): void {
     const { x, y, length, size, form } = glyph;
-    const { passes, width, baseline } = this.shape(glyph);
+    const { passes, width, baseline } = this.typefaces.shape(
+      glyph.text,
+      form === 'vertical',
+      this.pens,
+      this.weightOf(glyph),
+    );
     const scale = size / REFERENCE_SIZE;
     canvas.save();
     canvas.translate(x, y + length / 2);
@@ -108,33 +101,11 @@ export class GlyphPainter {
     canvas.restore();
   }
 
-  private shape(glyph: Glyph): Shaped {
-    const isVertical = glyph.form === 'vertical';
-    const weight = this.weightOf(glyph);
-    const key = `${Number(isVertical)}${weight}${glyph.text}`;
-    let shaped = this.shaped.get(key);
-    if (!shaped) {
-      if (this.shaped.size >= SHAPED_LIMIT) this.dispose();
-      const face = this.typefaces.faceOf(firstCodePoint(glyph.text), isVertical) ?? this.typefaces.lastResort;
-      const passes = this.pens
-        .forText(REFERENCE_SIZE, weight)
-        .map((pen) => face.shape(glyph.text, isVertical, pen));
-      const baseline = Math.round(passes[0].getLineMetrics()[0]?.baseline ?? 0);
-      this.shaped.set(key, (shaped = { passes, width: passes[0].getMaxIntrinsicWidth(), baseline }));
-    }
-    return shaped;
-  }
-
   /** Dashes in a row are one rule, which no font's glyphs would give. */
   private paintRule(canvas: SkCanvas, first: Glyph, last: Glyph): void {
     const { x, y, size } = first;
     const pen = this.pens.stroke(size * RULE_WIDTH * (1 + this.weightOf(first) / 2));
     canvas.drawLine(x, y + size * RULE_END_GAP, x, last.y + last.length - size * RULE_END_GAP, pen);
-  }
-
-  dispose(): void {
-    for (const { passes } of this.shaped.values()) for (const pass of passes) pass.dispose();
-    this.shaped.clear();
   }
 }
 

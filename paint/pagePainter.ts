@@ -2,23 +2,23 @@ import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Box } from '../engine/layout/geometry';
 import type { Glyph, Page, PagePicture } from '../engine/layout/page';
 import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
-import { firstCodePoint, GlyphPainter } from './glyphPainter';
+import { GlyphPainter } from './glyphPainter';
 import { paintImage } from './images';
 import { MarkPainter } from './markPainter';
 import { Pens } from './pens';
 import type { PictureCache } from './pictureCache';
 import type { SkiaApi } from './skia';
-import type { Typefaces } from './typefaces';
+import { firstCodePoint, type Typefaces } from './typefaces';
 
 export interface Ink {
   textColor: string;
   bgColor: string;
   bold: boolean;
-  bodySize: number;
 }
 
 /** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
 const PICTURE_GROUND = '#E9E6DF';
+const PLACEHOLDER_SIZE = 18;
 
 const glyphsOf = (page: Page): Glyph[] =>
   page.lines.flatMap((line) => [...line.glyphs, ...line.rubies.flatMap((ruby) => ruby.glyphs)]);
@@ -71,10 +71,6 @@ export class PagePainter {
     }
   }
 
-  dispose(): void {
-    this.glyphs.dispose();
-  }
-
   private prepareFonts(glyphs: Glyph[]): Promise<void> | null {
     return this.typefaces.prepare([...new Set(glyphs.map(({ text }) => firstCodePoint(text)))]);
   }
@@ -89,7 +85,7 @@ export class PagePainter {
 
   /** For a picture whose header was sound, so that it was given room, and whose body was not. */
   private paintPlaceholder(canvas: SkCanvas, { x, y, width, height }: Box): void {
-    const size = this.ink.bodySize;
+    const size = PLACEHOLDER_SIZE;
     const natural = [...PICTURE_PLACEHOLDER].reduce(
       (sum, letter) => sum + this.typefaces.measure(letter.charCodeAt(0)),
       0,

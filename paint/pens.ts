@@ -11,7 +11,7 @@ export class Pens {
 
   constructor(
     private readonly skia: SkiaApi,
-    private readonly color: string,
+    readonly color: string,
   ) {
     this.fill = this.paint();
   }

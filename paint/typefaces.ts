@@ -1,6 +1,19 @@
-import type { Face } from './face';
+import type { SkParagraph } from '@shopify/react-native-skia';
+import { REFERENCE_SIZE, type Face } from './face';
+import type { Pens } from './pens';
 
 const UNKNOWN_WIDTH = 0.6;
+const MOST_SHAPED = 1000;
+
+/** A cluster at the reference size, with one paragraph for each pass of the pen. */
+interface Shaped {
+  passes: SkParagraph[];
+  width: number;
+  baseline: number;
+}
+
+export const firstCodePoint = (text: string): string =>
+  text.length === 1 ? text : String.fromCodePoint(text.codePointAt(0)!);
 
 /** The fonts of a page in order: the chosen one, the built-in one, and one that fills the built-in one's gaps. */
 export class Typefaces {
@@ -8,6 +21,7 @@ export class Typefaces {
   private spare: Face | null = null;
   private loadingSpare: Promise<void> | null = null;
   private hasTriedSpare = false;
+  private readonly shaped = new Map<string, Shaped>();
 
   constructor(
     private readonly builtIn: Face,
@@ -48,9 +62,21 @@ export class Typefaces {
     return this.spare?.glyph(character).id ? this.spare : null;
   }
 
-  /** The font to shape with when none has the character, so that the system's is tried. */
-  get lastResort(): Face {
-    return this.builtIn;
+  /** Shapes a cluster once for every size. If no font of ours has it, the system's are tried. */
+  shape(text: string, isVertical: boolean, pens: Pens, weight: number): Shaped {
+    const key = `${pens.color}${Number(isVertical)}${weight}${text}`;
+    let shaped = this.shaped.get(key);
+    if (shaped) return shaped;
+    if (this.shaped.size >= MOST_SHAPED) {
+      for (const { passes } of this.shaped.values()) for (const pass of passes) pass.dispose();
+      this.shaped.clear();
+    }
+    const face = this.faceOf(firstCodePoint(text), isVertical) ?? this.builtIn;
+    const passes = pens.forText(REFERENCE_SIZE, weight).map((pen) => face.shape(text, isVertical, pen));
+    // A paragraph is painted with its baseline on a whole pixel.
+    const baseline = Math.round(passes[0].getLineMetrics()[0]?.baseline ?? 0);
+    this.shaped.set(key, (shaped = { passes, width: passes[0].getMaxIntrinsicWidth(), baseline }));
+    return shaped;
   }
 
   private mainFaceOf(character: string): Face | undefined {

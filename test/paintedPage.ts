@@ -21,7 +21,7 @@ export async function paintedPage({ skia, typefaces }, page, area, changes = {},
   painter.paint(surface.getCanvas(), page, area.width, area.height);
   const image = surface.makeImageSnapshot();
   const pixels = image.readPixels();
-  [image, surface, painter].forEach((resource) => resource.dispose());
+  [image, surface].forEach((resource) => resource.dispose());
 
   const paper = parseInt(settings.bgColor.slice(1, 3), 16);
   const ink = new Float32Array(width * height).map((_, i) => abs(pixels[4 * i] - paper) / 255);

@@ -71,7 +71,8 @@ export class Marks {
     this.stacks.set(style.layer, stack);
     if (stack.push(mark) <= MOST_OPEN) return;
     const oldest = stack.shift()!;
-    if (oldest.end === oldest.start) Object.assign(oldest, { end: offset, isOpen: false });
+    if (oldest.end === oldest.start && !oldest.isBracketed)
+      Object.assign(oldest, { end: offset, isOpen: false });
   }
 
   close(style: Style, offset: number): void {

@@ -22,3 +22,6 @@ export function finishCopying(): Promise<void> {
   startNow();
   return copying;
 }
+
+/** Like `finishCopying`, but leaves the first page its head start. */
+export const afterCopying = (): Promise<void> => copying;

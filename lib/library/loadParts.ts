@@ -6,6 +6,7 @@ import type { TextPart } from '@/engine/source/textPart';
 import { archiveSet } from '@/engine/source/zip/archive';
 import { isStored, readStored, storedFile } from '@/lib/files/store';
 import { threadPacer } from '@/lib/threadPacer';
+import { withInflatedCopies } from './inflatedCopies';
 import type { Work } from './work';
 import { readWorkFiles, type StoredMember, type WorkFiles } from './workFiles';
 import { findWork } from './works';
@@ -57,9 +58,10 @@ async function looseParts({ members, pictures }: WorkFiles): Promise<TextPart[]>
 export async function loadParts(workId: string): Promise<TextPart[]> {
   const parts = inHand.get(workId);
   releaseStoredParts();
-  if (parts) return parts;
   const work = findWork(workId);
   if (!work) throw new Refusal('vanished');
+  if (parts) return work.zipEntry === null ? parts : withInflatedCopies(workId, parts, { lookFirst: false });
   const files = await readWorkFiles(work).catch(() => Promise.reject(new Refusal('vanished')));
-  return work.zipEntry === null ? looseParts(files) : archiveParts(work, files);
+  if (work.zipEntry === null) return looseParts(files);
+  return withInflatedCopies(workId, await archiveParts(work, files), { lookFirst: true });
 }

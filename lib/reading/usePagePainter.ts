@@ -26,16 +26,13 @@ function useBackground(key: string | null): SkImage | null {
 
 /** A painter for one work's pages, in the colours of the settings. */
 export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): PagePainter | null {
-  const { textColor, bgColor, bold, bodySize } = settings;
+  const { textColor, bgColor, bold } = settings;
   const background = useBackground(settings.bgImageUri);
   const [pictures] = useState(() => new PictureCache(Skia, threadPacer()));
   const painter = useMemo(
-    () =>
-      fonts &&
-      new PagePainter(Skia, fonts.typefaces, pictures, { textColor, bgColor, bold, bodySize }, background),
-    [fonts, pictures, textColor, bgColor, bold, bodySize, background],
+    () => fonts && new PagePainter(Skia, fonts.typefaces, pictures, { textColor, bgColor, bold }, background),
+    [fonts, pictures, textColor, bgColor, bold, background],
   );
-  useEffect(() => () => painter?.dispose(), [painter]);
   useEffect(() => () => pictures.dispose(), [pictures]);
   return painter;
 }

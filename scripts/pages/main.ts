@@ -37,7 +37,6 @@ async function dumpPages(
     mkdirSync(pngFolder, { recursive: true });
     writeFileSync(join(pngFolder, `${number}.png`), paintPng(skia, painter, page, screen, PNG_SCALE));
   }
-  painter.dispose();
   pictures.dispose();
   return pages;
 }
