@@ -9,3 +9,10 @@ LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(
     document.getElementById('start-failure').hidden = false;
   },
 );
+
+// Chromium fetches the icon again at every change of screen, which is a network error once offline.
+async function keepIconInMemory() {
+  const link = document.querySelector('link[rel="icon"]');
+  if (link) link.href = URL.createObjectURL(await (await fetch(link.href)).blob());
+}
+keepIconInMemory().catch(console.warn);
