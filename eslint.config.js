@@ -76,5 +76,10 @@ module.exports = defineConfig([
   keepFreeOf('engine', [...REACT, ...EXPO, '@shopify/*']),
   keepFreeOf('paint', [...REACT, ...EXPO]),
   { files: ['*.config.js', ...within(TOOLS)], languageOptions: { globals: globals.node } },
-  { files: TESTS, languageOptions: { globals: { ...globals.node, ...globals.jest } } },
+  {
+    files: TESTS,
+    languageOptions: { globals: { ...globals.node, ...globals.jest } },
+    // A test may have to load a module after its doubles are in place.
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
 ]);

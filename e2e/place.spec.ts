@@ -1,0 +1,109 @@
+import { flowingProse, numberedPages, textOfPage } from '../test/books';
+import { expect, test } from './support/fixtures';
+import { ReaderApp } from './support/readerApp';
+
+test('a reload keeps the place', async ({ app, page }) => {
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.goToPage(9);
+  const [text, nine] = [await app.shownText(), await app.paintedPage(9)];
+  await app.expectPlaceStored(9);
+  await page.reload();
+  await app.expectPage(9, text);
+  await app.expectSamePixels(nine);
+});
+
+test('an app that is killed, with no chance to save, keeps the place', async ({ app, page, context }) => {
+  await app.read({ 'book.txt': numberedPages(9) });
+  await app.tap('left');
+  await app.expectPlaceStored(2);
+  const session = await context.newCDPSession(page);
+  // Without scripts the tab hears of nothing: no visibility change, and no unload.
+  await session.send('Emulation.setScriptExecutionDisabled', { value: true });
+  await page.close();
+
+  const restarted = new ReaderApp(await context.newPage());
+  await restarted.start();
+  await restarted.fileRows.click();
+  await restarted.expectPage(2, textOfPage(2));
+  await restarted.paintedPage(1);
+});
+
+test('rotating keeps the passage, and rotating back gives the same page', async ({ app, page }) => {
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.goToPage(10);
+  const [text, upright] = [await app.shownText(), await app.paintedPage(9)];
+
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.paintedPage(22);
+  expect(await app.shownText()).toContain(text.slice(0, 8));
+
+  await page.setViewportSize({ width: 390, height: 844 });
+  await app.expectPage(10, text);
+  await app.expectSamePixels(upright);
+});
+
+test('sizes 18, 24, 14 and 18 again end on the same page', async ({ app }) => {
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.goToPage(10);
+  const text = await app.shownText();
+  for (const [size, lines] of [
+    [24, 7],
+    [14, 11],
+    [18, 9],
+  ]) {
+    await app.inSettings(() => app.slide('Body size', size));
+    await app.paintedPage(lines);
+  }
+  await app.expectPage(10, text);
+});
+
+test('with resuming off, a work opens at page 1', async ({ app }) => {
+  await app.read({ 'book.txt': numberedPages(9) });
+  await app.goToPage(4);
+  await app.inSettings(() => app.toggle('Resume where I left off'));
+  await app.leaveBook();
+  await app.fileRows.click();
+  await app.expectPage(1, textOfPage(1));
+});
+
+test('a removed work comes back with its place and bookmarks', async ({ app }) => {
+  const files = { 'book.txt': numberedPages(9) };
+  await app.read(files);
+  await app.goToPage(4);
+  await app.addBookmark();
+  await app.goToPage(6);
+  await app.leaveBook();
+  await app.longPress(app.fileRows, 'Remove from list');
+  await app.button('Remove from list').click();
+  await expect(app.fileRows).toHaveCount(0);
+
+  await app.pick(files);
+  await app.expectPage(6, textOfPage(6));
+  await app.chooseFromMenu('Bookmarks');
+  await app.swipe(app.button(/p\. 4/), -160);
+  await expect(app.button(/p\. \d/)).toHaveText([/Where you left off/]);
+});
+
+test('the blank page before a sheet break is turned through both ways, and resumed', async ({
+  app,
+  page,
+}) => {
+  await app.read({ 'sheet.txt': '表の頁。\n［＃改丁］\n次の丁。' });
+  const pages = { 1: '表の頁。', 2: 'Blank page', 3: '次の丁。' };
+  for (const [side, number] of [
+    ['left', 2],
+    ['left', 3],
+    ['right', 2],
+    ['right', 1],
+    ['left', 2],
+  ] as const) {
+    await app.tap(side);
+    await app.expectPage(number, pages[number]);
+    await app.paintedPage(number === 2 ? 0 : 1);
+  }
+  await app.leaveBook();
+  await app.expectPlaceStored(2);
+  await page.reload();
+  await app.fileRows.click();
+  await app.expectPage(2, 'Blank page');
+});

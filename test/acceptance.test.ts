@@ -1,0 +1,105 @@
+import { readFileSync } from 'node:fs';
+import { numberedPages, textOfPage } from './books';
+import type { Device } from './doubles/device';
+import { heightOf, Ink, widthOf } from './ink';
+import { inShiftJis } from './shiftJis';
+import { bytesOf } from './sourceFiles';
+
+const SCREEN = { width: 390, height: 844 };
+const CELL = 18;
+
+// The app is loaded afresh inside a test, where the testing library may not add hooks.
+process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
+
+// Jest makes every asset the same number, so both bundled faces are read from the built-in one's file.
+const mockFont = readFileSync(
+  require.resolve('@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf'),
+);
+jest.mock('@/lib/reading/assetReader', () => ({ assetReader: () => async () => new Uint8Array(mockFont) }));
+
+/** Starts the whole app, real Reader included, with nothing in memory and whatever `stored` holds on its device. */
+async function launch(stored?: Pick<Device, 'values' | 'files'>) {
+  jest.resetModules();
+  const { device } = jest.requireActual('./deviceStorage');
+  Object.assign(device, stored);
+  const { showApp, press, settle, fireEvent, act } = jest.requireActual('./screens');
+  const { offerToPicker } = jest.requireActual('./documentPicker');
+  const { Skia } = jest.requireMock('@shopify/react-native-skia');
+  const { fireGestureHandler, getByGestureTestId } = jest.requireActual(
+    'react-native-gesture-handler/jest-utils',
+  );
+  const app = await showApp('/', jest.requireActual('@/app/reader/[id]').default);
+  const insets = { top: 24, bottom: 16, left: 0, right: 0 };
+  const nativeEvent = { frame: { x: 0, y: 0, ...SCREEN }, insets };
+  fireEvent(app.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', { nativeEvent });
+
+  return {
+    app,
+    press,
+    /** What a kill at this moment would leave. */
+    storage: () => ({ values: new Map(device.values), files: new Map(device.files) }),
+    async open(name: string, bytes: Uint8Array) {
+      offerToPicker({ [name]: bytes });
+      await press('Open file');
+      await settle();
+    },
+    async tapAt(x: number) {
+      act(() => fireGestureHandler(getByGestureTestId('page-tap'), [{ x }]));
+      await settle();
+    },
+    async goToPage(number: number) {
+      await this.tapAt(SCREEN.width / 2);
+      fireEvent.changeText(app.getByLabelText('Go to page'), String(number));
+      await press('Go');
+    },
+    /** Plays back the pictures that the page's Skia views were given. */
+    canvases(): Ink[] {
+      const views = app.UNSAFE_root.findAll(({ type, props }) => type === 'View' && props.picture);
+      return views.map(({ props }) => {
+        const surface = Skia.Surface.Make(SCREEN.width, SCREEN.height);
+        surface.getCanvas().drawPicture(props.picture);
+        return new Ink(Buffer.from(surface.makeImageSnapshot().encodeToBytes()));
+      });
+    },
+    shown: () => [
+      app.getByTestId('page-number').props.children,
+      app.getByTestId('page-text').props['aria-label'],
+    ],
+  };
+}
+
+test('1. Encoding and ruby', async () => {
+  const phone = await launch();
+  await phone.open('tokyo.txt', inShiftJis('｜東京《とうきょう》の空は青く晴れていた。'));
+  expect(phone.shown()).toEqual(['1 / 1', '東京の空は青く晴れていた。']);
+
+  const [page] = phone.canvases();
+  const line = page.bounds()!;
+  expect(line.left).toBeGreaterThan(300);
+  expect(heightOf(line)).toBeGreaterThan(6 * widthOf(line));
+  const reading = page.bounds({ from: line.left + CELL + 1 })!;
+  expect(reading.top).toBeLessThan(line.top + CELL / 2);
+  expect(Math.floor(heightOf(reading) / CELL)).toBe(2);
+
+  await phone.tapAt(SCREEN.width / 2);
+  await phone.press('Back');
+  expect(phone.app.getPathname()).toBe('/');
+  expect(phone.app.getAllByRole('button', { name: /\.txt/ })).toHaveLength(1);
+  phone.app.unmount();
+});
+
+test('7. Automatic resume', async () => {
+  const first = await launch();
+  await first.open('book.txt', bytesOf(numberedPages(50)));
+  await first.goToPage(29);
+  await first.tapAt(10);
+  expect(first.shown()).toEqual(['30 / 50', textOfPage(30)]);
+  const atKill = first.storage();
+  first.app.unmount();
+
+  const second = await launch(atKill);
+  expect(second.app.getByText('30 / 50')).toBeTruthy();
+  await second.press(/book\.txt/);
+  expect(second.shown()).toEqual(['30 / 50', textOfPage(30)]);
+  second.app.unmount();
+});
