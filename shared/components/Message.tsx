@@ -23,7 +23,7 @@ export function Message({ figure, title, hint, children }: Props) {
           {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
         </View>
       )}
-      <Words kind="title" role="status" style={styles.centred}>
+      <Words kind="title" role="status" style={[styles.centred, styles.title]}>
         {title}
       </Words>
       {hint && (
@@ -46,5 +46,6 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.x2,
   },
   figure: { marginBottom: GAP.x1 },
+  title: { marginHorizontal: GAP.x4 },
   centred: { maxWidth: 420, textAlign: 'center' },
 });

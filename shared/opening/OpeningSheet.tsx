@@ -25,7 +25,7 @@ export function OpeningSheet() {
   return (
     <Sheet title={t('reader.opening')} onDismiss={state.cancel}>
       {state.fraction === null ? (
-        <ActivityIndicator aria-label={t('reader.opening')} color={tones.vermilion} />
+        <ActivityIndicator accessibilityLabel={t('reader.opening')} color={tones.vermilion} />
       ) : (
         <ProgressLine label={t('reader.opening')} fraction={state.fraction} />
       )}

@@ -24,7 +24,7 @@ export const SwitchField = memo(function SwitchField({ name, value, hint }: Prop
         hint={hint}
         beside={
           <Switch
-            aria-label={label}
+            accessibilityLabel={label}
             value={value}
             onValueChange={toggle}
             trackColor={{ false: tones.inkFaint, true: tones.vermilion }}

@@ -6,7 +6,7 @@ import { loadStoredData } from '@/lib/storedData';
 
 void preventAutoHideAsync();
 
-/** Once in a run: the shell mounts again after a crash, perhaps while a file is being copied in. */
+/** Once in a run: Android may mount the app again while a file is being copied in. */
 let loading: Promise<unknown> | undefined;
 
 /** Holds the splash until the stored data and the icons are in. A failure of either never holds it longer. */

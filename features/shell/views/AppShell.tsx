@@ -7,6 +7,7 @@ import { OpeningSheet } from '@/shared/opening/OpeningSheet';
 import { useTones } from '@/theme/tones';
 import { DeviceLinks } from '../components/DeviceLinks';
 import { useStartUp } from '../hooks/useStartUp';
+import { CrashView } from './CrashView';
 
 /** A swipe to the right turns the page, so iOS must not take it for "back". */
 const READER_OPTIONS = { gestureEnabled: false, animation: 'fade', animationDuration: 150 } as const;
@@ -19,7 +20,10 @@ export function AppShell() {
   return (
     <GestureHandlerRootView style={[styles.root, ground]}>
       <StatusBar style="auto" />
-      <Stack screenOptions={{ headerShown: false, contentStyle: ground }}>
+      <Stack
+        unstable_screenErrorBoundary={CrashView}
+        screenOptions={{ headerShown: false, contentStyle: ground }}
+      >
         <Stack.Screen name="index" />
         <Stack.Screen name="reader/[id]" options={READER_OPTIONS} />
         {/* From iOS 26 the back swipe starts anywhere, and would take drags from sliders. */}

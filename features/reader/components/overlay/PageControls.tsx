@@ -24,11 +24,11 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
-        <Words kind="action" style={styles.place}>
-          {isCounted ? t('overlay.place', { page: pageNumber, total: totalPages }) : place}
+        <Words kind="action" aria-label={place} style={styles.place}>
+          {isCounted ? `${pageNumber} / ${totalPages}` : place}
         </Words>
         {status === 'waiting' && (
-          <ActivityIndicator aria-label={t('reader.counting')} color={tones.vermilion} />
+          <ActivityIndicator accessibilityLabel={t('reader.counting')} color={tones.vermilion} />
         )}
         <InputBox
           label={t('overlay.goToPage')}

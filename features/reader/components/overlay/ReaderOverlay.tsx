@@ -12,6 +12,7 @@ import { useTones } from '@/theme/tones';
 import { AddBookmarkAction } from './AddBookmarkAction';
 import { MenuAction } from './MenuAction';
 import { PageControls } from './PageControls';
+import { PageShield } from './PageShield';
 import { useStepBack } from './useStepBack';
 
 interface Props {
@@ -35,28 +36,29 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
 
   const barColors = { backgroundColor: tones.surface, borderColor: tones.edge };
   return (
-    <KeyboardAvoidingView
-      behavior="padding"
-      accessibilityViewIsModal
-      onAccessibilityEscape={stepBack}
-      style={StyleSheet.absoluteFill}
-    >
-      <StatusBar style="auto" />
-      <View style={[styles.bar, barColors, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-        <TitleBar ofBook title={title} />
-      </View>
-      <Pressable role="button" aria-label={t('overlay.close')} onPress={stepBack} style={styles.outside} />
-      <SheetBody onDismiss={stepBack}>
-        <PageControls reading={reading} onArrive={onClose} />
-        <BrightnessControl />
-        <View style={[styles.actions, { borderColor: tones.edge }]}>
-          <MenuAction icon="list" label={t('headings.title')} onPress={() => leaveFor('/headings')} />
-          <MenuAction icon="bookmark" label={t('bookmarks.title')} onPress={() => leaveFor('/bookmarks')} />
-          <AddBookmarkAction workId={workId} reading={reading} />
-          <MenuAction icon="settings" label={t('settings.title')} onPress={() => leaveFor('/settings')} />
+    <PageShield>
+      <KeyboardAvoidingView
+        behavior="padding"
+        onAccessibilityEscape={stepBack}
+        style={StyleSheet.absoluteFill}
+      >
+        <StatusBar style="auto" />
+        <View style={[styles.bar, barColors, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
+          <TitleBar ofBook title={title} />
         </View>
-      </SheetBody>
-    </KeyboardAvoidingView>
+        <Pressable role="button" aria-label={t('overlay.close')} onPress={stepBack} style={styles.outside} />
+        <SheetBody onDismiss={stepBack}>
+          <PageControls reading={reading} onArrive={onClose} />
+          <BrightnessControl />
+          <View style={[styles.actions, { borderColor: tones.edge }]}>
+            <MenuAction icon="list" label={t('headings.title')} onPress={() => leaveFor('/headings')} />
+            <MenuAction icon="bookmark" label={t('bookmarks.title')} onPress={() => leaveFor('/bookmarks')} />
+            <AddBookmarkAction workId={workId} reading={reading} />
+            <MenuAction icon="settings" label={t('settings.title')} onPress={() => leaveFor('/settings')} />
+          </View>
+        </SheetBody>
+      </KeyboardAvoidingView>
+    </PageShield>
   );
 }
 
