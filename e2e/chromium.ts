@@ -10,7 +10,7 @@ const MAC_CHROME = '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome
 const runs = (file: string) => existsSync(file) && spawnSync(file, ['--version']).status === 0;
 
 function findInstalled(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const onPath = COMMANDS.flatMap((command) => folders.map((folder) => join(folder, command)));
   const playwrights = chromium.executablePath();
   return [...onPath, MAC_CHROME].find(runs) ?? (existsSync(playwrights) ? playwrights : undefined);
