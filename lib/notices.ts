@@ -1,17 +1,18 @@
 import { useSyncExternalStore } from 'react';
 import { Observable } from './observable';
 
-/** Each is the key of a message under `notice` in the strings. */
+/** Each is the key of a message under `note` in the strings. */
 export type NoticeKey =
   /** Stored data could not be read, and defaults stand in for it. */
   | 'readFailed'
   /** A change could not be stored, and lasts until the app closes. */
   | 'saveFailed'
   /** Over 20 MB. */
-  | 'largeFile'
+  | 'large'
   | 'fontFailed'
+  | 'lastPage'
   /** Takes `name`. */
-  | 'memberSkipped'
+  | 'partSkipped'
   /** Takes `encoding`. */
   | 'undecodable';
 

@@ -14,6 +14,7 @@ export class Face {
   private readonly sized = new Map<number, SkFont>();
   private readonly glyphs = new Map<string, { id: number; width: number }>();
   private readonly provider;
+  private missingInk: string | undefined;
   private verticalForms: boolean | undefined;
 
   private constructor(
@@ -78,7 +79,7 @@ export class Face {
 
   /** Skia does not say whether a fallback font was found, so the ink is compared with that of no character. */
   systemDraws(character: string): boolean {
-    return this.inkOf(character, false) !== this.inkOf(UNASSIGNED, false);
+    return this.inkOf(character, false) !== (this.missingInk ??= this.inkOf(UNASSIGNED, false));
   }
 
   private inkOf(text: string, isVertical: boolean): string {

@@ -49,6 +49,11 @@ test('a character in no font is known to be undrawable', async () => {
   expect(await headless.typefaces.canDraw('≒')).toBe(true);
 });
 
+test('an undecodable byte is drawn as the geta, not as an empty box', async () => {
+  const [undecodable, geta] = [await paint('\ufffd'), await paint('〓')];
+  expect(difference(undecodable, geta)).toBeLessThan(0.1 * totalInk(geta));
+});
+
 test('a character from the spare font is drawn in the body and in a reading', async () => {
   const [spare, missing] = [await paint('｜≒《≒》'), await paint('｜\u{2d000}《\u{2d000}》')];
   for (const part of ['glyphs', 'rubies']) {

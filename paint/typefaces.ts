@@ -4,6 +4,8 @@ import type { Pens } from './pens';
 
 const UNKNOWN_WIDTH = 0.6;
 const MOST_SHAPED = 1000;
+/** What a printer sets for a character that the foundry lacks. */
+const GETA = '〓';
 
 /** A cluster at the reference size, with one paragraph for each pass of the pen. */
 interface Shaped {
@@ -62,7 +64,7 @@ export class Typefaces {
     return this.spare?.glyph(character).id ? this.spare : null;
   }
 
-  /** Shapes a cluster once for every size. If no font of ours has it, the system's are tried. */
+  /** Shapes a cluster once for every size. If no font of ours has it, the system's are tried, and then the geta. */
   shape(text: string, isVertical: boolean, pens: Pens, weight: number): Shaped {
     const key = `${pens.color}${Number(isVertical)}${weight}${text}`;
     let shaped = this.shaped.get(key);
@@ -71,8 +73,10 @@ export class Typefaces {
       for (const { passes } of this.shaped.values()) for (const pass of passes) pass.dispose();
       this.shaped.clear();
     }
-    const face = this.faceOf(firstCodePoint(text), isVertical) ?? this.builtIn;
-    const passes = pens.forText(REFERENCE_SIZE, weight).map((pen) => face.shape(text, isVertical, pen));
+    const found = this.faceOf(firstCodePoint(text), isVertical);
+    const face = found ?? this.builtIn;
+    const shown = found || face.systemDraws(firstCodePoint(text)) ? text : GETA;
+    const passes = pens.forText(REFERENCE_SIZE, weight).map((pen) => face.shape(shown, isVertical, pen));
     // A paragraph is painted with its baseline on a whole pixel.
     const baseline = Math.round(passes[0].getLineMetrics()[0]?.baseline ?? 0);
     this.shaped.set(key, (shaped = { passes, width: passes[0].getMaxIntrinsicWidth(), baseline }));

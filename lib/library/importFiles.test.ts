@@ -62,7 +62,7 @@ describe('a text', () => {
 
   test('over 20 MB warns and opens', async () => {
     const { workId } = await app.open([picked('a.txt', new Uint8Array(21 * MB).fill(0x61))]);
-    expect(app.takeNotices()).toEqual(['largeFile']);
+    expect(app.takeNotices()).toEqual(['large']);
     expect((await (await launch()).texts(workId))[0]).toHaveLength(21 * MB);
   });
 });

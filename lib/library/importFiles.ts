@@ -43,7 +43,7 @@ async function register(opened: Opened<IncomingCopy>, pacer: Pacer): Promise<Boo
   const work = registering.then(() => registerWork(opened, pacer));
   registering = work.catch(() => undefined);
   const destination = await work;
-  if (opened.large) notify({ key: 'largeFile' });
+  if (opened.large) notify({ key: 'large' });
   return destination;
 }
 

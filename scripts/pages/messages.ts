@@ -7,7 +7,7 @@ export const largeFileMessage = (): string => translate('en', 'note.large');
 
 export function noteMessage(note: BookNote): string {
   const { key, values } = noticeFor(note);
-  return translate('en', key === 'undecodable' ? 'note.undecodable' : 'note.partSkipped', values);
+  return translate('en', `note.${key}`, values);
 }
 
 export function refusalJson({ reason, detail }: Refusal): object {

@@ -2,20 +2,10 @@ import { useEffect } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { t } from '@/lib/i18n/strings';
-import type { StringKey } from '@/lib/i18n/translate';
-import { dismissNotice, useNotice, type NoticeKey } from '@/lib/notices';
+import { dismissNotice, useNotice } from '@/lib/notices';
 import { CORNER, DURATION, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { Words } from './Words';
-
-const STRING_OF: Record<NoticeKey, StringKey> = {
-  readFailed: 'note.readFailed',
-  saveFailed: 'note.saveFailed',
-  largeFile: 'note.large',
-  fontFailed: 'note.fontFailed',
-  memberSkipped: 'note.partSkipped',
-  undecodable: 'note.undecodable',
-};
 
 /** Clear of the title bar. The foot of the screen belongs to buttons, sheets and the keyboard. */
 const TOP_CLEARANCE = 60;
@@ -25,7 +15,7 @@ export function ToastHost() {
   const tones = useTones();
   const { top } = useSafeAreaInsets();
   const notice = useNotice();
-  const text = notice && t(STRING_OF[notice.key], notice.values);
+  const text = notice && t(`note.${notice.key}`, notice.values);
 
   useEffect(() => {
     if (!notice || !text) return;

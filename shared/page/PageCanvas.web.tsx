@@ -15,7 +15,7 @@ function rasterise({ painter, page, width, height }: PageCanvasProps, scale: num
   const pixels = canvas.readPixels(0, 0, {
     ...size,
     colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Premul,
+    alphaType: AlphaType.Unpremul,
   })!;
   surface.dispose();
   return new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), size.width, size.height);

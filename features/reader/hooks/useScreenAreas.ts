@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { useMemo, useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { divideScreen } from '@/engine/layout/chrome';
 import { pageGeometry, type Box, type PageGeometry } from '@/engine/layout/geometry';
@@ -13,9 +13,14 @@ export interface ScreenAreas {
 }
 
 /** From the measured frame, since a tablet may ignore the rotation setting. */
-export function useScreenAreas(settings: Settings): ScreenAreas {
-  const { width, height } = useSafeAreaFrame();
-  const { top, bottom, left, right } = useSafeAreaInsets();
+export function useScreenAreas(settings: Settings, isInFront: boolean): ScreenAreas {
+  const frame = useSafeAreaFrame();
+  const insets = useSafeAreaInsets();
+  // A screen above may bring the system's bars back, and that must not renumber the pages that it lists.
+  const [held, setHeld] = useState({ frame, insets });
+  if (isInFront && (held.frame !== frame || held.insets !== insets)) setHeld({ frame, insets });
+  const { width, height } = held.frame;
+  const { top, bottom, left, right } = held.insets;
   return useMemo(() => {
     const safe = { x: left, y: top, width: width - left - right, height: height - top - bottom };
     const { header, page, footer } = divideScreen(safe, settings);

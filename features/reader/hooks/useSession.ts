@@ -2,6 +2,7 @@ import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
 import { useIsInForeground } from '@/lib/device/useIsInForeground';
+import { Observable, useObserved } from '@/lib/observable';
 import { offerReading } from '@/lib/reading/openReading';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
 import { openSession, type TextSettings } from '../lib/openSession';
@@ -13,21 +14,14 @@ interface Options {
   fonts: ReadingFonts | null;
   settings: TextSettings;
   geometry: PageGeometry;
-  isInFront: boolean;
 }
 
 /** Keeps the work open in the current settings, and its place saved. Throws if it cannot be opened. */
-export function useSession({
-  workId,
-  startAt,
-  fonts,
-  settings,
-  geometry,
-  isInFront,
-}: Options): ReadingSession | null {
+export function useSession({ workId, startAt, fonts, settings, geometry }: Options): ReadingSession | null {
   const { encodingMode, autoTcy, showImages } = settings;
   const [keeper] = useState(() => new PlaceKeeper(workId, startAt));
-  const [opened, setOpened] = useState<{ session?: ReadingSession; error?: unknown }>({});
+  // React renders a change of a store at once, where one of state would leave an empty frame before the page.
+  const [opened] = useState(() => new Observable<{ session?: ReadingSession; error?: unknown }>({}));
   const shapeIn = useEffectEvent(({ typefaces, fontKey }: ReadingFonts) => ({
     geometry,
     measure: typefaces.measure,
@@ -43,21 +37,18 @@ export function useSession({
       (started) => {
         if (!isWanted) return started.close();
         keeper.follow((session = started));
-        setOpened({ session });
+        opened.set({ session });
       },
-      (error) => isWanted && setOpened({ error }),
+      (error) => isWanted && opened.set({ error }),
     );
     return () => {
       isWanted = false;
       session?.close();
     };
-  }, [workId, keeper, fonts, encodingMode, autoTcy, showImages]);
+  }, [workId, keeper, opened, fonts, encodingMode, autoTcy, showImages]);
 
-  const { session = null, error } = opened;
-  // Behind another screen the insets may differ, and no page is seen, so the pages wait.
-  useEffect(() => {
-    if (isInFront) session?.reshape(geometry);
-  }, [session, geometry, isInFront]);
+  const { session = null, error } = useObserved(opened);
+  useEffect(() => session?.reshape(geometry), [session, geometry]);
   useEffect(() => (session ? offerReading({ workId, reading: session }) : undefined), [workId, session]);
 
   const isInForeground = useIsInForeground();

@@ -7,13 +7,17 @@ import { notify } from '@/lib/notices';
 import { noticeFor } from '@/lib/reading/bookNotice';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
 import type { Settings } from '@/lib/settings/schema';
-import { threadPacer } from '@/lib/threadPacer';
+import { threadPacer, yieldThread } from '@/lib/threadPacer';
 
 /** The settings that change what is parsed, and so need a new session. */
 export type TextSettings = Pick<Settings, 'encodingMode' | 'autoTcy' | 'showImages'>;
 
-const afterDrawing = (): Promise<void> =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+/** Waits for React to show what has been published, and for the frame that draws it. */
+async function afterDrawing(): Promise<void> {
+  await yieldThread();
+  await new Promise(requestAnimationFrame);
+  await yieldThread();
+}
 
 /** Moves the work to the top of the Library. Read in another encoding, it has another title too. */
 function noteOpened(workId: string, book: Book): void {

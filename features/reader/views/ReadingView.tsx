@@ -25,11 +25,11 @@ interface Props {
 function OpenWork({ workId, at, title }: Props & { title: string }) {
   const settings = useSettings();
   const isInFront = useIsFocused();
-  const areas = useScreenAreas(settings);
+  const areas = useScreenAreas(settings, isInFront);
   const fonts = useReadingFonts(settings.fontId);
   const painter = usePagePainter(fonts, settings);
   const startAt = at && /^\d+$/.test(at) ? Number(at) : null;
-  const session = useSession({ workId, startAt, fonts, settings, geometry: areas.geometry, isInFront });
+  const session = useSession({ workId, startAt, fonts, settings, geometry: areas.geometry });
 
   useReaderBrightness(settings.brightness, isInFront);
   useStayAwake(settings.keepAwake && isInFront);

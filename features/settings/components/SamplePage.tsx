@@ -2,7 +2,7 @@ import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import type { ReadingState } from '@/engine/book/reading';
 import { divideScreen } from '@/engine/layout/chrome';
-import { RunningLines } from '@/features/reader/components/page/RunningLines';
+import { RunningLines } from '@/shared/page/RunningLines';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
 import { PagePreview } from '@/shared/page/PagePreview';

@@ -51,7 +51,7 @@ test('a screen that keeps crashing does not trap the app', async () => {
 test('notices are shown one after another', async () => {
   await showApp();
   act(() => {
-    notify({ key: 'memberSkipped', values: { name: 'ch2.txt' } });
+    notify({ key: 'partSkipped', values: { name: 'ch2.txt' } });
     notify({ key: 'fontFailed' });
   });
   expect(screen.getByText('ch2.txt could not be read and was skipped')).toBeTruthy();

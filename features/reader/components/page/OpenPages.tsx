@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Direction } from '@/engine/book/pageFinder';
 import type { ReadingSession } from '@/engine/book/session';
 import { usePageKeys } from '@/lib/device/usePageKeys';
+import { notify } from '@/lib/notices';
 import type { Settings } from '@/lib/settings/schema';
 import type { PagePainter } from '@/paint/pagePainter';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
@@ -10,7 +11,7 @@ import { ReaderOverlay } from '../overlay/ReaderOverlay';
 import { CountingLine } from './CountingLine';
 import { OpeningNotice } from './OpeningNotice';
 import { Pager } from './Pager';
-import { RunningLines } from './RunningLines';
+import { RunningLines } from '@/shared/page/RunningLines';
 
 interface Props {
   workId: string;
@@ -27,7 +28,12 @@ export function OpenPages({ workId, title, session, painter, settings, areas, is
   const state = useSyncExternalStore(session.subscribe, session.getState);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const onMenu = useCallback(() => setMenuOpen(true), []);
-  const onTurn = useCallback((direction: Direction) => void session.turn(direction), [session]);
+  const onTurn = useCallback(
+    async (direction: Direction) => {
+      if (!(await session.turn(direction)) && direction === 'next') notify({ key: 'lastPage' });
+    },
+    [session],
+  );
   usePageKeys(
     { onNext: () => onTurn('next'), onPrevious: () => onTurn('previous'), onMenu },
     isInFront && !isMenuOpen,
