@@ -7,6 +7,7 @@ import { bytesOf } from './sourceFiles';
 
 const SCREEN = { width: 390, height: 844 };
 const CELL = 18;
+const HANG_MS = 60_000;
 
 // The app is loaded afresh inside a test, where the testing library may not add hooks.
 process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
@@ -19,10 +20,14 @@ jest.mock('@/lib/reading/assetReader', () => ({ assetReader: () => async () => n
 
 /** Starts the whole app, real Reader included, with nothing in memory and whatever `stored` holds on its device. */
 async function launch(stored?: Pick<Device, 'values' | 'files'>) {
+  // React's scheduler keeps the timer that it finds as it loads, and the last launch's fake one is stopped.
+  jest.useRealTimers();
   jest.resetModules();
+  jest.requireActual('scheduler');
   const { device } = jest.requireActual('./deviceStorage');
   Object.assign(device, stored);
   const { showApp, press, settle, fireEvent, act } = jest.requireActual('./screens');
+  const { settle: runRealTasks } = jest.requireActual('./appState');
   const { offerToPicker } = jest.requireActual('./documentPicker');
   const { Skia } = jest.requireMock('@shopify/react-native-skia');
   const { fireGestureHandler, getByGestureTestId } = jest.requireActual(
@@ -33,15 +38,31 @@ async function launch(stored?: Pick<Device, 'values' | 'files'>) {
   const nativeEvent = { frame: { x: 0, y: 0, ...SCREEN }, insets };
   fireEvent(app.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', { nativeEvent });
 
+  /** The router fakes the clock, but pages are counted on React's scheduler, which runs on the real one. */
+  async function until(check: () => void): Promise<void> {
+    const giveUpAt = jest.getRealSystemTime() + HANG_MS;
+    for (;;) {
+      await runRealTasks();
+      await settle();
+      try {
+        return check();
+      } catch (error) {
+        if (jest.getRealSystemTime() > giveUpAt) throw error;
+      }
+    }
+  }
+
   return {
     app,
     press,
-    /** What a kill at this moment would leave. */
-    storage: () => ({ values: new Map(device.values), files: new Map(device.files) }),
+    /** What a kill would leave, once the place has been saved as it is shortly after each turn. */
+    async storageAtPage(number: number) {
+      await until(() => expect([...device.values.values()].join()).toContain(`"lastPage":${number}`));
+      return { values: new Map(device.values), files: new Map(device.files) };
+    },
     async open(name: string, bytes: Uint8Array) {
       offerToPicker({ [name]: bytes });
       await press('Open file');
-      await settle();
     },
     async tapAt(x: number) {
       act(() => fireGestureHandler(getByGestureTestId('page-tap'), [{ x }]));
@@ -61,17 +82,18 @@ async function launch(stored?: Pick<Device, 'values' | 'files'>) {
         return new Ink(Buffer.from(surface.makeImageSnapshot().encodeToBytes()));
       });
     },
-    shown: () => [
-      app.getByTestId('page-number').props.children,
-      app.getByTestId('page-text').props['aria-label'],
-    ],
+    expectPage: (footer: string, text: string) =>
+      until(() => {
+        expect(app.queryByTestId('page-number')).toHaveTextContent(footer);
+        expect(app.queryByTestId('page-text')).toHaveProp('aria-label', text);
+      }),
   };
 }
 
 test('1. Encoding and ruby', async () => {
   const phone = await launch();
   await phone.open('tokyo.txt', inShiftJis('｜東京《とうきょう》の空は青く晴れていた。'));
-  expect(phone.shown()).toEqual(['1 / 1', '東京の空は青く晴れていた。']);
+  await phone.expectPage('1 / 1', '東京の空は青く晴れていた。');
 
   const [page] = phone.canvases();
   const line = page.bounds()!;
@@ -91,15 +113,17 @@ test('1. Encoding and ruby', async () => {
 test('7. Automatic resume', async () => {
   const first = await launch();
   await first.open('book.txt', bytesOf(numberedPages(50)));
+  await first.expectPage('1 / 50', textOfPage(1));
   await first.goToPage(29);
+  await first.expectPage('29 / 50', textOfPage(29));
   await first.tapAt(10);
-  expect(first.shown()).toEqual(['30 / 50', textOfPage(30)]);
-  const atKill = first.storage();
+  await first.expectPage('30 / 50', textOfPage(30));
+  const atKill = await first.storageAtPage(30);
   first.app.unmount();
 
   const second = await launch(atKill);
   expect(second.app.getByText('30 / 50')).toBeTruthy();
   await second.press(/book\.txt/);
-  expect(second.shown()).toEqual(['30 / 50', textOfPage(30)]);
+  await second.expectPage('30 / 50', textOfPage(30));
   second.app.unmount();
 });
