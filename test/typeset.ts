@@ -33,6 +33,7 @@ export function partsOf(texts, pictures = PICTURES) {
         if (!bytes) throw new Refusal('unreadable');
         return bytes;
       },
+      readRange: bytes ? async (start, end) => bytes.slice(start, end) : undefined,
       findPicture: (name) =>
         Object.hasOwn(pictures, name)
           ? { name, measure: async () => pictures[name], read: async () => pictures[name].bytes }

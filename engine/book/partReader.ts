@@ -3,11 +3,12 @@ import { FLUSH, type Indentation, type NotationContext, type Section } from '../
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
 import { lastAtMost } from '../search';
-import type { Encoding, EncodingMode } from '../source/encoding';
+import { SAMPLE_BYTES, type Encoding, type EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';
 import { describeOpening, readOpening, type Opening, type TextDescription } from './describeText';
 import { Lookups } from './lookups';
+import { PartBytes } from './partBytes';
 
 /** A few pages: small enough to decode and parse well within one slice on a phone. */
 const SECTION_BYTES = 4 * 1024;
@@ -55,13 +56,14 @@ export class PartReader {
   private readonly glyphs: Lookups<boolean>;
   private readonly sections: Promise<Section>[] = [];
   private opened: Promise<Opening | null> | null = null;
-  private bytes: Uint8Array = new Uint8Array(0);
+  private readonly bytes: PartBytes;
   private readonly tally = { sections: 0, characters: 0, undecodable: 0 };
 
   constructor(
     readonly part: TextPart,
     private readonly options: BookOptions,
   ) {
+    this.bytes = new PartBytes(part, options.pacer);
     this.pictures = new Lookups(async (path) => (await part.findPicture(path)?.measure()) ?? null, null);
     this.glyphs = new Lookups(options.canDraw, true);
   }
@@ -76,20 +78,26 @@ export class PartReader {
   /** The section that holds an offset. It reads on as far as it must. -1 if the file cannot be read. */
   async sectionAt(offset: number): Promise<number> {
     if (!(await (this.opened ??= this.open()))) return -1;
-    for (;;) {
+    for (let isFirst = true; ; isFirst = false) {
       const count = this.starts.length;
       const index = lastAtMost(count, (i) => this.starts[i].offset, Math.max(0, offset));
       if (index < count - 1) return index;
+      if (!isFirst) await this.options.pacer.breathe();
       await this.section(index);
       if (this.starts.length === count) return index;
-      await this.options.pacer.breathe();
     }
   }
 
   private async open(): Promise<Opening | null> {
     try {
-      this.bytes = await this.part.read(this.options.pacer);
-      const opening = readOpening(this.bytes, this.options.encodingMode);
+      const head = await this.bytes.covering(0, 2 * SAMPLE_BYTES);
+      // The encoding is judged from the first byte that is not ASCII, and that may come much later.
+      const isEnough =
+        head.reachesEnd || head.bytes.subarray(0, SAMPLE_BYTES - 1).some((byte) => byte >= 0x80);
+      const opening = readOpening(
+        (isEnough ? head : await this.bytes.whole()).bytes,
+        this.options.encodingMode,
+      );
       this.starts[0] = { byte: opening.charset.firstByte, offset: 0, block: FLUSH };
       this.description = describeOpening(opening, this.part.name);
       return opening;
@@ -103,8 +111,9 @@ export class PartReader {
 
   private async read(index: number, opening: Opening): Promise<Section> {
     const { pacer, autoTcy, showImages } = this.options;
-    const { bytes } = this;
-    const start = this.starts[index];
+    const [start, next] = [this.starts[index], this.starts.at(index + 1)];
+    const window = await (next ? this.bytes.covering(start.byte, next.byte) : this.bytes.whole());
+    const { bytes } = window;
     let hasMissed = false;
     const onMiss = (): void => void (hasMissed = true);
     const context: NotationContext = {
@@ -120,7 +129,8 @@ export class PartReader {
     };
 
     const chunks: Chunk[] = [];
-    let { byte, offset } = start;
+    let { offset } = start;
+    let byte = start.byte - window.start;
     let least = index === 0 ? Math.max(SECTION_BYTES, opening.byteLength) : SECTION_BYTES;
     for (;;) {
       const { text, end } = await decodeWholeLines(bytes, opening.charset, byte, least, pacer);
@@ -148,8 +158,8 @@ export class PartReader {
       for (const chunk of chunks) await parse(chunk);
     }
 
-    const endsFile = byte >= bytes.length;
-    if (!endsFile) this.starts[index + 1] = { byte, offset, block: parser.block };
+    const endsFile = byte >= bytes.length && window.reachesEnd;
+    if (!endsFile) this.starts[index + 1] = { byte: window.start + byte, offset, block: parser.block };
     this.count(offset - start.offset, opening);
     return parser.finish(endsFile);
   }
@@ -159,7 +169,7 @@ export class PartReader {
     const { tally } = this;
     tally.characters += characters;
     if (++tally.sections < this.starts.length) return;
-    this.bytes = new Uint8Array(0);
+    this.bytes.release();
     if (tally.undecodable > tally.characters * UNDECODABLE_SHARE) {
       this.options.onNote({ kind: 'undecodable', encoding: charset.encoding });
     }

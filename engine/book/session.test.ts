@@ -135,6 +135,18 @@ describe('a saved outline', () => {
     expect(session.getState().current.lines[0].start).toBe(2);
   });
 
+  test('lets a large file reopen, and be read on, from the ranges round the place', async () => {
+    const large = NUMBERED.repeat(4);
+    const first = await open(large, { place: 400_000 });
+    const again = await open(large, { place: 400_000, savedOutline: first.outlines[0] });
+    expect(again.parts[0].reads).toBe(0);
+    for (let turns = 0; turns < 100; turns++) {
+      await Promise.all([first.session.turn('next'), again.session.turn('next')]);
+      expect(again.shown()).toBe(first.shown());
+    }
+    expect(again.parts[0].reads).toBe(1);
+  });
+
   test.each([
     ['another page shape', text, { chars: 21 }, (outline) => outline],
     ['another text', `あ${text}`, {}, (outline) => outline],

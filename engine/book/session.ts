@@ -10,7 +10,9 @@ import { Paginator } from './paginator';
 import type { Reading, ReadingState } from './reading';
 import { snippetAt } from './snippet';
 
-const PROGRESS_EVERY_MS = 250;
+/** A short work is counted before anyone could turn a page, so its neighbours wait until then. */
+const FIRST_REPORT_MS = 60;
+const REPORT_EVERY_MS = 250;
 
 export interface PageShape {
   geometry: PageGeometry;
@@ -197,8 +199,9 @@ export class ReadingSession implements Reading {
     const { finder } = this;
     void this.options.afterDrawing().then(() => {
       if (finder !== this.finder) return;
-      if (this.leaves.current === leaves.current) this.findNeighbours();
-      if (!finder.index.isComplete) this.indexing ??= this.buildIndex().catch((error) => this.fail(error));
+      if (!finder.index.isComplete && !this.indexing)
+        this.indexing = this.buildIndex().catch((error) => this.fail(error));
+      else if (this.leaves.current === leaves.current) this.findNeighbours();
     });
   }
 
@@ -218,13 +221,12 @@ export class ReadingSession implements Reading {
   private async buildIndex(): Promise<void> {
     const { finder } = this;
     const { index } = finder;
-    let publishedAt = performance.now();
+    let reportAt = performance.now() + FIRST_REPORT_MS;
     const report = (): void => {
-      const hasArrived = this.state.pageNumber === null && index.pageOf(this.state.place) !== null;
-      if (!hasArrived && !index.isComplete && performance.now() < publishedAt + PROGRESS_EVERY_MS) return;
-      publishedAt = performance.now();
+      if (!index.isComplete && performance.now() < reportAt) return;
+      reportAt = performance.now() + REPORT_EVERY_MS;
       this.publish({});
-      if (this.state.pageNumber !== null) this.settleLoosePage();
+      void this.options.afterDrawing().then(() => finder === this.finder && this.settleLoosePage());
     };
     await index.build(finder.paginator, report);
     if (finder !== this.finder) return;
@@ -238,7 +240,7 @@ export class ReadingSession implements Reading {
     const { index } = this.finder;
     const page = this.state.current;
     const isBlank = this.leaves.current?.start && page?.lines.length === 0 && page.pictures.length === 0;
-    const isGone = isBlank && !index.starts.includes(page.offset);
+    const isGone = isBlank && index.pageOf(page.offset) !== null && !index.starts.includes(page.offset);
     if (isGone) this.jump(null, false);
     else this.findNeighbours();
   }

@@ -12,7 +12,7 @@ export interface Charset {
   firstByte: number;
 }
 
-const SAMPLE_BYTES = 64 * 1024;
+export const SAMPLE_BYTES = 64 * 1024;
 const PLAIN: Record<'sjis' | 'utf8', Charset> = {
   sjis: { encoding: 'sjis', label: 'shift_jis', firstByte: 0 },
   utf8: { encoding: 'utf8', label: 'utf-8', firstByte: 0 },

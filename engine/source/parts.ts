@@ -7,6 +7,7 @@ interface Member {
   name: string;
   size: number;
   read(pacer: Pacer): Promise<Uint8Array>;
+  readRange?: TextPart['readRange'];
 }
 
 /** The position at which each member of a work starts. */
@@ -21,10 +22,11 @@ export function charStartsOf(members: readonly { size: number }[]): number[] {
 
 export function asParts(members: readonly Member[], findPicture: PictureFinder): TextPart[] {
   const charStarts = charStartsOf(members);
-  return members.map(({ name, size, read }, i) => ({
+  return members.map(({ name, size, read, readRange }, i) => ({
     name,
     size,
     charStart: charStarts[i],
+    readRange,
     async read(pacer) {
       const bytes = await read(pacer);
       // A file that has grown since it was listed would run into the next member's positions.

@@ -26,6 +26,8 @@ export interface TextPart {
   charStart: number;
   /** The verified bytes. Rejects with a `Refusal`. */
   read(pacer: Pacer): Promise<Uint8Array>;
+  /** Present where a range can be read without the rest. */
+  readRange?: (start: number, end: number) => Promise<Uint8Array>;
   /** The picture that a path written in this text points to. */
   findPicture(path: string): PictureFile | null;
 }

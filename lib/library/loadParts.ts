@@ -49,6 +49,7 @@ async function looseParts({ members, pictures }: WorkFiles): Promise<TextPart[]>
       name,
       size,
       read: uri === null ? refuseUnreadable : () => readStored(uri),
+      readRange: uri === null ? undefined : (start: number, end: number) => readStored(uri, start, end),
     })),
     pictureFinder(() => pictures.map(({ name, uri }) => looseEntry(storedFile(name, uri)))),
   );
