@@ -1,24 +1,11 @@
-import { AlphaType, ColorType, Skia } from '@shopify/react-native-skia';
 import { memo, useLayoutEffect, useRef } from 'react';
-import { useWindowDimensions } from 'react-native';
+import { PixelRatio, useWindowDimensions } from 'react-native';
+import { rasterise } from './rasterise';
 import { usePageResources, type PageCanvasProps } from './usePageResources';
 
-function rasterise({ painter, page, width, height }: PageCanvasProps, scale: number): ImageData {
-  const size = {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
-  };
-  const surface = Skia.Surface.Make(size.width, size.height)!;
-  const canvas = surface.getCanvas();
-  canvas.scale(scale, scale);
-  painter.paint(canvas, page, width, height);
-  const pixels = canvas.readPixels(0, 0, {
-    ...size,
-    colorType: ColorType.RGBA_8888,
-    alphaType: AlphaType.Unpremul,
-  })!;
-  surface.dispose();
-  return new ImageData(new Uint8ClampedArray(pixels.buffer as ArrayBuffer), size.width, size.height);
+/** Paints a page that is not shown, so that the next one finds its glyphs and its memory ready. */
+export function rehearsePage(props: PageCanvasProps): void {
+  rasterise(props, PixelRatio.get());
 }
 
 /** A page is still, so Skia paints it once in memory. That is quicker than starting WebGL, and works without it. */

@@ -7,13 +7,13 @@ import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
 import { PagePreview } from '@/shared/page/PagePreview';
 
-const TITLE = '吾輩は猫である';
-/** The opening of Sōseki's novel, after a line that shows digits and dots. */
+const TITLE = '港の朝';
+/** It shows digits, dots, readings and punctuation within its first few lines. */
 const TEXT = [
-  '第12話　猫［＃「猫」に傍点］',
-  '　吾輩《わがはい》は猫である。名前はまだ無い。',
-  '　どこで生れたかとんと見当《けんとう》がつかぬ。何でも薄暗いじめじめした所でニャーニャー泣いていた事だけは記憶している。' +
-    '吾輩はここで始めて人間というものを見た。しかもあとで聞くとそれは書生という人間中で一番｜獰悪《どうあく》な種族であったそうだ。',
+  '第12話　霧［＃「霧」に傍点］',
+  '　夜明けの港《みなと》は、まだ眠っている。',
+  '　灯台守《とうだいもり》の娘は、石段をひとつずつ数えながら下りていった。' +
+    '沖のほうで汽笛が低く二度鳴り、かもめがいっせいに防波堤《ぼうはてい》を離れた。今日もきっと、よく晴れるだろう。',
 ].join('\n');
 const FIRST_PAGE: ReadingState = { place: 0, pageNumber: 1, totalPages: 480, indexed: 1, headings: [] };
 

@@ -1,7 +1,7 @@
-import { useEffect, useMemo } from 'react';
-import { Observable, useObserved } from '@/lib/observable';
+import { useEffect, useMemo, useSyncExternalStore } from 'react';
+import { Observable } from '@/lib/observable';
 import type { Settings } from '@/lib/settings/schema';
-import { saveSettings, useSettings } from '@/lib/settings/store';
+import { currentSettings, saveSettings, settingsRecord } from '@/lib/settings/store';
 
 /** Saving repaginates the open work, so a drag is saved only once it pauses. */
 const PAUSE_MS = 250;
@@ -24,10 +24,17 @@ export function draftChange(changes: Partial<Settings>): void {
   pause = setTimeout(commitChange, PAUSE_MS);
 }
 
+function subscribe(listener: () => void): () => void {
+  const stops = [settingsRecord.state.subscribe(listener), unsaved.subscribe(listener)];
+  return () => stops.forEach((stop) => stop());
+}
+
+/** As text, so that saving what is already shown renders nothing again while the book is being laid out. */
+const draftAsText = (): string => JSON.stringify({ ...currentSettings(), ...unsaved.get() });
+
 /** The settings as the controls show them. Leaving the screen saves them. */
 export function useDraft(): Settings {
-  const saved = useSettings();
-  const changes = useObserved(unsaved);
+  const text = useSyncExternalStore(subscribe, draftAsText);
   useEffect(() => () => commitChange(), []);
-  return useMemo(() => ({ ...saved, ...changes }), [saved, changes]);
+  return useMemo(() => JSON.parse(text), [text]);
 }
