@@ -5,14 +5,31 @@ import type { Folder } from './keys';
 /** Files are kept as blobs, which the browser can read by ranges without loading them. */
 const blobs = createStore('vertical-text-book-reader', 'files');
 
+const BLOCK_BYTES = 256 * 1024;
+const MOST_BLOCKS = 32;
+/** Only books are read by ranges, and a book's key names its content, so a block never goes stale. */
+const recentBlocks = new Map<string, Uint8Array>();
+
 export async function sizeOnDisk(key: string): Promise<number | null> {
   return (await get<Blob>(key, blobs))?.size ?? null;
 }
 
-export async function readFromDisk(key: string, start = 0, end = Infinity): Promise<Uint8Array> {
+async function readBlob(key: string, start: number, end: number): Promise<Uint8Array> {
   const blob = await get<Blob>(key, blobs);
   if (!blob) throw new Error(`No stored file: ${key}`);
   return new Uint8Array(await blob.slice(start, Math.min(end, blob.size)).arrayBuffer());
+}
+
+/** A read takes milliseconds however short it is, and an archive of chapters is read in hundreds of short ones. */
+export async function readFromDisk(key: string, start = 0, end = Infinity): Promise<Uint8Array> {
+  const blockStart = start - (start % BLOCK_BYTES);
+  if (end > blockStart + BLOCK_BYTES) return readBlob(key, start, end);
+  const name = `${blockStart} ${key}`;
+  const block = recentBlocks.get(name) ?? (await readBlob(key, blockStart, blockStart + BLOCK_BYTES));
+  recentBlocks.delete(name);
+  recentBlocks.set(name, block);
+  if (recentBlocks.size > MOST_BLOCKS) recentBlocks.delete(recentBlocks.keys().next().value!);
+  return block.slice(start - blockStart, end - blockStart);
 }
 
 export function writeToDisk(key: string, bytes: Uint8Array, _pacer: Pacer): Promise<void> {
