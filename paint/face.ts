@@ -1,4 +1,4 @@
-import type { SkFont, SkPaint, SkParagraph, SkTypeface } from '@shopify/react-native-skia';
+import type { SkFont, SkPaint, SkPicture, SkTypeface } from '@shopify/react-native-skia';
 import { dataOf, NO_HINTING, type SkiaApi } from './skia';
 
 /** Glyphs are measured and shaped at this size and scaled, so nothing is rounded to a pixel of the page. */
@@ -7,6 +7,13 @@ export const REFERENCE_SIZE = 200;
 export const ASCENT = 0.88;
 const PROBE_PIXELS = 24;
 const UNASSIGNED = '\u{10fffd}';
+const LONGEST_CLUSTER = 1000 * REFERENCE_SIZE;
+
+/** A cluster at the reference size, starting at the origin with its baseline there. */
+export interface Shaped {
+  picture: SkPicture;
+  width: number;
+}
 
 /** One loaded font file. */
 export class Face {
@@ -60,17 +67,37 @@ export class Face {
     );
   }
 
-  /** Shapes a cluster at the reference size. What the font lacks comes from the system's fonts. */
-  shape(text: string, isVertical: boolean, paint: SkPaint): SkParagraph {
-    const builder = this.skia.ParagraphBuilder.Make({}, this.provider);
+  /**
+   * Shapes a cluster at the reference size, once for each pen. What the font lacks comes from the system's
+   * fonts. Only a recording is kept, because each live paragraph counts as a megabyte of a phone's heap.
+   */
+  shape(text: string, isVertical: boolean, pens: SkPaint[]): Shaped {
+    const recorder = this.skia.PictureRecorder();
+    const reach = {
+      x: -REFERENCE_SIZE,
+      y: -2 * REFERENCE_SIZE,
+      width: LONGEST_CLUSTER,
+      height: 4 * REFERENCE_SIZE,
+    };
+    const canvas = recorder.beginRecording(reach);
     const fontFeatures = isVertical ? [{ name: 'vert', value: 1 }] : [];
-    builder.pushStyle(
-      { fontFamilies: ['page'], fontSize: REFERENCE_SIZE, locale: 'ja', fontFeatures },
-      paint,
-    );
-    const paragraph = builder.addText(text).build();
-    paragraph.layout(REFERENCE_SIZE * 100);
-    return paragraph;
+    let width = 0;
+    for (const pen of pens) {
+      const builder = this.skia.ParagraphBuilder.Make({}, this.provider);
+      builder.pushStyle(
+        { fontFamilies: ['page'], fontSize: REFERENCE_SIZE, locale: 'ja', fontFeatures },
+        pen,
+      );
+      const paragraph = builder.addText(text).build();
+      paragraph.layout(LONGEST_CLUSTER);
+      width = paragraph.getMaxIntrinsicWidth();
+      // A paragraph is painted with its baseline on a whole pixel.
+      paragraph.paint(canvas, 0, -Math.round(paragraph.getLineMetrics()[0]?.baseline ?? 0));
+      paragraph.dispose();
+    }
+    const picture = recorder.finishRecordingAsPicture();
+    recorder.dispose();
+    return { picture, width };
   }
 
   get hasVerticalForms(): boolean {
@@ -85,13 +112,14 @@ export class Face {
   private inkOf(text: string, isVertical: boolean): string {
     const surface = this.skia.Surface.Make(PROBE_PIXELS, PROBE_PIXELS)!;
     const canvas = surface.getCanvas();
-    const paragraph = this.shape(text, isVertical, this.skia.Paint());
+    const { picture } = this.shape(text, isVertical, [this.skia.Paint()]);
     canvas.clear(this.skia.Color('transparent'));
     canvas.scale(PROBE_PIXELS / REFERENCE_SIZE / 1.5, PROBE_PIXELS / REFERENCE_SIZE / 1.5);
-    paragraph.paint(canvas, 0, 0);
+    canvas.translate(0, REFERENCE_SIZE);
+    canvas.drawPicture(picture);
     const image = surface.makeImageSnapshot();
     const ink = image.encodeToBase64();
-    for (const resource of [image, paragraph, surface]) resource.dispose();
+    for (const resource of [image, picture, surface]) resource.dispose();
     return ink;
   }
 }

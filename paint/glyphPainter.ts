@@ -86,7 +86,7 @@ export class GlyphPainter {
   /** Centred in its box, and condensed if it is wider. */
   private paintShaped(canvas: SkCanvas, glyph: Glyph): void {
     const { x, y, length, size, form } = glyph;
-    const { passes, width, baseline } = this.typefaces.shape(
+    const { picture, width } = this.typefaces.shape(
       glyph.text,
       form === 'vertical',
       this.pens,
@@ -97,7 +97,8 @@ export class GlyphPainter {
     canvas.translate(x, y + length / 2);
     if (form === 'sideways') canvas.rotate(90, 0, 0);
     canvas.scale(Math.min(scale, length / Math.max(1, width)), scale);
-    for (const pass of passes) pass.paint(canvas, -width / 2, BASELINE * REFERENCE_SIZE - baseline);
+    canvas.translate(-width / 2, BASELINE * REFERENCE_SIZE);
+    canvas.drawPicture(picture);
     canvas.restore();
   }
 

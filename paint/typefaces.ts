@@ -1,18 +1,10 @@
-import type { SkParagraph } from '@shopify/react-native-skia';
-import { REFERENCE_SIZE, type Face } from './face';
+import { REFERENCE_SIZE, type Face, type Shaped } from './face';
 import type { Pens } from './pens';
 
 const UNKNOWN_WIDTH = 0.6;
 const MOST_SHAPED = 1000;
 /** What a printer sets for a character that the foundry lacks. */
 const GETA = '〓';
-
-/** A cluster at the reference size, with one paragraph for each pass of the pen. */
-interface Shaped {
-  passes: SkParagraph[];
-  width: number;
-  baseline: number;
-}
 
 export const firstCodePoint = (text: string): string =>
   text.length === 1 ? text : String.fromCodePoint(text.codePointAt(0)!);
@@ -70,16 +62,13 @@ export class Typefaces {
     let shaped = this.shaped.get(key);
     if (shaped) return shaped;
     if (this.shaped.size >= MOST_SHAPED) {
-      for (const { passes } of this.shaped.values()) for (const pass of passes) pass.dispose();
+      for (const { picture } of this.shaped.values()) picture.dispose();
       this.shaped.clear();
     }
     const found = this.faceOf(firstCodePoint(text), isVertical);
     const face = found ?? this.builtIn;
     const shown = found || face.systemDraws(firstCodePoint(text)) ? text : GETA;
-    const passes = pens.forText(REFERENCE_SIZE, weight).map((pen) => face.shape(shown, isVertical, pen));
-    // A paragraph is painted with its baseline on a whole pixel.
-    const baseline = Math.round(passes[0].getLineMetrics()[0]?.baseline ?? 0);
-    this.shaped.set(key, (shaped = { passes, width: passes[0].getMaxIntrinsicWidth(), baseline }));
+    this.shaped.set(key, (shaped = face.shape(shown, isVertical, pens.forText(REFERENCE_SIZE, weight))));
     return shaped;
   }
 

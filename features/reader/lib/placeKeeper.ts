@@ -57,6 +57,6 @@ export class PlaceKeeper {
     };
     if (JSON.stringify(record) === this.recorded) return;
     this.recorded = JSON.stringify(record);
-    void recordPlace(this.workId, record);
+    void recordPlace(this.workId, record).then((isStored) => isStored || (this.recorded = ''));
   }
 }
