@@ -26,7 +26,7 @@ function fieldsOf(text: string): string[] {
 const LEVELLED_CODE = /水準\D{0,6}([12])-(\d{1,2})-(\d{1,2})(?!\d)/;
 const BARE_CODE = /^(?:面区点番号)?([12])-(\d{1,2})-(\d{1,2})$/;
 const UNICODE = /U\+([0-9A-F]{4,6})/i;
-const REFERENCE = /-\d|\d-|ページ数|^\d+$|U\+|水準/i;
+const REFERENCE = /-\d|\d-|ページ数|\d(?:ページ|頁|行)|^\d+$|U\+|水準/i;
 const NOT_A_CHARACTER = /[\p{Cc}\p{Cs}\p{Zl}\p{Zp}]/u;
 
 /** A field's part after any quote, with widths and hyphens evened out. */

@@ -32,7 +32,10 @@ const INDENT = new RegExp(`^(?:天から|天より|改行)?${NUMBER}字(?:下げ
 const WRAPPED_INDENT = new RegExp(`^折り?返して?${NUMBER}字(?:下げ|さげ)$`);
 const RAISE = new RegExp(`^地(?:から|より)${NUMBER}字(?:上げ|上がり|あげ|あき|アキ|空き)[てで]?$`);
 const OTHER_DOTS = /^[^はにでのを]{0,6}傍点(?:\(.*\)|[^ぁ-ん一-鿿])?$/;
-const CLOSING = /(?:終わり|終り|おわり|終了|終)$/;
+const CLOSING = /(?:終わり|終り|おわり|終了|終|ここまで)$/;
+/** The と of 傍点と傍線. */
+const PAIRED_MARKS =
+  /(傍点|[傍鎖破波]線)(?:と|および|及び)(?=[^、,はにでを]{0,6}(?:傍点|[傍鎖破波]線)(?:$|[、,]))/g;
 
 function numberOf(numeral: string): number {
   let total = 0;
@@ -50,6 +53,7 @@ function keywordsOf(text: string): string[] {
   return text
     .normalize('NFKC')
     .replace(/\s/g, '')
+    .replace(PAIRED_MARKS, '$1、')
     .split(/[、,]|(?=折り?返)/)
     .filter(Boolean);
 }

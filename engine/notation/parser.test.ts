@@ -166,3 +166,28 @@ describe('pictures', () => {
     expect((await typeset('［＃（medium.png）入る］', { showImages: false })).text).toBe('[image]');
   });
 });
+
+describe('looser wording', () => {
+  test('ここまで after a keyword closes its block', async () => {
+    const { starts } = await typeset('［＃ここから２字下げ］\n山\n［＃字下げここまで］\n川');
+    expect(starts).toEqual([2, 0]);
+  });
+
+  test('two marks joined by と both apply', async () => {
+    const { dots, sideLines } = await typeset('山［＃「山」に白丸傍点と波線］');
+    expect(dots).toMatchObject([{ kind: 'whiteCircle' }]);
+    expect(sideLines).toMatchObject([{ kind: 'wavy' }]);
+  });
+
+  test('prose about two marks applies neither', async () => {
+    const { dots, sideLines } = await typeset('山［＃「山」は底本では傍点と傍線］');
+    expect([dots, sideLines]).toEqual([[], []]);
+  });
+
+  test.each(['１２ページ３行', '40頁上段', '7行目'])(
+    'the reference %s is left out of a gaiji',
+    async (place) => {
+      expect((await typeset(`※［＃「石＋夢」、${place}］`)).text).toBe('〔石＋夢〕');
+    },
+  );
+});
