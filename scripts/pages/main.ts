@@ -19,35 +19,38 @@ import { pageJson } from './pageJson';
 
 const PNG_SCALE = 2;
 
-async function dumpPages(
+/** A long work's pages would not fit in memory as JSON, so they are printed as they come. */
+async function print(text: string): Promise<void> {
+  if (!process.stdout.write(text)) await once(process.stdout, 'drain');
+}
+
+async function printPages(
   finder: PageFinder,
   { skia, typefaces }: Headless,
   options: DumpOptions,
-): Promise<object[]> {
+): Promise<void> {
   const { pngFolder, onlyPage, settings, screen } = options;
   const pictures = new PictureCache(skia, new Pacer());
   const painter = new PagePainter(skia, typefaces, pictures, settings);
-  const pages = [];
   for (let number = 1; number <= finder.index.totalPages!; number++) {
     const { page } = await finder.holding(finder.index.starts[number - 1] ?? 0);
     await pictures.prepare(page.pictures.map(({ file }) => file));
-    pages.push(pageJson(page, pictures));
+    await print((number > 1 ? ',' : '') + JSON.stringify(pageJson(page, pictures)));
     if (!pngFolder || (onlyPage ?? number) !== number) continue;
     await preparePage(painter, page);
     mkdirSync(pngFolder, { recursive: true });
     writeFileSync(join(pngFolder, `${number}.png`), paintPng(skia, painter, page, screen, PNG_SCALE));
   }
   pictures.dispose();
-  return pages;
 }
 
-async function dumpFile(path: string, headless: Headless, options: DumpOptions): Promise<object> {
+async function printFile(path: string, headless: Headless, options: DumpOptions): Promise<void> {
   const { settings, geometry, entry } = options;
   const { entries, parts, opened, large } = await openFile(path, {
     entry,
     sequenceMode: settings.sequenceMode,
   });
-  if (!parts || !opened) return { entries };
+  if (!parts || !opened) return print(JSON.stringify({ entries }));
   const pacer = new Pacer();
   const description = describeText(await opened.read(pacer), opened.name, settings.encodingMode);
   const notes = large ? [largeFileMessage()] : [];
@@ -66,9 +69,11 @@ async function dumpFile(path: string, headless: Headless, options: DumpOptions):
     text,
     page: index.pageOf(charOffset),
   }));
-  const pages = await dumpPages(new PageFinder(paginator, index), headless, options);
   const { charsPerLine, linesPerPage } = geometry;
-  return { entries, ...description, notes, charsPerLine, linesPerPage, headings, pages };
+  const summary = JSON.stringify({ entries, ...description, notes, charsPerLine, linesPerPage, headings });
+  await print(`${summary.slice(0, -1)},"pages":[`);
+  await printPages(new PageFinder(paginator, index), headless, options);
+  await print(']}');
 }
 
 async function main(): Promise<void> {
@@ -81,12 +86,12 @@ async function main(): Promise<void> {
   }
   const headless = await startHeadless();
   for (const file of options.files) {
-    const result = await dumpFile(file, headless, options).catch((error) => {
+    await printFile(file, headless, options).catch((error) => {
       if (!(error instanceof Refusal)) throw error;
       process.exitCode = 1;
-      return refusalJson(error);
+      return print(JSON.stringify(refusalJson(error)));
     });
-    if (!process.stdout.write(`${JSON.stringify(result)}\n`)) await once(process.stdout, 'drain');
+    await print('\n');
   }
 }
 
