@@ -107,3 +107,25 @@ test('the blank page before a sheet break is turned through both ways, and resum
   await app.fileRows.click();
   await app.expectPage(2, 'Blank page');
 });
+
+test('another member of a sequence opens at its start, and the place waits for a turn', async ({ app }) => {
+  await app.pick({ 'ch1.txt': numberedPages(5), 'ch2.txt': numberedPages(5) });
+  const [first, second] = [app.button(/ch1\.txt/), app.button(/ch2\.txt/)];
+  await first.click();
+  await app.goToPage(3);
+  await app.leaveBook();
+  await second.click();
+  await app.expectPage(6);
+  await app.leaveBook();
+  await first.click();
+  await app.expectPage(3);
+  await app.leaveBook();
+
+  await second.click();
+  await app.expectPage(6);
+  await app.tap('left');
+  await app.expectPage(7);
+  await app.leaveBook();
+  await first.click();
+  await app.expectPage(7);
+});
