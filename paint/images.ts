@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
-import type { Box } from '../engine/layout/geometry';
+import type { Region } from '../engine/layout/geometry';
 import { dataOf, LINEAR_FILTER, LINEAR_MIPMAP, type SkiaApi } from './skia';
 
 /** More than a phone's screen shows. */
@@ -9,7 +9,7 @@ export function paintImage(
   skia: SkiaApi,
   canvas: SkCanvas,
   image: SkImage,
-  { x, y, width, height }: Box,
+  { x, y, width, height }: Region,
 ): void {
   const source = { x: 0, y: 0, width: image.width(), height: image.height() };
   const paint = skia.Paint();

@@ -1,5 +1,5 @@
 import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
-import type { Box } from '../engine/layout/geometry';
+import type { Region } from '../engine/layout/geometry';
 import type { Glyph, Page, PagePicture } from '../engine/layout/page';
 import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
 import { GlyphPainter } from './glyphPainter';
@@ -84,7 +84,7 @@ export class PagePainter {
   }
 
   /** For a picture whose header was sound, so that it was given room, and whose body was not. */
-  private paintPlaceholder(canvas: SkCanvas, { x, y, width, height }: Box): void {
+  private paintPlaceholder(canvas: SkCanvas, { x, y, width, height }: Region): void {
     const size = PLACEHOLDER_SIZE;
     const natural = [...PICTURE_PLACEHOLDER].reduce(
       (sum, letter) => sum + this.typefaces.measure(letter.charCodeAt(0)),

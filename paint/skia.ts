@@ -5,7 +5,6 @@ export type SkiaApi = typeof Skia;
 
 // Skia's own enums come only with its React Native entry point, which a script cannot load.
 export const STROKE_STYLE = 1;
-export const ROUND_CAP = 1;
 export const ROUND_JOIN = 1;
 export const EVEN_ODD = 1;
 export const NO_HINTING = 0;

@@ -6,7 +6,7 @@ import { dataOf, ROUND_JOIN, STROKE_STYLE } from '../paint/skia';
 import { BUILT_IN_FONT, startHeadless } from './pages/headless';
 
 const DAY = { paper: '#F7F3EA', ink: '#1A1918', accent: '#C8402A' };
-const NIGHT = { ink: '#EFEAE0', accent: '#F0735A' };
+const ON_DARK = { ink: '#EFEAE0', accent: '#F0735A' };
 
 interface Icon {
   pixels: number;
@@ -25,7 +25,7 @@ const ICONS: Record<string, Icon> = {
   'adaptive-icon': { ...ADAPTIVE, ink: DAY.ink, accent: DAY.accent },
   'monochrome-icon': { ...ADAPTIVE, ink: DAY.ink, accent: DAY.ink },
   splash: { pixels: 1024, fill: 0.56, ink: DAY.ink, accent: DAY.accent },
-  'splash-dark': { pixels: 1024, fill: 0.56, ...NIGHT },
+  'splash-dark': { pixels: 1024, fill: 0.56, ...ON_DARK },
   favicon: { pixels: 96, fill: 0.9, ...DAY },
 };
 

@@ -1,7 +1,7 @@
 import { Platform, type TextStyle } from 'react-native';
 
 /** The system's own Mincho, so that the interface loads no font file. */
-export const MINCHO = Platform.select({
+const MINCHO = Platform.select({
   ios: 'Hiragino Mincho ProN',
   android: 'serif',
   default: '"Hiragino Mincho ProN", "Yu Mincho", "Noto Serif CJK JP", "Noto Serif JP", serif',

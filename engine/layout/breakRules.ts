@@ -34,7 +34,7 @@ const NUMBER_SEPARATOR = /[．，・]/;
 const isWideDigit = (code: number): boolean => code >= 0xff10 && code <= 0xff19;
 
 /** The class of the cell that ends just before `unit`. */
-export function classBefore(classes: Uint8Array, unit: number): number {
+function classBefore(classes: Uint8Array, unit: number): number {
   let i = unit - 1;
   while (i > 0 && (classes[i] & CLASS_BITS) === JOINED) i--;
   return i < 0 ? PARAGRAPH_END : classes[i] & CLASS_BITS;

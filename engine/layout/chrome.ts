@@ -1,4 +1,4 @@
-import type { Box } from './geometry';
+import type { Region } from './geometry';
 
 export interface ChromeSettings {
   showTitle: boolean;
@@ -13,7 +13,10 @@ export interface ChromeSettings {
 const bandHeight = (size: number): number => Math.ceil(size * 1.5) + 8;
 
 /** Divides the safe part of the screen into the header, the page and the footer. A hidden band has no height. */
-export function divideScreen(safe: Box, settings: ChromeSettings): { header: Box; page: Box; footer: Box } {
+export function divideScreen(
+  safe: Region,
+  settings: ChromeSettings,
+): { header: Region; page: Region; footer: Region } {
   const hasFooter = settings.showPageNumber || settings.showClock || settings.showBattery;
   const header = settings.showTitle ? bandHeight(settings.titleSize) : 0;
   const footer = hasFooter ? bandHeight(settings.pageNumSize) : 0;

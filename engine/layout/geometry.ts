@@ -7,7 +7,7 @@ export interface PageStyle {
   margins: { top: number; bottom: number; left: number; right: number };
 }
 
-export interface Box {
+export interface Region {
   x: number;
   y: number;
   width: number;
@@ -25,7 +25,7 @@ export interface PageGeometry {
   /** The middle of the rightmost line. */
   firstLineX: number;
   /** Where the lines stand, and how large a picture may be. */
-  textBox: Box;
+  textBox: Region;
 }
 
 export const DOT_BOX_EM = 0.5;
@@ -51,7 +51,7 @@ const pitchesOf = (style: PageStyle): Pick<PageGeometry, 'cellPitch' | 'linePitc
 });
 
 /** `area` is the page that the insets, the header and the footer leave. */
-export function pageGeometry(area: Box, style: PageStyle): PageGeometry {
+export function pageGeometry(area: Region, style: PageStyle): PageGeometry {
   const { bodySize, rubySize } = style;
   const { top, bottom, left, right } = workingMargins(style);
   const { cellPitch, linePitch } = pitchesOf(style);

@@ -1,7 +1,7 @@
 import type { DotKind } from '../notation/dotKinds';
 import type { LineKind } from '../notation/lineKinds';
 import type { PictureFile } from '../source/textPart';
-import type { Box } from './geometry';
+import type { Region } from './geometry';
 
 /** A laid-out page: everything positioned in dp, ready to paint. */
 export interface Page {
@@ -69,7 +69,7 @@ export interface PageLine {
   sideLines: PageSideLine[];
 }
 
-export interface PagePicture extends Box {
+export interface PagePicture extends Region {
   file: PictureFile;
 }
 

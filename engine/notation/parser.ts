@@ -263,7 +263,7 @@ export class SectionParser {
 }
 
 /** Parses a whole text at once. */
-export function parseSection(text: string, context: NotationContext, depth = 0): Section {
+function parseSection(text: string, context: NotationContext, depth = 0): Section {
   const parser = new SectionParser(context, FLUSH, true, depth);
   parser.feed(text, 0);
   while (parser.step());

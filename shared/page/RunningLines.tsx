@@ -1,6 +1,6 @@
 import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
 import type { ReadingState } from '@/engine/book/reading';
-import type { Box } from '@/engine/layout/geometry';
+import type { Region } from '@/engine/layout/geometry';
 import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
@@ -13,11 +13,11 @@ interface Props {
   title: string;
   state: ReadingState;
   settings: Settings;
-  header: Box;
-  footer: Box;
+  header: Region;
+  footer: Region;
 }
 
-const placed = ({ x, y, width, height }: Box): ViewStyle => ({ left: x, top: y, width, height });
+const placed = ({ x, y, width, height }: Region): ViewStyle => ({ left: x, top: y, width, height });
 
 /** The title above the page, and the clock, page number and battery below it. */
 export function RunningLines({ title, state: { pageNumber, totalPages }, settings, header, footer }: Props) {

@@ -1,14 +1,14 @@
 import { useMemo, useState } from 'react';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { divideScreen } from '@/engine/layout/chrome';
-import { pageGeometry, type Box, type PageGeometry } from '@/engine/layout/geometry';
+import { pageGeometry, type Region, type PageGeometry } from '@/engine/layout/geometry';
 import type { Settings } from '@/lib/settings/schema';
 
 export interface ScreenAreas {
   width: number;
   height: number;
-  header: Box;
-  footer: Box;
+  header: Region;
+  footer: Region;
   geometry: PageGeometry;
 }
 
