@@ -55,26 +55,37 @@ export function writeOutline(book: Book, index: PageIndex, shapeKey: string): st
   return JSON.stringify(outline);
 }
 
-/** Gives a book that is not yet read its section starts, and returns the page index if that still holds too. */
-export function restoreOutline(book: Book, saved: string, shapeKey: string): PageIndex | null {
-  try {
-    const { textKey, sections, pages } = JSON.parse(saved) as Outline;
-    if (textKey !== textKeyOf(book)) return null;
-    const starts = book.readers.map((_, i) => unpackStarts(sections[i]));
-    book.readers.forEach((reader, i) => (reader.starts = starts[i]));
-    const holds =
-      pages?.layoutKey === layoutKeyOf(book, shapeKey) &&
-      book.readers.every(({ part }, i) =>
-        pages.pictures[i].every(([path, found]) => (part.findPicture(path) !== null) === found),
+/** What a saved outline still says of a book. A cut-off or foreign one costs only the time to read it again. */
+export class SavedOutline {
+  private readonly pages: Outline['pages'] = null;
+
+  /** Gives the book, which must not have been read yet, its section starts. */
+  constructor(
+    private readonly book: Book,
+    saved: string | null,
+  ) {
+    try {
+      const { textKey, sections, pages } = JSON.parse(saved ?? '{}') as Outline;
+      if (textKey !== textKeyOf(book)) return;
+      const starts = book.readers.map((_, i) => unpackStarts(sections[i]));
+      book.readers.forEach((reader, i) => (reader.starts = starts[i]));
+      const hasSamePictures = book.readers.every(({ part }, i) =>
+        pages?.pictures[i].every(([path, found]) => (part.findPicture(path) !== null) === found),
       );
-    if (!holds) return null;
+      if (hasSamePictures) this.pages = pages;
+    } catch {
+      this.pages = null;
+    }
+  }
+
+  /** The page index, if it was saved for this shape. */
+  indexFor(shapeKey: string): PageIndex | null {
+    const { pages, book } = this;
+    if (pages?.layoutKey !== layoutKeyOf(book, shapeKey)) return null;
     const index = new PageIndex();
-    index.starts = pages.starts.slice();
-    index.headings = pages.headings.slice();
+    index.starts = pages.starts;
+    index.headings = pages.headings;
     index.complete();
     return index;
-  } catch {
-    // A cut-off or foreign file costs only the time to read the work again.
-    return null;
   }
 }

@@ -135,6 +135,14 @@ describe('a saved outline', () => {
     expect(session.getState().current.lines[0].start).toBe(2);
   });
 
+  test('serves again when the page comes back to its shape, as on going full screen', async () => {
+    const first = await open(text, { place });
+    const { session } = await open(text, { place, held: true, chars: 19, savedOutline: first.outlines[0] });
+    session.reshape(shapeOf().geometry);
+    await tick();
+    expect(session.getState().totalPages).toBe(first.session.getState().totalPages);
+  });
+
   test('lets a large file reopen, and be read on, from the ranges round the place', async () => {
     const large = NUMBERED.repeat(4);
     const first = await open(large, { place: 400_000 });

@@ -3,7 +3,7 @@ import type { MeasureSideways } from '../layout/metrics';
 import type { Page } from '../layout/page';
 import { Cancelled } from '../pacing';
 import type { Book } from './book';
-import { restoreOutline, writeOutline } from './outline';
+import { SavedOutline, writeOutline } from './outline';
 import { PageFinder, type Direction, type Leaf } from './pageFinder';
 import { PageIndex } from './pageIndex';
 import { Paginator } from './paginator';
@@ -59,14 +59,16 @@ export class ReadingSession implements Reading {
   private queue: Promise<unknown> = Promise.resolve();
   private latestJump = 0;
   private indexing: Promise<void> | null = null;
-  private isRestored = false;
+  private readonly saved: SavedOutline;
+  private isRestored: boolean;
 
   constructor(
     private readonly book: Book,
     private readonly options: SessionOptions,
   ) {
     const { shape, savedOutline, place } = options;
-    const restored = savedOutline ? restoreOutline(book, savedOutline, shapeKeyOf(shape)) : null;
+    this.saved = new SavedOutline(book, savedOutline);
+    const restored = this.saved.indexFor(shapeKeyOf(shape));
     this.isRestored = restored !== null;
     this.shape = shape;
     this.finder = this.finderFor(restored ?? new PageIndex());
@@ -132,7 +134,9 @@ export class ReadingSession implements Reading {
     const shape = { ...this.shape, geometry };
     const keepsPages = shapeKeyOf(shape) === shapeKeyOf(this.shape) && this.finder.index.isComplete;
     this.shape = shape;
-    this.restart(keepsPages ? this.finder.index : new PageIndex());
+    const restored = keepsPages ? null : this.saved.indexFor(shapeKeyOf(shape));
+    if (!keepsPages) this.isRestored = restored !== null;
+    this.restart(restored ?? (keepsPages ? this.finder.index : new PageIndex()));
   }
 
   /** Resolves once the index is complete and the neighbours are laid out. */
@@ -158,7 +162,6 @@ export class ReadingSession implements Reading {
   private restart(index: PageIndex): void {
     if (index !== this.finder.index) this.finder.index.abandon();
     this.indexing = null;
-    this.isRestored = false;
     this.finder = this.finderFor(index);
     this.jump(null, false);
   }
@@ -194,8 +197,10 @@ export class ReadingSession implements Reading {
     this.leaves = leaves;
     this.publish(changes);
     // An index saved with every part readable no longer holds once one is not.
-    if (this.isRestored && this.book.readers.some(({ failure }) => failure))
+    if (this.isRestored && this.book.readers.some(({ failure }) => failure)) {
+      this.isRestored = false;
       return this.restart(new PageIndex());
+    }
     const { finder } = this;
     void this.options.afterDrawing().then(() => {
       if (finder !== this.finder) return;

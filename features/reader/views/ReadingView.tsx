@@ -25,7 +25,7 @@ interface Props {
 function OpenWork({ workId, at, title }: Props & { title: string }) {
   const settings = useSettings();
   const isInFront = useIsFocused();
-  const areas = useScreenAreas(settings, isInFront);
+  const areas = useScreenAreas(settings);
   const fonts = useReadingFonts(settings.fontId);
   const painter = usePagePainter(fonts, settings);
   const startAt = at && /^\d+$/.test(at) ? Number(at) : null;
