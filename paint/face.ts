@@ -1,4 +1,4 @@
-import type { SkFont, SkPaint, SkPicture, SkTypeface } from '@shopify/react-native-skia';
+import type { SkFont, SkPaint, SkParagraphBuilder, SkPicture, SkTypeface } from '@shopify/react-native-skia';
 import { dataOf, NO_HINTING, type SkiaApi } from './skia';
 
 /** Glyphs are measured and shaped at this size and scaled, so nothing is rounded to a pixel of the page. */
@@ -20,7 +20,7 @@ export class Face {
   private readonly reference: SkFont;
   private readonly sized = new Map<number, SkFont>();
   private readonly glyphs = new Map<string, { id: number; width: number }>();
-  private readonly provider;
+  private readonly builder: SkParagraphBuilder;
   private missingInk: string | undefined;
   private verticalForms: boolean | undefined;
 
@@ -29,8 +29,9 @@ export class Face {
     private readonly typeface: SkTypeface,
   ) {
     this.reference = this.font(REFERENCE_SIZE);
-    this.provider = skia.TypefaceFontProvider.Make();
-    this.provider.registerFont(typeface, 'page');
+    const provider = skia.TypefaceFontProvider.Make();
+    provider.registerFont(typeface, 'page');
+    this.builder = skia.ParagraphBuilder.Make({}, provider);
   }
 
   /** Null if the bytes are no font. */
@@ -83,7 +84,8 @@ export class Face {
     const fontFeatures = isVertical ? [{ name: 'vert', value: 1 }] : [];
     let width = 0;
     for (const pen of pens) {
-      const builder = this.skia.ParagraphBuilder.Make({}, this.provider);
+      const { builder } = this;
+      builder.reset();
       builder.pushStyle(
         { fontFamilies: ['page'], fontSize: REFERENCE_SIZE, locale: 'ja', fontFeatures },
         pen,

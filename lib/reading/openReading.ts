@@ -7,18 +7,17 @@ export interface OpenReading {
   reading: Reading;
 }
 
-const openReading = new Observable<OpenReading | null>(null);
+/** One for each Reader in the stack, the topmost last. */
+const offers = new Observable<OpenReading[]>([]);
 
 /** Offers a work to the screens above its Reader, until the returned function is called. */
 export function offerReading(offer: OpenReading): () => void {
-  openReading.set(offer);
-  return () => {
-    if (openReading.get() === offer) openReading.set(null);
-  };
+  offers.set([...offers.get(), offer]);
+  return () => offers.set(offers.get().filter((other) => other !== offer));
 }
 
 export function useOpenReading(): OpenReading | null {
-  return useObserved(openReading);
+  return useObserved(offers).at(-1) ?? null;
 }
 
 export function useReadingState(reading: Reading): ReadingState {

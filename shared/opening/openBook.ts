@@ -25,6 +25,12 @@ export function goToResult(result: ImportResult): void {
   }
 }
 
+/** Opens a work of the Library, in place of any import still running. */
+export function openWork(workId: string): void {
+  cancel();
+  goToResult({ kind: 'work', workId });
+}
+
 /** Runs an import and goes where it leads, or shows why not. It takes the place of any import still running. */
 export async function openBook(
   runImport: (options: ImportOptions) => Promise<ImportResult>,

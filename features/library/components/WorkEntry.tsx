@@ -6,7 +6,7 @@ import { ProgressLine } from '@/shared/components/ProgressLine';
 import { ReadingProgress } from '@/shared/components/ReadingProgress';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
-import { goToResult } from '@/shared/opening/openBook';
+import { openWork } from '@/shared/opening/openBook';
 import { GAP } from '@/theme/measures';
 import { CoverTile } from './CoverTile';
 
@@ -21,7 +21,7 @@ export function WorkEntry({ work, raised = false, onLongPress }: Props) {
   const { id, title, author, fileName, lastPage, totalPages } = work;
   return (
     <Tappable
-      onPress={() => goToResult({ kind: 'work', workId: id })}
+      onPress={() => openWork(id)}
       onLongPress={() => onLongPress(work)}
       accessibilityActions={[{ name: 'remove', label: t('library.remove') }]}
       onAccessibilityAction={() => removeFromList(id)}

@@ -51,7 +51,7 @@ export function OpenPages({ workId, title, session, painter, settings, areas, is
           <CountingLine fraction={state.indexed} bottom={footer.y + footer.height} />
         )}
       </View>
-      {isMenuOpen && (
+      {isMenuOpen && isInFront && (
         <ReaderOverlay workId={workId} title={title} reading={session} onClose={() => setMenuOpen(false)} />
       )}
     </>

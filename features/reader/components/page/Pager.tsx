@@ -80,9 +80,7 @@ export function Pager({ state, painter, settings, width, height, onTurn, onMenu 
           const step = ((((view - turns + 1) % 3) + 3) % 3) - 1;
           const page = [previous, current, next][step + 1];
           return (
-            page && (
-              <SlidingPage key={view} turns={turns + step} {...{ position, painter, page, width, height }} />
-            )
+            <SlidingPage key={view} turns={turns + step} {...{ position, painter, page, width, height }} />
           );
         })}
       </View>

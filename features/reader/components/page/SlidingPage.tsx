@@ -1,24 +1,32 @@
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import type { Page } from '@/engine/layout/page';
 import { PageCanvas } from '@/shared/page/PageCanvas';
 import type { PageCanvasProps } from '@/shared/page/usePageResources';
 
-interface Props extends PageCanvasProps {
+interface Props extends Omit<PageCanvasProps, 'page'> {
+  /** Null while there is none, or it is still being laid out. */
+  page: Page | null;
   /** The count of turns at which this page fills the screen. Later pages lie to the left. */
   turns: number;
   position: SharedValue<number>;
 }
 
-export function SlidingPage({ turns, position, ...canvas }: Props) {
+export function SlidingPage({ turns, position, page, ...canvas }: Props) {
+  // The last page stays, unseen, because making a native canvas in the middle of a slide would stall it.
+  const [kept, setKept] = useState(page);
+  if (page && page !== kept) setKept(page);
   const { width } = canvas;
   const offset = useAnimatedStyle(() => ({ transform: [{ translateX: (position.get() - turns) * width }] }));
   return (
-    <Animated.View style={[styles.page, offset]}>
-      <PageCanvas {...canvas} />
+    <Animated.View style={[styles.page, !page && styles.unseen, offset]}>
+      {kept && <PageCanvas page={kept} {...canvas} />}
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
   page: { position: 'absolute', top: 0, left: 0, pointerEvents: 'none' },
+  unseen: { opacity: 0 },
 });
