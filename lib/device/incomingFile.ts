@@ -2,6 +2,7 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { Refusal } from '@/engine/refusal';
 import { MAX_FILE_BYTES } from '@/engine/source/limits';
+import { readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
 
 /** Where iOS leaves its copy of a file that is opened with this app. */
@@ -25,7 +26,7 @@ export async function takeIncomingFile(url: string): Promise<PickedFile> {
   try {
     const file = new File(uri);
     if ((file.size ?? 0) > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
-    const bytes = await file.bytes();
+    const bytes = await readWholeFile(file);
     const name = displayName ? decodeURIComponent(displayName) : file.name;
     return { name, size: bytes.length, read: async () => bytes };
   } catch (error) {

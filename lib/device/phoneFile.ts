@@ -1,4 +1,5 @@
 import type { File } from 'expo-file-system';
+import { readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
 
 export function fromPhoneFile(file: File, name: string): PickedFile {
@@ -9,6 +10,6 @@ export function fromPhoneFile(file: File, name: string): PickedFile {
     get size() {
       return (size ??= file.size ?? 0);
     },
-    read: () => file.bytes(),
+    read: () => readWholeFile(file),
   };
 }

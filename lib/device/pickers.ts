@@ -14,7 +14,7 @@ const MEDIA_TYPES = {
     'image/*',
   ],
   font: ['*/*'],
-  picture: ['image/*'],
+  picture: ['image/jpeg', 'image/png', 'image/gif', 'image/webp'],
 };
 
 async function pick(kind: keyof typeof MEDIA_TYPES): Promise<PickedFile[] | null> {

@@ -1,6 +1,7 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
 import type { Pacer } from '@/engine/pacing';
 import type { Folder } from './keys';
+import { readWholeFile } from './wholeFile';
 
 const KEY = /^(books|fonts|backgrounds|cache)\/([\da-f-]+)$/;
 /** Writing blocks the thread, so a long file is written piece by piece. */
@@ -25,7 +26,7 @@ export async function sizeOnDisk(key: string): Promise<number | null> {
 
 export async function readFromDisk(key: string, start = 0, end = Infinity): Promise<Uint8Array> {
   const file = fileOf(key);
-  if (start === 0 && end >= file.size) return file.bytes();
+  if (start === 0 && end >= file.size) return readWholeFile(file);
   const handle = file.open(FileMode.ReadOnly);
   try {
     handle.offset = start;

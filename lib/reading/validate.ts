@@ -1,13 +1,17 @@
 import { Skia } from '@shopify/react-native-skia';
+import { MAX_PICTURE_PIXELS } from '@/engine/source/limits';
 import { dataOf } from '@/paint/skia';
 
-function isMade(resource: { dispose(): void } | null): boolean {
-  resource?.dispose();
-  return resource !== null;
+export function isUsableFont(bytes: Uint8Array): boolean {
+  const typeface = Skia.Typeface.MakeFreeTypeFaceFromData(dataOf(Skia, bytes));
+  typeface?.dispose();
+  return typeface !== null;
 }
 
-export const isUsableFont = (bytes: Uint8Array): boolean =>
-  isMade(Skia.Typeface.MakeFreeTypeFaceFromData(dataOf(Skia, bytes)));
-
-export const isUsablePicture = (bytes: Uint8Array): boolean =>
-  isMade(Skia.Image.MakeImageFromEncoded(dataOf(Skia, bytes)));
+/** Skia reads only the header here, so a picture over the limit costs no memory. */
+export function isUsablePicture(bytes: Uint8Array): boolean {
+  const image = Skia.Image.MakeImageFromEncoded(dataOf(Skia, bytes));
+  const isUsable = image !== null && image.width() * image.height() <= MAX_PICTURE_PIXELS;
+  image?.dispose();
+  return isUsable;
+}

@@ -1,8 +1,8 @@
 import { Refusal } from '@/engine/refusal';
-import { measurePicture } from '@/engine/source/pictureSize';
 import { readStored, storeBytes } from '@/lib/files/store';
 import { IncomingCopy } from '@/lib/library/incomingCopy';
 import type { PickedFile } from '@/lib/library/pickedFile';
+import { isUsablePicture } from '@/lib/reading/validate';
 import { threadPacer } from '@/lib/threadPacer';
 
 /**
@@ -11,7 +11,7 @@ import { threadPacer } from '@/lib/threadPacer';
  */
 export async function storeBackground(file: PickedFile): Promise<string> {
   const bytes = await new IncomingCopy(file).bytes();
-  if (!(await measurePicture(async (length) => bytes.subarray(0, length)))) throw new Refusal('notPicture');
+  if (!isUsablePicture(bytes)) throw new Refusal('notPicture');
   return storeBytes('backgrounds', bytes, threadPacer()).catch(() =>
     Promise.reject(new Refusal('notStored')),
   );

@@ -1,6 +1,9 @@
+import { solidPng } from '@/test/books';
 import { bytesOf, pngHeader } from '@/test/sourceFiles';
 import { device, launch, picked } from '@/test/storedLibrary';
 import { DEFAULT_SETTINGS } from './schema';
+
+const CHOSEN = Uint8Array.from(solidPng(2, 2, [9, 9, 9, 255]));
 
 beforeEach(() => device.reset());
 
@@ -22,12 +25,12 @@ test('a setting that is out of range or missing falls back alone', async () => {
 
 test('a background is kept while the settings name it', async () => {
   let app = await launch();
-  await app.storeBackground(picked('tried.png', pngHeader(1, 1)));
-  const bgImageUri = await app.storeBackground(picked('chosen.png', pngHeader(2, 2)));
+  await app.storeBackground(picked('tried.png', solidPng(1, 1, [0, 0, 0, 255])));
+  const bgImageUri = await app.storeBackground(picked('chosen.png', CHOSEN));
   await app.saveSettings({ bgImageUri });
   app = await launch();
   expect(device.filesIn('backgrounds')).toHaveLength(1);
-  expect(await app.readBackgroundBytes(app.currentSettings().bgImageUri)).toEqual(pngHeader(2, 2));
+  expect(await app.readBackgroundBytes(app.currentSettings().bgImageUri)).toEqual(CHOSEN);
 
   await app.saveSettings({ bgImageUri: null });
   expect(await (await launch()).readBackgroundBytes(bgImageUri)).toBeNull();

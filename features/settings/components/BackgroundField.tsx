@@ -1,9 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { Refusal } from '@/engine/refusal';
 import { pickPicture } from '@/lib/device/pickers';
 import { t } from '@/lib/i18n/strings';
-import { IncomingCopy } from '@/lib/library/incomingCopy';
-import { isUsablePicture } from '@/lib/reading/validate';
 import { storeBackground } from '@/lib/settings/background';
 import { PillButton } from '@/shared/components/PillButton';
 import { showRefusal, showRefusalText } from '@/shared/opening/openingState';
@@ -16,9 +13,7 @@ async function chooseBackground(): Promise<void> {
   const file = await pickPicture().catch(() => showRefusalText(t('settings.background.refused'), unchanged));
   if (!file) return;
   try {
-    const bytes = await new IncomingCopy(file).bytes();
-    if (!isUsablePicture(bytes)) throw new Refusal('notPicture');
-    commitChange({ bgImageUri: await storeBackground({ ...file, read: async () => bytes }) });
+    commitChange({ bgImageUri: await storeBackground(file) });
   } catch (error) {
     showRefusal(error, unchanged);
   }

@@ -81,7 +81,7 @@ test('a refused or unusable pick keeps the background, until it is cleared', asy
   await press('OK');
   offerToPicker({ 'paper.png': strToU8('not a picture') });
   await press('Choose image');
-  expect(screen.getByText(/not a usable image/)).toBeTruthy();
+  expect(screen.getByText(/not a JPEG, PNG, GIF or WebP image/)).toBeTruthy();
   await press('OK');
   expect(currentSettings().bgImageUri).toBe(bgImageUri);
 
