@@ -123,7 +123,8 @@ export function composePage(content: PageContent, geometry: PageGeometry): Page 
     lines.push({
       start: first ? (first.top - first.padBefore) / CELL : 0,
       end: last ? (last.top + last.advance + last.padAfter) / CELL : 0,
-      continues: breaker.continues,
+      // Raised text that did not fit after the rest is a line of its own, not a wrapped one.
+      continues: breaker.continues && start !== breaker.format.raiseFrom,
       x,
       glyphs: glyphs.filter(({ text }) => text !== ''),
       rubies: placeRubies(breaker, cells, x),

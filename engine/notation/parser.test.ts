@@ -122,6 +122,11 @@ describe('indent and raise', () => {
   ])('%s', async (text, starts, ends) => expect(await typeset(text)).toMatchObject({ starts, ends }));
 });
 
+test('raised text that does not fit after the rest is no wrapped line', async () => {
+  const { lines } = await typeset(`${'あ'.repeat(38)}［＃地付き］いうえ`);
+  expect(lines.map(({ continues }) => continues)).toEqual([false, true, false]);
+});
+
 describe('tate-chu-yoko', () => {
   test.each([
     ['第3章、A案、えっ!?、本当!!', ['3', 'A', '!?', '!!']],
