@@ -22,7 +22,7 @@ export interface OpenedText<F extends SourceFile> {
   /** The work's texts in order, and the part for each. */
   members: SetEntry<F>[];
   parts: TextPart[];
-  /** Which of them was opened. It is the only one that has been read, and its part keeps the bytes. */
+  /** Which of them was opened. It is the only one that has been read. */
   openedIndex: number;
   /** Whether the file or its text is big enough for a warning. */
   large: boolean;
@@ -50,7 +50,8 @@ async function openText<F extends SourceFile>(
   const members = sequenceAround(entry, set.entries, sequenceMode);
   const large = Math.max(textBytesWithinLimit(members), entry.file.size) > WARNING_BYTES;
   const bytes = await entry.read(pacer, onProgress);
-  const inHand = { name: entry.name, size: bytes.length, read: async () => bytes };
+  // A loose file holds its own bytes for as long as they are needed. An entry would be inflated again.
+  const inHand = { name: entry.name, size: bytes.length, read: set.archive ? async () => bytes : entry.read };
   const parts = asParts(
     members.map((member) => (member === entry ? inHand : member)),
     set.findPicture,

@@ -5,17 +5,21 @@ import type { Folder } from './keys';
 /** Files are kept as blobs, which the browser can read by ranges without loading them. */
 const blobs = createStore('vertical-text-book-reader', 'files');
 
-const BLOCK_BYTES = 256 * 1024;
-const MOST_BLOCKS = 32;
+const BLOCK_BYTES = 128 * 1024;
+const MOST_BLOCKS = 64;
 /** Only books are read by ranges, and a book's key names its content, so a block never goes stale. */
 const recentBlocks = new Map<string, Uint8Array>();
 
+/** The file last found, since a book is measured just before it is read. */
+let lastFound: { key: string; blob: Blob | undefined } | null = null;
+
 export async function sizeOnDisk(key: string): Promise<number | null> {
-  return (await get<Blob>(key, blobs))?.size ?? null;
+  lastFound = { key, blob: await get<Blob>(key, blobs) };
+  return lastFound.blob?.size ?? null;
 }
 
 async function readBlob(key: string, start: number, end: number): Promise<Uint8Array> {
-  const blob = await get<Blob>(key, blobs);
+  const blob = (lastFound?.key === key && lastFound.blob) || (await get<Blob>(key, blobs));
   if (!blob) throw new Error(`No stored file: ${key}`);
   return new Uint8Array(await blob.slice(start, Math.min(end, blob.size)).arrayBuffer());
 }
@@ -33,10 +37,12 @@ export async function readFromDisk(key: string, start = 0, end = Infinity): Prom
 }
 
 export function writeToDisk(key: string, bytes: Uint8Array, _pacer: Pacer): Promise<void> {
+  lastFound = null;
   return set(key, new Blob([bytes as Uint8Array<ArrayBuffer>]), blobs);
 }
 
 export function deleteFromDisk(key: string): Promise<void> {
+  lastFound = null;
   return del(key, blobs);
 }
 

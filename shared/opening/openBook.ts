@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { Pacer } from '@/engine/pacing';
 import type { ImportOptions, ImportResult } from '@/lib/library/importFiles';
+import { requestSources } from '@/lib/reading/workSources';
 import { threadPacer } from '@/lib/threadPacer';
 import { openingState, showRefusal } from './openingState';
 
@@ -28,6 +29,7 @@ export function goToResult(result: ImportResult): void {
 /** Opens a work of the Library, in place of any import still running. */
 export function openWork(workId: string): void {
   cancel();
+  requestSources(workId);
   goToResult({ kind: 'work', workId });
 }
 

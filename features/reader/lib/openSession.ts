@@ -1,23 +1,17 @@
 import { Book } from '@/engine/book/book';
 import { ReadingSession, type PageShape } from '@/engine/book/session';
-import { readWorkCache, writeWorkCache } from '@/lib/files/workCache';
-import { loadParts } from '@/lib/library/loadParts';
+import { writeWorkCache } from '@/lib/files/workCache';
 import { findWork, markOpened } from '@/lib/library/works';
 import { notify } from '@/lib/notices';
+import { afterDrawing } from '@/lib/reading/afterDrawing';
 import { noticeFor } from '@/lib/reading/bookNotice';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
+import { takeSources } from '@/lib/reading/workSources';
 import type { Settings } from '@/lib/settings/schema';
-import { threadPacer, yieldThread } from '@/lib/threadPacer';
+import { threadPacer } from '@/lib/threadPacer';
 
 /** The settings that change what is parsed, and so need a new session. */
 export type TextSettings = Pick<Settings, 'encodingMode' | 'autoTcy' | 'showImages'>;
-
-/** Waits for React to show what has been published, and for the frame that draws it. */
-async function afterDrawing(): Promise<void> {
-  await yieldThread();
-  await new Promise(requestAnimationFrame);
-  await yieldThread();
-}
 
 /** Moves the work to the top of the Library. Read in another encoding, it has another title too. */
 function noteOpened(workId: string, book: Book): void {
@@ -33,8 +27,7 @@ export async function openSession(
   { typefaces }: ReadingFonts,
   start: () => { place: number; shape: PageShape },
 ): Promise<ReadingSession> {
-  const isNew = findWork(workId)?.lastPage === null;
-  const [parts, savedOutline] = await Promise.all([loadParts(workId), isNew ? null : readWorkCache(workId)]);
+  const [parts, savedOutline] = await takeSources(workId);
   const book = new Book(parts, {
     ...settings,
     canDraw: typefaces.canDraw,

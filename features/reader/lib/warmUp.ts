@@ -15,7 +15,7 @@ const DELAY_MS = 100;
 const KANA = String.fromCharCode(...Array.from({ length: 83 }, (_, i) => 0x3041 + i));
 const KANJI = '一人二三十日大中出見来行言思私自分時事何気手生年上下子女方前間心今知者物顔家目声云様彼';
 /** The characters that nearly every page has, in the body and in readings. */
-const SPECIMEN = `「${KANA}」、『ァィェッャュョー』（……！？）――${KANJI}｜雨《${KANA.slice(0, 40)}》｜雪《${KANA.slice(40)}》だ［＃「だ」に傍点］。`;
+const SPECIMEN = `［＃中見出し］一［＃中見出し終わり］\n「${KANA}」、『ァィェッャュョー』（……！？）――${KANJI}｜雨《${KANA.slice(0, 40)}》｜雪《${KANA.slice(40)}》だ［＃「だ」に傍点］。`;
 
 async function warmUp(): Promise<void> {
   const settings = currentSettings();

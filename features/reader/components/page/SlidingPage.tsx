@@ -19,9 +19,10 @@ export function SlidingPage({ turns, position, page, ...canvas }: Props) {
   if (page && page !== kept) setKept(page);
   const { width } = canvas;
   const offset = useAnimatedStyle(() => ({ transform: [{ translateX: (position.get() - turns) * width }] }));
+  if (!kept) return null;
   return (
     <Animated.View style={[styles.page, !page && styles.unseen, offset]}>
-      {kept && <PageCanvas page={kept} {...canvas} />}
+      <PageCanvas page={kept} {...canvas} />
     </Animated.View>
   );
 }
