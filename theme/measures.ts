@@ -6,6 +6,16 @@ export const CORNER = { tile: 4, field: 12, card: 16, sheet: 24, round: 999 } as
 /** The least width and height of anything that can be tapped. */
 export const THUMB = 44;
 
+/** What every row of a list has in common. */
+export const LIST_ROW = {
+  flexDirection: 'row',
+  alignItems: 'center',
+  gap: GAP.x3,
+  paddingLeft: GAP.x4,
+  paddingRight: GAP.x4,
+  paddingVertical: GAP.x3,
+} as const;
+
 /** Lists and sheets grow no wider than this on a tablet or in landscape. */
 export const COLUMN_WIDTH = 640;
 

@@ -60,7 +60,7 @@ export class ReadingSession implements Reading {
   private latestJump = 0;
   private indexing: Promise<void> | null = null;
   private readonly saved: SavedOutline;
-  private isRestored: boolean;
+  private isRestored = false;
 
   constructor(
     private readonly book: Book,
@@ -68,10 +68,8 @@ export class ReadingSession implements Reading {
   ) {
     const { shape, savedOutline, place } = options;
     this.saved = new SavedOutline(book, savedOutline);
-    const restored = this.saved.indexFor(shapeKeyOf(shape));
-    this.isRestored = restored !== null;
     this.shape = shape;
-    this.finder = this.finderFor(restored ?? new PageIndex());
+    this.finder = this.finderFor(this.savedOrNewIndex());
     const pages = { current: null, next: null, previous: null, geometry: shape.geometry };
     this.state = {
       ...pages,
@@ -84,7 +82,7 @@ export class ReadingSession implements Reading {
       turns: 0,
       error: null,
     };
-    this.jump(null, false);
+    this.jump(null);
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -104,11 +102,11 @@ export class ReadingSession implements Reading {
 
   goToPage(pageNumber: number): void {
     const position = this.finder.index.starts[pageNumber - 1] as number | undefined;
-    if (position !== undefined) this.jump(position, true);
+    if (position !== undefined) this.jump(position);
   }
 
   goToPosition(charOffset: number): void {
-    this.jump(charOffset, true);
+    this.jump(charOffset);
   }
 
   /** Resolves to false at an end of the work. */
@@ -134,9 +132,7 @@ export class ReadingSession implements Reading {
     const shape = { ...this.shape, geometry };
     const keepsPages = shapeKeyOf(shape) === shapeKeyOf(this.shape) && this.finder.index.isComplete;
     this.shape = shape;
-    const restored = keepsPages ? null : this.saved.indexFor(shapeKeyOf(shape));
-    if (!keepsPages) this.isRestored = restored !== null;
-    this.restart(restored ?? (keepsPages ? this.finder.index : new PageIndex()));
+    this.restart(keepsPages ? this.finder.index : this.savedOrNewIndex());
   }
 
   /** Resolves once the index is complete and the neighbours are laid out. */
@@ -155,6 +151,12 @@ export class ReadingSession implements Reading {
     if (!this.finder.index.isComplete && this.state.current) this.saveOutline();
   }
 
+  private savedOrNewIndex(): PageIndex {
+    const restored = this.saved.indexFor(shapeKeyOf(this.shape));
+    this.isRestored = restored !== null;
+    return restored ?? new PageIndex();
+  }
+
   private finderFor(index: PageIndex): PageFinder {
     return new PageFinder(new Paginator(this.book, this.shape.geometry, this.shape.measure), index);
   }
@@ -163,7 +165,7 @@ export class ReadingSession implements Reading {
     if (index !== this.finder.index) this.finder.index.abandon();
     this.indexing = null;
     this.finder = this.finderFor(index);
-    this.jump(null, false);
+    this.jump(null);
   }
 
   private enqueue<T>(task: () => Promise<T>): Promise<T | undefined> {
@@ -176,8 +178,9 @@ export class ReadingSession implements Reading {
     if (!(error instanceof Cancelled)) this.publish({ error });
   }
 
-  /** Shows the page that holds a position, or with null the place as it is by then. */
-  private jump(position: number | null, isMove: boolean): void {
+  /** Moves to a position, or with null shows the place as it is by then, which is no move. */
+  private jump(position: number | null): void {
+    const isMove = position !== null;
     const ticket = isMove ? ++this.latestJump : 0;
     void this.enqueue(async () => {
       if (isMove && ticket !== this.latestJump) return;
@@ -246,7 +249,7 @@ export class ReadingSession implements Reading {
     const page = this.state.current;
     const isBlank = this.leaves.current?.start && page?.lines.length === 0 && page.pictures.length === 0;
     const isGone = isBlank && index.pageOf(page.offset) !== null && !index.starts.includes(page.offset);
-    if (isGone) this.jump(null, false);
+    if (isGone) this.jump(null);
     else this.findNeighbours();
   }
 

@@ -1,3 +1,5 @@
+import { LINE_KINDS } from '../notation/lineKinds';
+
 /** The settings that shape a page. Sizes are in dp and spacings in em. */
 export interface PageStyle {
   bodySize: number;
@@ -29,7 +31,7 @@ export interface PageGeometry {
 }
 
 export const DOT_BOX_EM = 0.5;
-const SIDE_LINE_EM = 0.22;
+const SIDE_LINE_EM = Math.max(...Object.values(LINE_KINDS).map(({ band }) => band));
 const HANGING_STOP_EM = 0.55;
 /** Keeps a page that was sized for N cells from holding N - 1 through rounding. */
 const TOLERANCE = 1e-6;

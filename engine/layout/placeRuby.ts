@@ -1,4 +1,4 @@
-import { CLASS_OF, isSideways, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
+import { CLASS_OF, IN_RUBY, isSideways, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
 import { textOf } from '../notation/section';
 import { closeGaps, glyphForm } from './glyphForm';
 import type { Cell } from './justify';
@@ -57,7 +57,7 @@ function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number,
     top -= Math.min(before, Math.max(reach / 2, reach - after));
     room += reach;
     const step = letters.length > 1 ? PARTING * metrics.rubyEm : 0;
-    if (first > 0 && section.classes[from - 1] & (RUBY_START | RUBY_REST)) top += parting = step;
+    if (first > 0 && section.classes[from - 1] & IN_RUBY) top += parting = step;
     if (last < cells.length - 1 && section.classes[to] & RUBY_START) parting += step;
   }
 
@@ -82,7 +82,7 @@ export function placeRubies(line: LineBreaker, cells: Cell[], x: number): PageRu
   const { classes } = line.section;
   const rubies = [];
   for (let first = 0; first < cells.length; first++) {
-    if (!(classes[cells[first].unit] & (RUBY_START | RUBY_REST))) continue;
+    if (!(classes[cells[first].unit] & IN_RUBY)) continue;
     let last = first;
     while (last + 1 < cells.length && classes[cells[last + 1].unit] & RUBY_REST) last++;
     rubies.push(placeOne(line, cells, first, last, x));

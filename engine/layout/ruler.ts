@@ -3,6 +3,7 @@ import {
   CLASS_OF,
   CLOSER,
   DASH,
+  IN_RUBY,
   isPunctuation,
   isSideways,
   JOINED,
@@ -10,8 +11,6 @@ import {
   LEADER,
   MIDDLE_DOT,
   OPENER,
-  RUBY_REST,
-  RUBY_START,
   STOP,
   TRAILING_KANA,
   WIDE_SPACE,
@@ -20,7 +19,6 @@ import type { Section } from '../notation/section';
 import { lastAtMost } from '../search';
 import { CELL, type Metrics } from './metrics';
 
-const IN_RUBY = RUBY_START | RUBY_REST;
 const UNDER_OVERHANG = new Set([
   KANA,
   TRAILING_KANA,

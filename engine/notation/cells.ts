@@ -1,6 +1,7 @@
 import {
   CLASS_BITS,
   HALF_CLOSER,
+  IN_RUBY,
   INLINE_PICTURE,
   isControl,
   JOINED,
@@ -61,7 +62,7 @@ export function setTateChuYoko({ classes }: Section, start: number, end: number)
     const flags = classes[i] & ~CLASS_BITS;
     if (isControl(kind) || kind === INLINE_PICTURE) isInGroup = false;
     else if (kind !== JOINED) {
-      const leavesBase = flags === 0 && (classes[i - 1] & (RUBY_START | RUBY_REST)) !== 0;
+      const leavesBase = flags === 0 && (classes[i - 1] & IN_RUBY) !== 0;
       classes[i] = flags | (isInGroup && flags !== RUBY_START && !leavesBase ? JOINED : TATE_CHU_YOKO);
       isInGroup = true;
     }

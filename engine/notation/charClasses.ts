@@ -32,6 +32,7 @@ export const BLANK_PAGE = 25;
 export const CLASS_BITS = 31;
 export const RUBY_START = 32;
 export const RUBY_REST = 64;
+export const IN_RUBY = RUBY_START | RUBY_REST;
 
 export const isSideways = (kind: number): boolean => kind >= SPACE && kind <= SIDEWAYS_SYMBOL;
 export const isControl = (kind: number): boolean => kind >= PARAGRAPH_END;

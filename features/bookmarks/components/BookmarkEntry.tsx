@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n/strings';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
-import { GAP } from '@/theme/measures';
+import { GAP, LIST_ROW } from '@/theme/measures';
 import { SwipeAway } from './SwipeAway';
 
 interface Props {
@@ -57,13 +57,7 @@ export function BookmarkEntry({ bookmark, page, onOpen, onRename, onDelete }: Pr
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.x3,
-    paddingHorizontal: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
+  entry: LIST_ROW,
   about: { flex: 1, gap: 2 },
   details: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-between', columnGap: GAP.x2 },
 });

@@ -7,7 +7,7 @@ import { ReadingProgress } from '@/shared/components/ReadingProgress';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { openBook } from '@/shared/opening/openBook';
-import { GAP } from '@/theme/measures';
+import { GAP, LIST_ROW } from '@/theme/measures';
 import { formatSize } from '../lib/formatSize';
 
 export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow }) {
@@ -43,14 +43,7 @@ export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow 
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.x3,
-    minHeight: 56,
-    paddingHorizontal: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
+  entry: { ...LIST_ROW, minHeight: 56 },
   about: { flex: 1, gap: 2 },
   file: { flexDirection: 'row', alignItems: 'baseline', gap: GAP.x2 },
   name: { flex: 1 },

@@ -4,7 +4,7 @@ import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
-import { GAP } from '@/theme/measures';
+import { GAP, LIST_ROW } from '@/theme/measures';
 
 interface Props {
   name: string;
@@ -42,13 +42,6 @@ export function FontEntry({ name, detail, chosen, onChoose, onDelete }: Props) {
 
 const styles = StyleSheet.create({
   entry: { flexDirection: 'row', paddingRight: GAP.x1 },
-  choice: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.x3,
-    paddingLeft: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
+  choice: { ...LIST_ROW, flex: 1, paddingRight: 0 },
   about: { flex: 1 },
 });

@@ -3,7 +3,7 @@ import type { Heading } from '@/engine/book/reading';
 import { t } from '@/lib/i18n/strings';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
-import { GAP } from '@/theme/measures';
+import { GAP, LIST_ROW } from '@/theme/measures';
 
 interface Props {
   heading: Heading;
@@ -39,13 +39,7 @@ export function HeadingEntry({ heading: { level, text }, page, current, onPress 
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.x3,
-    paddingRight: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
+  entry: LIST_ROW,
   text: { flex: 1 },
   large: { fontWeight: '600' },
 });

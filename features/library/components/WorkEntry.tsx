@@ -7,7 +7,7 @@ import { ReadingProgress } from '@/shared/components/ReadingProgress';
 import { Tappable } from '@/shared/components/Tappable';
 import { Words } from '@/shared/components/Words';
 import { openWork } from '@/shared/opening/openBook';
-import { GAP } from '@/theme/measures';
+import { GAP, LIST_ROW } from '@/theme/measures';
 import { CoverTile } from './CoverTile';
 
 interface Props {
@@ -52,13 +52,7 @@ export function WorkEntry({ work, raised = false, onLongPress }: Props) {
 }
 
 const styles = StyleSheet.create({
-  entry: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: GAP.x4,
-    paddingHorizontal: GAP.x4,
-    paddingVertical: GAP.x3,
-  },
+  entry: { ...LIST_ROW, gap: GAP.x4 },
   raised: { paddingVertical: GAP.x4 },
   about: { flex: 1, gap: 2 },
   author: { fontSize: 15, lineHeight: 21 },
