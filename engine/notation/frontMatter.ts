@@ -34,7 +34,8 @@ function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title
   const context: NotationContext = {
     hasLegend,
     autoTcy: false,
-    pictureSize: () => null,
+    // Any size will do: a picture that is found adds no text, where a missing one adds its placeholder.
+    pictureSize: () => ({ width: 1, height: 1 }),
     canDraw: () => true,
   };
   const [title = '', ...rest] =
