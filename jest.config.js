@@ -8,7 +8,7 @@ const common = {
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/$1' },
   modulePathIgnorePatterns: ['<rootDir>/(dist|android|ios)/'],
   transformIgnorePatterns: androidPreset.transformIgnorePatterns.map((pattern) =>
-    pattern.replace('standard-navigation', 'standard-navigation|@shopify'),
+    pattern.replace('standard-navigation', 'standard-navigation|@shopify|entities|p-limit|yocto-queue'),
   ),
 };
 

@@ -11,10 +11,4 @@ fs.copyFileSync(
   path.join(__dirname, '..', 'public', 'canvaskit.wasm'),
 );
 
-// Prebuild copies expo, react and react-native into `dependencies`, which the installed command keeps empty.
-if (process.argv[2] === 'prebuild') {
-  const manifest = fs.readFileSync('package.json');
-  process.on('exit', () => fs.writeFileSync('package.json', manifest));
-}
-
 require('expo/bin/cli');
