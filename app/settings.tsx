@@ -1,5 +1,5 @@
-import { PreferencesView } from '@/features/settings/views/PreferencesView';
+import { SettingsScreen } from '@/features/settings/views/SettingsScreen';
 
 export default function PreferencesRoute() {
-  return <PreferencesView />;
+  return <SettingsScreen />;
 }

@@ -1,7 +1,7 @@
 import { offsetOfUnit, unitAtOffset } from '../notation/anchors';
 import type { Section } from '../notation/section';
 import type { Pacer } from '../pacing';
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 import type { TextPart } from '../source/textPart';
 import { PartReader, type BookOptions } from './partReader';
 

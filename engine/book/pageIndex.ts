@@ -1,4 +1,4 @@
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 import type { Cursor } from './book';
 import type { Paginator } from './paginator';
 import type { Heading } from './reading';

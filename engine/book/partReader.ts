@@ -2,7 +2,7 @@ import { SectionParser } from '../notation/parser';
 import { FLUSH, type Indentation, type NotationContext, type Section } from '../notation/section';
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 import { SAMPLE_BYTES, type Encoding, type EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';

@@ -11,7 +11,7 @@ import {
   isControl,
 } from '../notation/charClasses';
 import { FLUSH, type ParagraphFormat } from '../notation/section';
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 import { allowsBreak } from './breakRules';
 import { CELL, VARIES } from './metrics';
 import { Ruler } from './ruler';

@@ -16,7 +16,7 @@ import {
   WIDE_SPACE,
 } from '../notation/charClasses';
 import type { Section } from '../notation/section';
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 import { CELL, type Metrics } from './metrics';
 
 const UNDER_OVERHANG = new Set([

@@ -1,4 +1,4 @@
-import { lastAtMost } from '../search';
+import { lastAtMost } from '../binarySearch';
 
 /** The source offset of a unit. */
 export function offsetOfUnit(anchors: ArrayLike<number>, unit: number): number {

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { Tappable, type TappableProps } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props extends Omit<TappableProps, 'children'> {
   label: string;
@@ -23,9 +23,9 @@ export function Chip({ label, chosen, style, ...rest }: Props) {
       {...rest}
       style={[styles.chip, colors, style]}
     >
-      <Words kind="action" tone={chosen ? 'vermilion' : 'inkBody'}>
+      <AppText kind="action" tone={chosen ? 'vermilion' : 'inkBody'}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -1,13 +1,13 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '@/theme/measures';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** A line of help under a card. */
 export function Footnote({ children }: { children: string }) {
   return (
-    <Words kind="detail" tone="inkQuiet" style={styles.note}>
+    <AppText kind="detail" tone="inkQuiet" style={styles.note}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

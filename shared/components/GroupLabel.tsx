@@ -1,12 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { GAP } from '@/theme/measures';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 export function GroupLabel({ children }: { children: string }) {
   return (
-    <Words kind="caption" tone="inkQuiet" role="heading" style={styles.label}>
+    <AppText kind="caption" tone="inkQuiet" role="heading" style={styles.label}>
       {children}
-    </Words>
+    </AppText>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { GAP } from '@/theme/measures';
 import { Icon, type IconName } from './Icon';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   /** An icon's name, or a picture of the caller's own. */
@@ -23,13 +23,13 @@ export function Message({ figure, title, hint, children }: Props) {
           {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
         </View>
       )}
-      <Words kind="title" role="status" style={[styles.centred, styles.title]}>
+      <AppText kind="title" role="status" style={[styles.centred, styles.title]}>
         {title}
-      </Words>
+      </AppText>
       {hint && (
-        <Words tone="inkQuiet" style={styles.centred}>
+        <AppText tone="inkQuiet" style={styles.centred}>
           {hint}
-        </Words>
+        </AppText>
       )}
       {children}
     </ScrollView>

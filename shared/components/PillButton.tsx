@@ -3,7 +3,7 @@ import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { Icon, type IconName } from './Icon';
 import { Tappable, type TappableProps } from './Tappable';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 const LOOKS = {
   main: { fill: 'inkStrong', rim: 'inkStrong', text: 'onFill' },
@@ -34,9 +34,9 @@ export function PillButton({ label, icon, look = 'main', wide = false, style, ..
       ]}
     >
       {icon && <Icon name={icon} size={18} tone={text} />}
-      <Words kind="action" tone={text} style={styles.label}>
+      <AppText kind="action" tone={text} style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

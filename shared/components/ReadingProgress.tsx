@@ -3,7 +3,7 @@ import { formatMoment } from '@/lib/i18n/formatMoment';
 import { t } from '@/lib/i18n/strings';
 import type { Work } from '@/lib/library/work';
 import { GAP } from '@/theme/measures';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** "12 / 340", or as much of that as is known. */
 function pagesOf({ lastPage, totalPages }: Work): string {
@@ -15,12 +15,12 @@ function pagesOf({ lastPage, totalPages }: Work): string {
 export function ReadingProgress({ work }: { work: Work }) {
   return (
     <View style={styles.line}>
-      <Words kind="detail" tone="inkBody">
+      <AppText kind="detail" tone="inkBody">
         {pagesOf(work)}
-      </Words>
-      <Words kind="detail" tone="inkQuiet">
+      </AppText>
+      <AppText kind="detail" tone="inkQuiet">
         {formatMoment(work.lastOpenedAt)}
-      </Words>
+      </AppText>
     </View>
   );
 }

@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { SheetBody } from './SheetBody';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -44,10 +44,10 @@ export function Sheet({ title, hint, children, onDismiss }: Props) {
         >
           <SheetBody onDismiss={onDismiss}>
             <View style={styles.titles}>
-              <Words kind="title" role="heading" numberOfLines={5}>
+              <AppText kind="title" role="heading" numberOfLines={5}>
                 {title}
-              </Words>
-              {!!hint && <Words tone="inkBody">{hint}</Words>}
+              </AppText>
+              {!!hint && <AppText tone="inkBody">{hint}</AppText>}
             </View>
             {children}
           </SheetBody>

@@ -3,7 +3,7 @@ import { goBack } from '@/lib/navigation';
 import { t } from '@/lib/i18n/strings';
 import { GAP, THUMB } from '@/theme/measures';
 import { IconButton } from './IconButton';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 interface Props {
   title: string;
@@ -17,13 +17,13 @@ export function TitleBar({ title, subtitle, ofBook = false }: Props) {
     <View style={styles.bar}>
       <IconButton icon="chevron-left" size={26} label={t('common.back')} onPress={goBack} />
       <View style={styles.titles}>
-        <Words kind={ofBook ? 'book' : 'title'} role="heading" numberOfLines={1} style={styles.centred}>
+        <AppText kind={ofBook ? 'book' : 'title'} role="heading" numberOfLines={1} style={styles.centred}>
           {title}
-        </Words>
+        </AppText>
         {!!subtitle && (
-          <Words kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.centred}>
+          <AppText kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.centred}>
             {subtitle}
-          </Words>
+          </AppText>
         )}
       </View>
     </View>

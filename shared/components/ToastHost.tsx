@@ -5,7 +5,7 @@ import { t } from '@/lib/i18n/strings';
 import { dismissNotice, useNotice } from '@/lib/notices';
 import { CORNER, DURATION, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
-import { Words } from './Words';
+import { AppText } from './AppText';
 
 /** Clear of the title bar. The foot of the screen belongs to buttons, sheets and the keyboard. */
 const TOP_CLEARANCE = 60;
@@ -31,9 +31,9 @@ export function ToastHost() {
         role="alert"
         style={[styles.toast, { backgroundColor: tones.inkStrong, borderColor: tones.inkFaint }]}
       >
-        <Words kind="action" tone="onFill" numberOfLines={6}>
+        <AppText kind="action" tone="onFill" numberOfLines={6}>
           {text}
-        </Words>
+        </AppText>
       </View>
     </View>
   );

@@ -4,7 +4,7 @@ import type { Region } from '@/engine/layout/geometry';
 import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 
 const UNKNOWN = '…';
@@ -37,30 +37,30 @@ export function RunningLines({ title, state: { pageNumber, totalPages }, setting
     <>
       {settings.showTitle && (
         <View style={[styles.band, styles.header, placed(header)]}>
-          <Words testID="page-title" {...line(settings.titleSize)}>
+          <AppText testID="page-title" {...line(settings.titleSize)}>
             {title}
-          </Words>
+          </AppText>
         </View>
       )}
       <View style={[styles.band, placed(footer)]}>
-        <View style={styles.corner}>{time && <Words {...line(settings.pageNumSize)}>{time}</Words>}</View>
+        <View style={styles.corner}>{time && <AppText {...line(settings.pageNumSize)}>{time}</AppText>}</View>
         {settings.showPageNumber && (
-          <Words
+          <AppText
             testID="page-number"
             aria-label={totalPages === null ? t('reader.counting') : t('reader.pageOf', { page, total })}
             {...line(settings.pageNumSize)}
           >
             {`${page} / ${total}`}
-          </Words>
+          </AppText>
         )}
         <View style={styles.corner}>
           {percent !== null && (
-            <Words
+            <AppText
               aria-label={t('reader.battery', { percent })}
               {...line(settings.pageNumSize, styles.battery)}
             >
               {`${percent}%`}
-            </Words>
+            </AppText>
           )}
         </View>
       </View>

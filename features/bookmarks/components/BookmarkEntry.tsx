@@ -4,7 +4,7 @@ import { formatMoment } from '@/lib/i18n/formatMoment';
 import { t } from '@/lib/i18n/strings';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP, LIST_ROW } from '@/theme/measures';
 import { SwipeAway } from './SwipeAway';
 
@@ -37,17 +37,17 @@ export function BookmarkEntry({ bookmark, page, onOpen, onRename, onDelete }: Pr
         >
           <Icon name={auto ? 'clock' : 'bookmark'} tone={auto ? 'inkFaint' : 'vermilion'} />
           <View style={styles.about}>
-            {!!label && <Words kind="action">{label}</Words>}
-            <Words kind="book" tone={snippet ? 'inkStrong' : 'inkQuiet'}>
+            {!!label && <AppText kind="action">{label}</AppText>}
+            <AppText kind="book" tone={snippet ? 'inkStrong' : 'inkQuiet'}>
               {snippet || t('reader.blankPage')}
-            </Words>
+            </AppText>
             <View style={styles.details}>
-              <Words kind="detail" tone="inkBody">
+              <AppText kind="detail" tone="inkBody">
                 {t('common.page', { page: page ?? '…' })}
-              </Words>
-              <Words kind="detail" tone="inkQuiet">
+              </AppText>
+              <AppText kind="detail" tone="inkQuiet">
                 {formatMoment(createdAt)}
-              </Words>
+              </AppText>
             </View>
           </View>
         </Tappable>

@@ -5,7 +5,7 @@ import type { ContentsRow } from '@/lib/library/setContents';
 import { Icon } from '@/shared/components/Icon';
 import { ReadingProgress } from '@/shared/components/ReadingProgress';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { openBook } from '@/shared/opening/openBook';
 import { GAP, LIST_ROW } from '@/theme/measures';
 import { formatSize } from '../lib/formatSize';
@@ -19,21 +19,21 @@ export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow 
       <Icon name={work ? 'book-open' : unreadIcon} tone={work ? 'vermilion' : 'inkFaint'} />
       <View style={styles.about}>
         {!!folder && (
-          <Words kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="head">
+          <AppText kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="head">
             {folder}
-          </Words>
+          </AppText>
         )}
         <View style={styles.file}>
-          <Words style={styles.name}>{baseNameOf(path)}</Words>
-          <Words kind="detail" tone="inkQuiet">
+          <AppText style={styles.name}>{baseNameOf(path)}</AppText>
+          <AppText kind="detail" tone="inkQuiet">
             {formatSize(size)}
-          </Words>
+          </AppText>
         </View>
         {work && (
           <>
-            <Words kind="book" tone="inkBody" numberOfLines={1}>
+            <AppText kind="book" tone="inkBody" numberOfLines={1}>
               {work.title}
-            </Words>
+            </AppText>
             <ReadingProgress work={work} />
           </>
         )}

@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n/strings';
 import { Icon } from '@/shared/components/Icon';
 import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP, LIST_ROW } from '@/theme/measures';
 
 interface Props {
@@ -21,10 +21,10 @@ export function FontEntry({ name, detail, chosen, onChoose, onDelete }: Props) {
       <Tappable role="radio" aria-label={name} aria-checked={chosen} onPress={onChoose} style={styles.choice}>
         <Icon name={chosen ? 'check-circle' : 'circle'} tone={chosen ? 'vermilion' : 'inkFaint'} />
         <View style={styles.about}>
-          <Words numberOfLines={2}>{name}</Words>
-          <Words kind="detail" tone="inkQuiet">
+          <AppText numberOfLines={2}>{name}</AppText>
+          <AppText kind="detail" tone="inkQuiet">
             {detail}
-          </Words>
+          </AppText>
         </View>
       </Tappable>
       {onDelete && (

@@ -2,7 +2,7 @@ import { StyleSheet } from 'react-native';
 import type { Heading } from '@/engine/book/reading';
 import { t } from '@/lib/i18n/strings';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP, LIST_ROW } from '@/theme/measures';
 
 interface Props {
@@ -23,17 +23,17 @@ export function HeadingEntry({ heading: { level, text }, page, current, onPress 
       onPress={onPress}
       style={[styles.entry, { paddingLeft: GAP.x4 * level }]}
     >
-      <Words
+      <AppText
         kind="book"
         tone={current ? 'vermilion' : 'inkStrong'}
         numberOfLines={3}
         style={[styles.text, level === 1 && styles.large]}
       >
         {text}
-      </Words>
-      <Words kind="detail" tone={current ? 'vermilion' : 'inkQuiet'}>
+      </AppText>
+      <AppText kind="detail" tone={current ? 'vermilion' : 'inkQuiet'}>
         {page ?? '…'}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { BINDING_CLOTHS, TITLE_SLIP } from '@/theme/bindings';
 import { CORNER } from '@/theme/measures';
 
@@ -20,9 +20,9 @@ export function CoverTile({ title, width }: { title: string; width: number }) {
       style={[styles.cover, { width, height: width * 1.4, backgroundColor: clothFor(title) }]}
     >
       <View style={styles.slip}>
-        <Words kind="bookLarge" allowFontScaling={false} style={[styles.initial, letter]}>
+        <AppText kind="bookLarge" allowFontScaling={false} style={[styles.initial, letter]}>
           {initial}
-        </Words>
+        </AppText>
       </View>
       <View style={styles.spine}>
         {STITCHES.map((top) => (

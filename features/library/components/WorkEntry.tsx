@@ -5,7 +5,7 @@ import { removeFromList } from '@/lib/library/works';
 import { ProgressLine } from '@/shared/components/ProgressLine';
 import { ReadingProgress } from '@/shared/components/ReadingProgress';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { openWork } from '@/shared/opening/openBook';
 import { GAP, LIST_ROW } from '@/theme/measures';
 import { CoverTile } from './CoverTile';
@@ -29,17 +29,17 @@ export function WorkEntry({ work, raised = false, onLongPress }: Props) {
     >
       <CoverTile title={title} width={raised ? 84 : 44} />
       <View style={styles.about}>
-        <Words kind={raised ? 'bookLarge' : 'book'} numberOfLines={2}>
+        <AppText kind={raised ? 'bookLarge' : 'book'} numberOfLines={2}>
           {title}
-        </Words>
+        </AppText>
         {raised && !!author && (
-          <Words kind="book" tone="inkBody" numberOfLines={1} style={styles.author}>
+          <AppText kind="book" tone="inkBody" numberOfLines={1} style={styles.author}>
             {author}
-          </Words>
+          </AppText>
         )}
-        <Words kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="middle">
+        <AppText kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="middle">
           {fileName}
-        </Words>
+        </AppText>
         {raised && (
           <View style={styles.progress}>
             <ProgressLine leftward fraction={lastPage && totalPages ? lastPage / totalPages : 0} />

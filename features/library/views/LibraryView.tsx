@@ -4,7 +4,7 @@ import { t } from '@/lib/i18n/strings';
 import { IconButton } from '@/shared/components/IconButton';
 import { Message } from '@/shared/components/Message';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 import { CoverTile } from '../components/CoverTile';
 import { OpenButtons } from '../components/OpenButtons';
@@ -16,9 +16,9 @@ export function LibraryView() {
   return (
     <ScreenFrame>
       <View style={styles.masthead}>
-        <Words kind="display" role="heading" style={styles.title}>
+        <AppText kind="display" role="heading" style={styles.title}>
           {t('library.title')}
-        </Words>
+        </AppText>
         <IconButton
           icon="settings"
           label={t('settings.title')}

@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 
 interface Props {
@@ -18,11 +18,11 @@ export function Field({ label, hint, beside, children }: Props) {
     <View style={styles.field}>
       <View style={styles.line}>
         <View style={styles.names}>
-          <Words>{label}</Words>
+          <AppText>{label}</AppText>
           {!!hint && (
-            <Words kind="detail" tone="inkQuiet">
+            <AppText kind="detail" tone="inkQuiet">
               {hint}
-            </Words>
+            </AppText>
           )}
         </View>
         {beside}

@@ -4,7 +4,7 @@ import { useFontFiles } from '@/lib/fonts/store';
 import { t } from '@/lib/i18n/strings';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { Field } from './Field';
 
 export function FontField({ fontId }: { fontId: string }) {
@@ -15,9 +15,9 @@ export function FontField({ fontId }: { fontId: string }) {
         label={t('settings.font')}
         beside={
           <>
-            <Words tone="inkQuiet" numberOfLines={1} style={styles.name}>
+            <AppText tone="inkQuiet" numberOfLines={1} style={styles.name}>
               {name}
-            </Words>
+            </AppText>
             <Icon name="chevron-right" size={18} tone="inkFaint" />
           </>
         }

@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
 import { IconButton } from '@/shared/components/IconButton';
 import { RangeTrack, type RangeTrackProps } from '@/shared/components/RangeTrack';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 import { Field } from './Field';
 
@@ -16,7 +16,7 @@ export function NumberField(props: Props) {
     onChange(Math.min(range.max, Math.max(range.min, stepped)));
   }
   return (
-    <Field label={label} beside={<Words tone="inkQuiet">{valueText}</Words>}>
+    <Field label={label} beside={<AppText tone="inkQuiet">{valueText}</AppText>}>
       <View style={styles.controls}>
         <IconButton
           icon="minus"

@@ -3,7 +3,7 @@ import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
 import { InputError } from '@/shared/components/InputError';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { contrastRatio, READABLE_CONTRAST } from '@/theme/contrast';
 import { CORNER, GAP } from '@/theme/measures';
 import { PAGE_COLORS, type PageColorName } from '@/theme/pageColors';
@@ -32,9 +32,9 @@ export function SchemeField({ textColor, bgColor }: Pick<Settings, 'textColor' |
               onPress={() => commitChange(scheme)}
               style={[styles.scheme, rim, { backgroundColor: scheme.bgColor }]}
             >
-              <Words kind="action" style={{ color: scheme.textColor }}>
+              <AppText kind="action" style={{ color: scheme.textColor }}>
                 {t(`settings.scheme.${name}`)}
-              </Words>
+              </AppText>
             </Tappable>
           );
         })}

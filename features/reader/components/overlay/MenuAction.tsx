@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { Icon, type IconName } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 
 interface Props {
@@ -16,9 +16,9 @@ export function MenuAction({ icon, label, done = false, onPress }: Props) {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.action}>
       <Icon name={icon} size={22} tone={done ? 'vermilion' : 'inkStrong'} />
-      <Words kind="caption" tone={done ? 'vermilion' : 'inkBody'} style={styles.label}>
+      <AppText kind="caption" tone={done ? 'vermilion' : 'inkBody'} style={styles.label}>
         {label}
-      </Words>
+      </AppText>
     </Tappable>
   );
 }

@@ -6,7 +6,7 @@ import { InputBox } from '@/shared/components/InputBox';
 import { InputError } from '@/shared/components/InputError';
 import { PillButton } from '@/shared/components/PillButton';
 import { RangeTrack } from '@/shared/components/RangeTrack';
-import { Words } from '@/shared/components/Words';
+import { AppText } from '@/shared/components/AppText';
 import { GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { usePageRequest } from './usePageRequest';
@@ -24,9 +24,9 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
-        <Words kind="action" aria-label={place} style={styles.place}>
+        <AppText kind="action" aria-label={place} style={styles.place}>
           {isCounted ? `${pageNumber} / ${totalPages}` : place}
-        </Words>
+        </AppText>
         {status === 'waiting' && (
           <ActivityIndicator accessibilityLabel={t('reader.counting')} color={tones.vermilion} />
         )}

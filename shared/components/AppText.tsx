@@ -10,7 +10,7 @@ interface Props extends TextProps {
 /** Without this, a browser set to another language may draw a book's kanji in their Chinese forms. */
 const IN_JAPANESE = Platform.select({ web: { lang: 'ja' }, default: {} });
 
-export function Words({ kind = 'body', tone = 'inkStrong', style, ...rest }: Props) {
+export function AppText({ kind = 'body', tone = 'inkStrong', style, ...rest }: Props) {
   const tones = useTones();
   const isFromBook = kind === 'book' || kind === 'bookLarge';
   return (

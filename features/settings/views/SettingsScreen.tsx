@@ -6,7 +6,7 @@ import { BehaviourGroups } from '../components/BehaviourGroups';
 import { PreviewedScreen } from '../components/PreviewedScreen';
 import { useDraft } from '../hooks/useDraft';
 
-export function PreferencesView() {
+export function SettingsScreen() {
   const settings = useDraft();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
