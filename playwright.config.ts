@@ -13,6 +13,7 @@ export default defineConfig({
   use: {
     launchOptions: chromiumLaunchOptions(),
     viewport: { width: 390, height: 844 },
+    hasTouch: true,
     locale: 'en-US',
     colorScheme: 'light',
     // Pages then change at once, so a screenshot never catches a slide. The swipe tests turn motion back on.

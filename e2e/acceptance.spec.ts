@@ -32,17 +32,17 @@ test('2. ZIP with several texts', async ({ app }) => {
   await app.pick({ 'two.zip': zipOf({ 'spring.txt': '春の話。', 'winter.txt': '冬の話。\n雪が降る。' }) });
   await expect(app.text('ZIP contents')).toBeVisible();
   await expect(app.fileRows).toHaveText([/spring\.txt/, /winter\.txt/]);
-  await app.button(/winter\.txt/).click();
+  await app.button(/winter\.txt/).tap();
   await app.expectPage(1, '冬の話。雪が降る。');
   await app.paintedPage(2);
 });
 
 test('3. Sequence files', async ({ app }) => {
-  await app.button('Settings').click();
+  await app.button('Settings').tap();
   await app.choose('Sequence handling', 'Suffix number');
-  await app.button('Back').click();
+  await app.button('Back').tap();
   await app.pick({ 'ch10.txt': '十。\n十。\n十。', 'ch1.txt': '一。', 'ch2.txt': '二。\n二。' });
-  await app.button(/ch1\.txt/).click();
+  await app.button(/ch1\.txt/).tap();
 
   for (const [index, text] of ['一。', '二。二。', '十。十。十。'].entries()) {
     if (index > 0) await app.tap('left');
@@ -81,7 +81,7 @@ test('6. Manual bookmark', async ({ app }) => {
   await app.expectOtherPixels(twelve);
 
   await app.chooseFromMenu('Bookmarks');
-  await app.button(/p\. 12/).click();
+  await app.button(/p\. 12/).tap();
   await app.expectPage(12, textOfPage(12));
   await app.expectSamePixels(twelve);
 });
@@ -95,7 +95,7 @@ test('7. Automatic resume', async ({ app, page, context }) => {
 
   const reopened = new ReaderApp(await context.newPage());
   await reopened.start();
-  await reopened.button(/book\.txt.*30 \/ 50/).click();
+  await reopened.button(/book\.txt.*30 \/ 50/).tap();
   await reopened.expectPage(30, textOfPage(30));
   await reopened.expectSamePixels(thirty);
 });
@@ -108,7 +108,7 @@ test('8. Go to page limits', async ({ app }) => {
   for (const typed of ['51', '0']) {
     await app.askForPage(typed);
     await expect(app.text('Enter 1–50')).toBeVisible();
-    await app.button('Close menu').click();
+    await app.button('Close menu').tap();
     await app.expectPage(7, textOfPage(7));
     await app.expectSamePixels(seven);
   }
@@ -122,7 +122,7 @@ test('9. Headings', async ({ app }) => {
 
   await app.chooseFromMenu('Headings');
   await expect(app.button(/, p\. \d/)).toHaveText([/出発1/, /峠の茶屋3/, /帰郷5/]);
-  await app.button(/峠の茶屋/).click();
+  await app.button(/峠の茶屋/).tap();
   await app.expectPage(3, '峠の茶屋本文。');
   await app.expectInk((ink) => expect(Math.round(heightOf(ink.lines()[0]) / CELL)).toBe(4));
 });

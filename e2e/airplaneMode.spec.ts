@@ -29,7 +29,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
 
   await test.step('an archive, a sequence, a rare character and a picture', async () => {
     await app.pick({ 'work.zip': ARCHIVE });
-    await app.button(/ch1\.txt/).click();
+    await app.button(/ch1\.txt/).tap();
     await app.expectPage(1, '⦿');
     await app.paintedPage(1);
     await app.tap('left');
@@ -38,7 +38,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
 
   await test.step('headings, and a picture whose address is never loaded', async () => {
     await app.chooseFromMenu('Headings');
-    await app.button('二, p. 3').click();
+    await app.button('二, p. 3').tap();
     await app.expectPage(3, '二[image]');
   });
 
@@ -47,21 +47,21 @@ test('12. Airplane mode', async ({ app, page, context }) => {
     await app.addBookmark();
     await app.tap('centre');
     await app.slide('Page', 8);
-    await app.button('Bookmarks').click();
+    await app.button('Bookmarks').tap();
     await app.longPress(app.button(/p\. 5/), 'Save');
     await page.getByRole('textbox', { name: 'Label' }).fill('栞');
-    await app.button('Save').click();
-    await app.button(/栞/).click();
+    await app.button('Save').tap();
+    await app.button(/栞/).tap();
     await app.expectPage(5, textOfPage(2));
   });
 
   await test.step('an imported font', async () => {
     const builtIn = await app.paintedPage(1);
     await app.inSettings(async () => {
-      await app.button(/^Font,/).click();
+      await app.button(/^Font,/).tap();
       await app.pick({ 'Heavy.ttf': readFileSync(OTHER_FONT) }, 'Import font file');
-      await page.getByRole('radio', { name: 'Heavy' }).click();
-      await app.button('Back').click();
+      await page.getByRole('radio', { name: 'Heavy' }).tap();
+      await app.button('Back').tap();
     });
     await app.expectOtherPixels(builtIn);
   });
@@ -80,13 +80,13 @@ test('12. Airplane mode', async ({ app, page, context }) => {
   await test.step('brightness, resuming from the Library, and removing from it', async () => {
     await app.tap('centre');
     await app.slide('Brightness', 0.5);
-    await app.button('Back').click();
-    await app.button('Back').click();
-    await app.fileRows.click();
+    await app.button('Back').tap();
+    await app.button('Back').tap();
+    await app.fileRows.tap();
     await app.expectPage(5, textOfPage(2));
     await app.leaveBook();
     await app.longPress(app.fileRows, 'Remove from list');
-    await app.button('Remove from list').click();
+    await app.button('Remove from list').tap();
     await expect(app.fileRows).toHaveCount(0);
   });
 

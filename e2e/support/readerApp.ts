@@ -1,6 +1,7 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { bytesOf } from '../../test/sourceFiles';
 import { Ink } from '../../test/ink';
+import { centreOf, Finger } from './finger';
 
 /** The height of the header, and of the footer, at their default text size. */
 export const BAND = 26;
@@ -11,8 +12,10 @@ export type Files = Record<string, string | Uint8Array>;
 export class ReaderApp {
   readonly pageText: Locator;
   readonly pageNumber: Locator;
+  readonly finger: Finger;
 
   constructor(readonly page: Page) {
+    this.finger = new Finger(page);
     this.pageText = page.getByTestId('page-text').filter({ visible: true });
     this.pageNumber = page.getByTestId('page-number').filter({ visible: true });
   }
@@ -40,7 +43,7 @@ export class ReaderApp {
   async chooserOf(buttonName: string) {
     const [chooser] = await Promise.all([
       this.page.waitForEvent('filechooser'),
-      this.button(buttonName).click(),
+      this.button(buttonName).tap(),
     ]);
     return chooser;
   }
@@ -79,39 +82,37 @@ export class ReaderApp {
   async tap(third: 'left' | 'centre' | 'right'): Promise<void> {
     const { width, height } = (await this.pageText.boundingBox())!;
     const x = (width * { left: 1, centre: 3, right: 5 }[third]) / 6;
-    await this.pageText.click({ position: { x, y: height / 3 } });
+    await this.pageText.tap({ position: { x, y: height / 3 } });
   }
 
   /** Drags from the middle of `target`, and leaves the finger down. */
   async drag(target: Locator, distance: number): Promise<void> {
-    await target.hover();
-    const { x, y, width, height } = (await target.boundingBox())!;
-    await this.page.mouse.down();
-    await this.page.mouse.move(x + width / 2 + distance, y + height / 2, { steps: 10 });
+    const { x, y } = await centreOf(target);
+    await this.finger.down({ x, y });
+    await this.finger.moveTo({ x: x + distance, y });
   }
 
   async swipe(target: Locator, distance: number): Promise<void> {
     await this.drag(target, distance);
-    await this.page.mouse.up();
+    await this.finger.up();
   }
 
   /** Holds `target` down until the button that it brings up is there. */
   async longPress(target: Locator, offered: string): Promise<void> {
-    await target.hover();
-    await this.page.mouse.down();
+    await this.finger.down(await centreOf(target));
     await expect(this.button(offered)).toBeVisible();
-    await this.page.mouse.up();
+    await this.finger.up();
   }
 
   async chooseFromMenu(name: string): Promise<void> {
     await this.tap('centre');
-    await this.button(name).click();
+    await this.button(name).tap();
   }
 
   async askForPage(typed: string): Promise<void> {
     await this.tap('centre');
     await this.page.getByRole('textbox', { name: 'Go to page' }).fill(typed);
-    await this.button('Go').click();
+    await this.button('Go').tap();
   }
 
   async goToPage(number: number): Promise<void> {
@@ -122,7 +123,7 @@ export class ReaderApp {
   async addBookmark(): Promise<void> {
     await this.chooseFromMenu('Add bookmark');
     await expect(this.button('Bookmarked')).toBeVisible();
-    await this.button('Close menu').click();
+    await this.button('Close menu').tap();
   }
 
   async leaveBook(): Promise<void> {
@@ -134,16 +135,16 @@ export class ReaderApp {
   async inSettings(change: () => Promise<unknown>): Promise<void> {
     await this.chooseFromMenu('Settings');
     await change();
-    await this.button('Back').click();
+    await this.button('Back').tap();
     await expect(this.pageText).toBeVisible();
   }
 
   async choose(setting: string, choice: string): Promise<void> {
-    await this.page.getByRole('radiogroup', { name: setting }).getByRole('radio', { name: choice }).click();
+    await this.page.getByRole('radiogroup', { name: setting }).getByRole('radio', { name: choice }).tap();
   }
 
   async toggle(...settings: string[]): Promise<void> {
-    for (const name of settings) await this.page.getByRole('switch', { name, exact: true }).click();
+    for (const name of settings) await this.page.getByRole('switch', { name, exact: true }).tap();
   }
 
   async slide(name: string, value: number): Promise<void> {

@@ -1,0 +1,41 @@
+import type { CDPSession, Locator, Page } from '@playwright/test';
+
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export async function centreOf(target: Locator): Promise<Point> {
+  await target.scrollIntoViewIfNeeded();
+  const { x, y, width, height } = (await target.boundingBox())!;
+  return { x: x + width / 2, y: y + height / 2 };
+}
+
+/** One finger on the screen. Playwright itself can only tap, so holding and dragging go through Chromium. */
+export class Finger {
+  private session: Promise<CDPSession> | undefined;
+  private at: Point = { x: 0, y: 0 };
+
+  constructor(private readonly page: Page) {}
+
+  async down(point: Point): Promise<void> {
+    await this.send('touchStart', [(this.at = point)]);
+  }
+
+  async moveTo({ x, y }: Point, steps = 10): Promise<void> {
+    const from = this.at;
+    for (let step = 1; step <= steps; step++) {
+      this.at = { x: from.x + ((x - from.x) * step) / steps, y: from.y + ((y - from.y) * step) / steps };
+      await this.send('touchMove', [this.at]);
+    }
+  }
+
+  async up(): Promise<void> {
+    await this.send('touchEnd', []);
+  }
+
+  private async send(type: 'touchStart' | 'touchMove' | 'touchEnd', touchPoints: Point[]): Promise<void> {
+    this.session ??= this.page.context().newCDPSession(this.page);
+    await (await this.session).send('Input.dispatchTouchEvent', { type, touchPoints });
+  }
+}
