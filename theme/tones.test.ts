@@ -1,6 +1,6 @@
 import { TITLE_SLIP } from './bindings';
-import { contrastRatio, isDarkGround, READABLE_CONTRAST } from './contrast';
-import { PAGE_COLORS } from './pageColors';
+import { contrastRatio, isDarkColor, READABLE_CONTRAST } from '@/paint/contrast';
+import { PAGE_COLORS } from '@/lib/settings/schema';
 import { TEXT_TONES, TONES } from './tones';
 
 test("contrast agrees with WCAG's own figures", () => {
@@ -24,7 +24,7 @@ describe.each(Object.entries(TONES))('by %s', (_, tones) => {
 
 test.each(Object.entries(PAGE_COLORS))('the %s page is readable', (name, { textColor, bgColor }) => {
   expect(contrastRatio(textColor, bgColor)).toBeGreaterThanOrEqual(7);
-  expect(isDarkGround(bgColor)).toBe(name === 'dark');
+  expect(isDarkColor(bgColor)).toBe(name === 'dark');
 });
 
 test("a cover's character is readable", () => {

@@ -2,6 +2,7 @@ import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState } from 'react';
 import { readBackgroundBytes } from '@/lib/settings/background';
 import type { Settings } from '@/lib/settings/schema';
+import { usePageColors } from '@/lib/settings/usePageColors';
 import { threadPacer } from '@/lib/threadPacer';
 import { decodePicture } from '@/paint/images';
 import { PagePainter } from '@/paint/pagePainter';
@@ -26,7 +27,8 @@ function useBackground(key: string | null): SkImage | null {
 
 /** A painter for one work's pages, in the colours of the settings. */
 export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): PagePainter | null {
-  const { textColor, bgColor, bold } = settings;
+  const { bold } = settings;
+  const { textColor, bgColor } = usePageColors(settings);
   const background = useBackground(settings.bgImageUri);
   const [pictures] = useState(() => new PictureCache(Skia, threadPacer()));
   const painter = useMemo(

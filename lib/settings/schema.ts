@@ -1,6 +1,15 @@
 import { z } from 'zod';
 
+/** The two bundled faces: Mincho, which is the default, and Gothic. */
 export const BUILTIN_FONT_ID = 'builtin';
+export const GOTHIC_FONT_ID = 'gothic';
+
+/** The colour schemes offered for the page. */
+export const PAGE_COLORS = {
+  light: { textColor: '#1A1918', bgColor: '#FFFEFB' },
+  sepia: { textColor: '#43331F', bgColor: '#F3E9D2' },
+  dark: { textColor: '#D9D4CA', bgColor: '#151413' },
+} as const;
 
 /** The bounds of every numeric setting, and the step of its control. */
 export const SETTING_RANGES = {
@@ -19,6 +28,7 @@ export const SETTING_RANGES = {
 export const SETTING_CHOICES = {
   rotation: ['auto', 'portrait', 'landscape'],
   pageTurn: ['tap', 'swipe', 'both'],
+  hand: ['left', 'right'],
   encodingMode: ['auto', 'sjis', 'utf8'],
   sequenceMode: ['off', 'suffix', 'prefix', 'both'],
 } as const;
@@ -41,18 +51,23 @@ export const settingsSchema = z.object({
   pageNumSize: within('pageNumSize').catch(12),
   charSpacing: within('charSpacing').catch(0),
   lineSpacing: within('lineSpacing').catch(0.5),
-  textColor: hexColorSchema.catch('#1A1918'),
-  bgColor: hexColorSchema.catch('#FFFEFB'),
+  /** While on, the light and dark schemes stand in for the two colours below. Read them with `usePageColors`. */
+  followsSystemColors: z.boolean().catch(false),
+  textColor: hexColorSchema.catch(PAGE_COLORS.light.textColor),
+  bgColor: hexColorSchema.catch(PAGE_COLORS.light.bgColor),
   bold: z.boolean().catch(false),
   /** A key in the file store, which outlives a move of the app's folder. */
   bgImageUri: z.string().nullable().catch(null),
   margins: margins.catch(() => margins.parse({})),
+  showRuby: z.boolean().catch(true),
   showImages: z.boolean().catch(true),
   fullScreen: z.boolean().catch(false),
   keepAwake: z.boolean().catch(false),
   restoreOnResume: z.boolean().catch(true),
   rotation: z.enum(SETTING_CHOICES.rotation).catch('auto'),
   pageTurn: z.enum(SETTING_CHOICES.pageTurn).catch('both'),
+  /** The side of the screen on which a tap turns forward. */
+  hand: z.enum(SETTING_CHOICES.hand).catch('left'),
   /** Null leaves the brightness to the system. */
   brightness: within('brightness').nullable().catch(null),
   autoTcy: z.boolean().catch(true),
@@ -67,4 +82,5 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 
-export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({});
+/** A new install follows the system's light or dark mode. Stored settings without that field keep their colours. */
+export const DEFAULT_SETTINGS: Settings = settingsSchema.parse({ followsSystemColors: true });

@@ -1,17 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import type { Settings } from '@/lib/settings/schema';
+import { PAGE_COLORS, type Settings } from '@/lib/settings/schema';
 import { InputError } from '@/shared/components/InputError';
 import { Tappable } from '@/shared/components/Tappable';
 import { AppText } from '@/shared/components/AppText';
-import { contrastRatio, READABLE_CONTRAST } from '@/theme/contrast';
+import { contrastRatio, READABLE_CONTRAST } from '@/paint/contrast';
 import { CORNER, GAP } from '@/theme/measures';
-import { PAGE_COLORS, type PageColorName } from '@/theme/pageColors';
 import { useTones } from '@/theme/tones';
 import { commitChange } from '../hooks/useDraft';
 import { Field } from './Field';
 
-const NAMES = Object.keys(PAGE_COLORS) as PageColorName[];
+const NAMES = Object.keys(PAGE_COLORS) as (keyof typeof PAGE_COLORS)[];
 
 export function SchemeField({ textColor, bgColor }: Pick<Settings, 'textColor' | 'bgColor'>) {
   const tones = useTones();
@@ -29,7 +28,7 @@ export function SchemeField({ textColor, bgColor }: Pick<Settings, 'textColor' |
               key={name}
               role="radio"
               aria-checked={chosen}
-              onPress={() => commitChange(scheme)}
+              onPress={() => commitChange({ ...scheme, followsSystemColors: false })}
               style={[styles.scheme, rim, { backgroundColor: scheme.bgColor }]}
             >
               <AppText kind="action" style={{ color: scheme.textColor }}>

@@ -1,11 +1,10 @@
 import { fireEvent, press, screen, settle, showApp } from '@/test/screens';
 import { readFileSync } from 'node:fs';
 import { strToU8 } from 'fflate';
-import { DEFAULT_SETTINGS } from '@/lib/settings/schema';
+import { DEFAULT_SETTINGS, PAGE_COLORS } from '@/lib/settings/schema';
 import { currentSettings, saveSettings } from '@/lib/settings/store';
 import { PagePreview } from '@/shared/page/PagePreview';
 import { failNextPick, offerToPicker } from '@/test/documentPicker';
-import { PAGE_COLORS } from '@/theme/pageColors';
 
 const previewed = () => jest.mocked(PagePreview).mock.lastCall[0].settings;
 const hostViews = (name: string) => screen.root.findAll(({ type }) => type === name);
