@@ -1,10 +1,10 @@
 import { showApp } from './screens';
 import { randomUUID } from 'node:crypto';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { Button } from 'react-native';
 import type { ReadingState } from '@/engine/book/reading';
 import { ReaderOverlay } from '@/features/reader/components/overlay/ReaderOverlay';
-import { offerReading } from '@/lib/reading/openReading';
+import { useSharedReading } from '@/lib/reading/openReading';
 import { fakeReading } from './doubles/fakeReading';
 
 /** The app on a new work with its overlay open. Once that closes, a "Menu" button stands for the page. */
@@ -12,7 +12,7 @@ export async function showOverlay(start?: Partial<ReadingState>) {
   const open = { workId: randomUUID(), reading: fakeReading(start) };
   function Reader() {
     const [isOpen, setIsOpen] = useState(true);
-    useEffect(() => offerReading(open), []);
+    useSharedReading(open.workId, open.reading);
     if (!isOpen) return <Button title="Menu" onPress={() => setIsOpen(true)} />;
     return <ReaderOverlay {...open} title="作品" onClose={() => setIsOpen(false)} />;
   }

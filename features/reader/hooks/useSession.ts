@@ -3,7 +3,6 @@ import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
 import { useIsInForeground } from '@/lib/device/useIsInForeground';
 import { Observable, useObserved } from '@/lib/observable';
-import { offerReading } from '@/lib/reading/openReading';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
 import { openSession, type TextSettings } from '../lib/openSession';
 import { PlaceKeeper } from '../lib/placeKeeper';
@@ -49,7 +48,6 @@ export function useSession({ workId, startAt, fonts, settings, geometry }: Optio
 
   const { session = null, error } = useObserved(opened);
   useEffect(() => session?.reshape(geometry), [session, geometry]);
-  useEffect(() => (session ? offerReading({ workId, reading: session }) : undefined), [workId, session]);
 
   const isInForeground = useIsInForeground();
   useEffect(() => (isInForeground ? () => void keeper.putDown() : undefined), [keeper, isInForeground]);

@@ -9,7 +9,8 @@ import { useWork } from '@/lib/library/works';
 import { usePagePainter } from '@/lib/reading/usePagePainter';
 import { useReadingFonts } from '@/lib/reading/useReadingFonts';
 import { useSettings } from '@/lib/settings/store';
-import { isDarkGround } from '@/theme/contrast';
+import { usePageColors } from '@/lib/settings/usePageColors';
+import { isDarkColor } from '@/paint/contrast';
 import { OpeningNotice } from '../components/page/OpeningNotice';
 import { OpenPages } from '../components/page/OpenPages';
 import { ReaderBoundary } from '../components/page/ReaderBoundary';
@@ -24,6 +25,7 @@ interface Props {
 
 function OpenWork({ workId, at, title }: Props & { title: string }) {
   const settings = useSettings();
+  const { bgColor } = usePageColors(settings);
   const isInFront = useIsFocused();
   const areas = useScreenAreas(settings);
   const fonts = useReadingFonts(settings.fontId);
@@ -42,9 +44,9 @@ function OpenWork({ workId, at, title }: Props & { title: string }) {
   }, [at, navigation]);
 
   return (
-    <View style={[styles.reader, { backgroundColor: settings.bgColor }]}>
+    <View style={[styles.reader, { backgroundColor: bgColor }]}>
       {isInFront && (
-        <StatusBar style={isDarkGround(settings.bgColor) ? 'light' : 'dark'} hidden={settings.fullScreen} />
+        <StatusBar style={isDarkColor(bgColor) ? 'light' : 'dark'} hidden={settings.fullScreen} />
       )}
       {session && painter ? (
         <OpenPages {...{ workId, title, session, painter, settings, areas, isInFront }} />

@@ -4,6 +4,7 @@ import type { Direction } from '@/engine/book/pageFinder';
 import type { ReadingSession } from '@/engine/book/session';
 import { usePageKeys } from '@/lib/device/usePageKeys';
 import { notify } from '@/lib/notices';
+import { useSharedReading } from '@/lib/reading/openReading';
 import type { Settings } from '@/lib/settings/schema';
 import type { PagePainter } from '@/paint/pagePainter';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
@@ -26,6 +27,7 @@ interface Props {
 /** An open work: its pages, the lines above and below them, and the overlay when it is called for. */
 export function OpenPages({ workId, title, session, painter, settings, areas, isInFront }: Props) {
   const state = useSyncExternalStore(session.subscribe, session.getState);
+  useSharedReading(workId, session);
   const [isMenuOpen, setMenuOpen] = useState(false);
   const onMenu = useCallback(() => setMenuOpen(true), []);
   const onTurn = useCallback(

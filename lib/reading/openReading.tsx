@@ -1,0 +1,46 @@
+import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import type { Reading, ReadingState } from '@/engine/book/reading';
+import { Observable, useObserved } from '@/lib/observable';
+
+/** A search whose matches are marked on the pages. */
+export interface ShownSearch {
+  query: string;
+  matches: readonly { start: number; end: number }[];
+  /** Which match the reader has gone to. */
+  index: number;
+}
+
+/** What a Reader shares with the screens above it. */
+export interface OpenReading {
+  workId: string;
+  reading: Reading;
+  search: Observable<ShownSearch | null>;
+}
+
+/** One for each Reader in the stack, the topmost last. */
+const OpenReadings = createContext(new Observable<OpenReading[]>([]));
+
+export function OpenReadingProvider({ children }: { children: ReactNode }) {
+  const [readings] = useState(() => new Observable<OpenReading[]>([]));
+  return <OpenReadings value={readings}>{children}</OpenReadings>;
+}
+
+/** Shares a work with the screens above its Reader, for as long as the caller is mounted. */
+export function useSharedReading(workId: string, reading: Reading): OpenReading {
+  const readings = use(OpenReadings);
+  const [search] = useState(() => new Observable<ShownSearch | null>(null));
+  useEffect(() => {
+    const open = { workId, reading, search };
+    readings.set([...readings.get(), open]);
+    return () => readings.set(readings.get().filter((other) => other !== open));
+  }, [readings, workId, reading, search]);
+  return { workId, reading, search };
+}
+
+export function useOpenReading(): OpenReading | null {
+  return useObserved(use(OpenReadings)).at(-1) ?? null;
+}
+
+export function useReadingState(reading: Reading): ReadingState {
+  return useSyncExternalStore(reading.subscribe, reading.getState);
+}
