@@ -8,7 +8,7 @@ import { Tappable } from '@/shared/components/Tappable';
 import { AppText } from '@/shared/components/AppText';
 import { openBook } from '@/shared/opening/openBook';
 import { GAP, LIST_ROW } from '@/theme/measures';
-import { formatSize } from '../lib/formatSize';
+import { formatSize } from '@/lib/i18n/formatSize';
 
 export function ContentsEntry({ setId, row }: { setId: string; row: ContentsRow }) {
   const { path, size, isArchive, work } = row;
