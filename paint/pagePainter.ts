@@ -1,7 +1,8 @@
 import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
 import type { Region } from '../engine/layout/geometry';
-import type { Glyph, Page, PagePicture } from '../engine/layout/page';
+import type { Glyph, Page, PagePicture, PageRuby } from '../engine/layout/page';
 import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
+import { isDarkColor } from './contrast';
 import { GlyphPainter } from './glyphPainter';
 import { paintImage } from './images';
 import { MarkPainter } from './markPainter';
@@ -14,6 +15,8 @@ export interface Ink {
   textColor: string;
   bgColor: string;
   bold: boolean;
+  /** False leaves the readings out, and moves nothing. */
+  showRuby?: boolean;
 }
 
 /** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
@@ -39,9 +42,7 @@ export class PagePainter {
     const pens = new Pens(skia, ink.textColor);
     this.glyphs = new GlyphPainter(typefaces, pens, ink.bold);
     this.marks = new MarkPainter(skia, pens);
-    const [red, green, blue] = skia.Color(ink.bgColor);
-    const isDark = 0.299 * red + 0.587 * green + 0.114 * blue < 0.5;
-    this.ground = isDark || background ? new Pens(skia, PICTURE_GROUND).fill : null;
+    this.ground = isDarkColor(ink.bgColor) || background ? new Pens(skia, PICTURE_GROUND).fill : null;
   }
 
   /** Loads what a page needs, which until then is left out of it. Null once all is here. */
@@ -61,14 +62,33 @@ export class PagePainter {
       });
     }
     for (const picture of page.pictures) this.paintPicture(canvas, picture);
-    const glyphs = glyphsOf(page);
-    const isLoading = this.prepareFonts(glyphs) !== null;
-    const isReady = ({ text }: Glyph): boolean => this.typefaces.faceOf(firstCodePoint(text), false) !== null;
-    this.glyphs.paint(canvas, isLoading ? glyphs.filter(isReady) : glyphs);
+    this.paintGlyphs(
+      canvas,
+      page.lines.flatMap((line) => line.glyphs),
+    );
+    if (this.ink.showRuby !== false)
+      this.paintReadings(
+        canvas,
+        page.lines.flatMap((line) => line.rubies),
+      );
     for (const line of page.lines) {
       for (const sideLine of line.sideLines) this.marks.paintSideLine(canvas, sideLine);
       for (const dot of line.dots) this.marks.paintDot(canvas, dot);
     }
+  }
+
+  /** Paints readings where they stand on their page, which may have been painted without them. */
+  paintReadings(canvas: SkCanvas, rubies: PageRuby[]): void {
+    this.paintGlyphs(
+      canvas,
+      rubies.flatMap((ruby) => ruby.glyphs),
+    );
+  }
+
+  private paintGlyphs(canvas: SkCanvas, glyphs: Glyph[]): void {
+    const isLoading = this.prepareFonts(glyphs) !== null;
+    const isReady = ({ text }: Glyph): boolean => this.typefaces.faceOf(firstCodePoint(text), false) !== null;
+    this.glyphs.paint(canvas, isLoading ? glyphs.filter(isReady) : glyphs);
   }
 
   private prepareFonts(glyphs: Glyph[]): Promise<void> | null {

@@ -1,3 +1,4 @@
+import { offsetOfUnit } from '../notation/anchors';
 import { INLINE_PICTURE, isSideways, PICTURE } from '../notation/charClasses';
 import { textOf, type PictureRef } from '../notation/section';
 import type { PictureFile, PictureSize } from '../source/textPart';
@@ -6,7 +7,7 @@ import { closeGaps, glyphForm } from './glyphForm';
 import { cellTop, justify, type Cell } from './justify';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
-import type { Glyph, Page, PageLine, PagePicture } from './page';
+import type { Page, PageLine, PagePicture, TextGlyph, TextRange } from './page';
 import { placeDots, placeSideLines } from './placeMarks';
 import { placeRubies } from './placeRuby';
 import { shareGaps } from './shareGaps';
@@ -29,10 +30,15 @@ export function fitPicture(
   return { width, height: picture.height * scale, lines: Math.max(1, Math.ceil(width / linePitch - 1e-6)) };
 }
 
-function glyphsOf({ section, metrics }: LineBreaker, cells: Cell[], x: number): Glyph[] {
+function glyphsOf(
+  { section, metrics }: LineBreaker,
+  cells: Cell[],
+  x: number,
+  rangeOf: (from: number, to: number) => TextRange,
+): TextGlyph[] {
   const { bodySize, cellPitch, textBox } = metrics.geometry;
   const dp = cellPitch / CELL;
-  const glyphs = cells.map((cell): Glyph => {
+  const glyphs = cells.map((cell): TextGlyph => {
     const text = textOf(section.units, cell.unit, cell.end);
     const isProportional = isSideways(cell.kind) && cell.advance !== CELL;
     return {
@@ -43,6 +49,8 @@ function glyphsOf({ section, metrics }: LineBreaker, cells: Cell[], x: number): 
       length: isProportional ? cell.advance * dp : bodySize,
       size: bodySize,
       bold: Boolean(section.layers.heading?.[cell.unit]),
+      ...rangeOf(cell.unit, cell.end),
+      box: { x: x - bodySize / 2, y: textBox.y + cell.top * dp, width: bodySize, height: cell.advance * dp },
     };
   });
   return closeGaps(glyphs);
@@ -66,7 +74,11 @@ function centringShift(
 }
 
 export interface PageContent {
-  offset: number;
+  offset?: number;
+  start?: number;
+  end?: number;
+  /** The position of the file that the rows come from. */
+  partStart?: number;
   rows: PageRow[];
   /** How many lines the rows take. */
   columns: number;
@@ -77,7 +89,7 @@ export interface PageContent {
 
 /** Positions every glyph, mark and picture of one page. */
 export function composePage(content: PageContent, geometry: PageGeometry): Page {
-  const { rows, columns, isClosed } = content;
+  const { rows, columns, isClosed, partStart = 0, offset = 0, start = offset, end = Infinity } = content;
   const { firstLineX, linePitch, bodySize, textBox, linesPerPage } = geometry;
   const centring = isClosed ? centringShift(rows, columns, linesPerPage) : { from: -1, shift: 0 };
   const lines: PageLine[] = [];
@@ -109,7 +121,11 @@ export function composePage(content: PageContent, geometry: PageGeometry): Page 
     }
     const x = firstLineX - column * linePitch;
     const cells = justify(breaker, start, next);
-    const glyphs = glyphsOf(breaker, cells, x);
+    const rangeOf = (from: number, to: number): TextRange => ({
+      start: partStart + offsetOfUnit(section.anchors, from),
+      end: partStart + offsetOfUnit(section.anchors, to - 1) + 1,
+    });
+    const glyphs = glyphsOf(breaker, cells, x, rangeOf);
     cells.forEach(({ kind, unit }, index) => {
       if (kind !== INLINE_PICTURE) return;
       const picture = section.pictures.get(unit)!;
@@ -126,12 +142,13 @@ export function composePage(content: PageContent, geometry: PageGeometry): Page 
       // Raised text that did not fit after the rest is a line of its own, not a wrapped one.
       continues: breaker.continues && start !== breaker.format.raiseFrom,
       x,
+      pitch: linePitch,
       glyphs: glyphs.filter(({ text }) => text !== ''),
-      rubies: placeRubies(breaker, cells, x),
+      rubies: placeRubies(breaker, cells, x, rangeOf),
       dots: placeDots(breaker, cells, x),
       sideLines: placeSideLines(breaker, cells, x),
     });
   });
   shareGaps(lines, pictures, geometry);
-  return { offset: content.offset, lines, pictures };
+  return { offset: start, start, end, lines, pictures };
 }

@@ -21,7 +21,7 @@ export function glyphForm(text: string, kind: number): GlyphForm {
 }
 
 /** A dash runs on into the next, and the halves of a くの字点 meet, across any spacing. */
-export function closeGaps(glyphs: Glyph[]): Glyph[] {
+export function closeGaps<G extends Glyph>(glyphs: G[]): G[] {
   for (let i = 1; i < glyphs.length; i++) {
     const [above, below] = [glyphs[i - 1], glyphs[i]];
     const gap = below.y - above.y - above.length;

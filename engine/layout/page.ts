@@ -3,8 +3,14 @@ import type { LineKind } from '../notation/lineKinds';
 import type { PictureFile } from '../source/textPart';
 import type { Region } from './geometry';
 
-/** A laid-out page: everything positioned in dp, ready to paint. */
-export interface Page {
+/** Positions in a work, from `start` up to but not including `end`. */
+export interface TextRange {
+  start: number;
+  end: number;
+}
+
+/** A laid-out page: everything positioned in dp, ready to paint. It ends where the next page starts. */
+export interface Page extends Partial<TextRange> {
   /** The position of its start. */
   offset: number;
   /** Right to left. */
@@ -29,7 +35,14 @@ export interface Glyph {
   bold: boolean;
 }
 
-export interface PageRuby {
+/** A character of the body text, and the source that it came from. */
+export interface TextGlyph extends Glyph, TextRange {
+  /** The room that it takes in its line. Unlike em boxes, these never overlap. */
+  box: Region;
+}
+
+/** A reading. Its range is that of its base. */
+export interface PageRuby extends TextRange {
   base: string;
   reading: string;
   glyphs: Glyph[];
@@ -62,8 +75,11 @@ export interface PageLine {
   start: number;
   end: number;
   continues: boolean;
+  /** Its middle, and the step to the next line's. */
   x: number;
-  glyphs: Glyph[];
+  pitch: number;
+  /** In reading order. */
+  glyphs: TextGlyph[];
   rubies: PageRuby[];
   dots: PageDot[];
   sideLines: PageSideLine[];

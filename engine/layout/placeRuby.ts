@@ -4,7 +4,7 @@ import { closeGaps, glyphForm } from './glyphForm';
 import type { Cell } from './justify';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
-import type { PageRuby } from './page';
+import type { PageRuby, TextRange } from './page';
 
 /** In ruby em: what parts a long reading from the next one, so that the eye sees two. */
 const PARTING = 0.12;
@@ -39,7 +39,13 @@ function readingOver(line: LineBreaker, ruby: number, from: number, to: number):
   return readings.slice(cut(from), cut(to));
 }
 
-function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number, x: number): PageRuby {
+function placeOne(
+  line: LineBreaker,
+  cells: Cell[],
+  first: number,
+  last: number,
+  x: number,
+): Omit<PageRuby, keyof TextRange> {
   const { section, metrics } = line;
   const { rubySize, bodySize, cellPitch, textBox } = metrics.geometry;
   const [from, to] = [cells[first].unit, cells[last].end];
@@ -78,14 +84,19 @@ function placeOne(line: LineBreaker, cells: Cell[], first: number, last: number,
 }
 
 /** The readings of a justified line whose middle is at `x`. */
-export function placeRubies(line: LineBreaker, cells: Cell[], x: number): PageRuby[] {
+export function placeRubies(
+  line: LineBreaker,
+  cells: Cell[],
+  x: number,
+  rangeOf: (from: number, to: number) => TextRange,
+): PageRuby[] {
   const { classes } = line.section;
   const rubies = [];
   for (let first = 0; first < cells.length; first++) {
     if (!(classes[cells[first].unit] & IN_RUBY)) continue;
     let last = first;
     while (last + 1 < cells.length && classes[cells[last + 1].unit] & RUBY_REST) last++;
-    rubies.push(placeOne(line, cells, first, last, x));
+    rubies.push({ ...placeOne(line, cells, first, last, x), ...rangeOf(cells[first].unit, cells[last].end) });
     first = last;
   }
   return rubies;

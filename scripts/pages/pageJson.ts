@@ -37,7 +37,7 @@ export function pageJson(page: Page, pictures: PictureCache): object {
   const lines = [...page.lines.map((line) => ({ x: line.x, json: lineJson(line) })), ...placeholders];
   if (placeholders.length > 0) lines.sort((a, b) => b.x - a.x);
   return {
-    offset: page.offset,
+    offset: page.start,
     images: unlessEmpty(drawn.map(({ file }) => file.name)),
     lines: lines.map(({ json }) => json),
   };
