@@ -1,34 +1,25 @@
 import { offsetOfUnit, unitAtOffset } from './anchors';
 import { setTateChuYoko } from './cells';
-import {
-  CLASS_BITS,
-  HALF_CLOSER,
-  HALF_OPENER,
-  isControl,
-  isPunctuation,
-  isSpace,
-  JOINED,
-} from './charClasses';
+import { CLASS_BITS, isControl, isSpace, takesDot as isDotted } from './charClasses';
 import type { Mark } from './marks';
-import { DOT_ON_PUNCTUATION, textOf, type HeadingLevel, type Section } from './section';
+import { DOT_ON_PUNCTUATION, textOf, type HeadingLevel, type SectionContent } from './section';
 
-const HALF_WIDTH_PUNCTUATION = /[()[\]{},.‘“”«»｢｣｡､]/;
 const HEADING_LIMIT = 400;
 
 /** Stops, commas, brackets and spaces get no emphasis dot. */
-export function takesDot({ units, classes }: Section, unit: number): boolean {
-  const kind = classes[unit] & CLASS_BITS;
-  if (kind === HALF_OPENER || kind === HALF_CLOSER)
-    return !HALF_WIDTH_PUNCTUATION.test(String.fromCharCode(units[unit]));
-  return !isPunctuation(kind) && !isSpace(kind) && !isControl(kind) && kind !== JOINED;
+export function takesDot(
+  { units, classes }: Pick<SectionContent, 'units' | 'classes'>,
+  unit: number,
+): boolean {
+  return isDotted(units[unit], classes[unit] & CLASS_BITS);
 }
 
-function holdsOnlyPunctuation(section: Section, start: number, end: number): boolean {
+function holdsOnlyPunctuation(section: SectionContent, start: number, end: number): boolean {
   for (let i = start; i < end; i++) if (takesDot(section, i)) return false;
   return true;
 }
 
-function addHeading(section: Section, level: HeadingLevel, from: number, to: number): void {
+function addHeading(section: SectionContent, level: HeadingLevel, from: number, to: number): void {
   const { units, classes, anchors, headings } = section;
   let start = from;
   while (start < to && (isControl(classes[start] & CLASS_BITS) || isSpace(classes[start]))) start++;
@@ -49,7 +40,7 @@ function addHeading(section: Section, level: HeadingLevel, from: number, to: num
 }
 
 /** Writes styled ranges into a section's layers, cells and headings. */
-export function applyMarks(section: Section, marks: Mark[]): void {
+export function applyMarks(section: SectionContent, marks: Mark[]): void {
   const { anchors, layers, units } = section;
   for (const mark of marks) {
     const { layer, value } = mark.style;

@@ -12,7 +12,7 @@ import {
   UPRIGHT,
   WORD,
 } from './charClasses';
-import { textOf, type Section } from './section';
+import { textOf, type SectionContent } from './section';
 
 const ZERO_WIDTH_JOINER = 0x200d;
 const EMOJI_LEAD = 0xd83c;
@@ -24,7 +24,7 @@ function eachIndexOf(array: Uint8Array | Uint16Array, value: number, visit: (ind
 }
 
 /** Joins emoji sequences into one cell, and gives a mark with nothing to sit on a cell of its own. */
-export function settleClusters({ units, classes }: Section): void {
+export function settleClusters({ units, classes }: SectionContent): void {
   const join = (i: number): void => {
     if (i > 0 && !isControl(classes[i] & CLASS_BITS) && !(classes[i] & RUBY_START)) {
       classes[i] = (classes[i] & ~CLASS_BITS) | JOINED;
@@ -55,7 +55,7 @@ export function settleClusters({ units, classes }: Section): void {
 }
 
 /** Makes one cell of a range. A picture, a paragraph end or the edge of a ruby base starts another. */
-export function setTateChuYoko({ classes }: Section, start: number, end: number): void {
+export function setTateChuYoko({ classes }: SectionContent, start: number, end: number): void {
   let isInGroup = false;
   for (let i = start; i < end; i++) {
     const kind = classes[i] & CLASS_BITS;
@@ -70,7 +70,7 @@ export function setTateChuYoko({ classes }: Section, start: number, end: number)
 }
 
 /** Stands up each stretch of half-width text that is just one or two letters or digits, or `!?`. */
-export function setAutomaticTateChuYoko(section: Section): void {
+export function setAutomaticTateChuYoko(section: SectionContent): void {
   const { units, classes } = section;
   const isHalfWidth = (i: number): boolean => {
     const kind = classes[i] & CLASS_BITS;

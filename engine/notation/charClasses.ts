@@ -24,20 +24,33 @@ export const HALF_CLOSER = 19;
 const SIDEWAYS_SYMBOL = 20;
 export const PARAGRAPH_END = 21;
 export const PICTURE = 22;
-export const PAGE_BREAK = 23;
-export const SHEET_BREAK = 24;
-export const BLANK_PAGE = 25;
+/** A dividing rule, which takes one line. */
+export const DIVIDER = 23;
+export const PAGE_BREAK = 24;
+export const SHEET_BREAK = 25;
+export const BLANK_PAGE = 26;
 
 /** The class takes the low bits of a unit's byte, and these flags the rest. */
 export const CLASS_BITS = 31;
 export const RUBY_START = 32;
 export const RUBY_REST = 64;
 export const IN_RUBY = RUBY_START | RUBY_REST;
+/** Its class does not tell its length: it is not of body size, or has kanbun marks or ruby on its left. */
+export const IRREGULAR = 128;
 
 export const isSideways = (kind: number): boolean => kind >= SPACE && kind <= SIDEWAYS_SYMBOL;
 export const isControl = (kind: number): boolean => kind >= PARAGRAPH_END;
 export const isSpace = (kind: number): boolean => kind === SPACE || kind === WIDE_SPACE;
 export const isPunctuation = (kind: number): boolean => kind >= OPENER && kind <= STOP;
+
+const HALF_WIDTH_PUNCTUATION = /[()[\]{},.‘“”«»｢｣｡､]/;
+
+/** Stops, commas, brackets and spaces get no emphasis dot. */
+export function takesDot(code: number, kind: number): boolean {
+  if (kind === HALF_OPENER || kind === HALF_CLOSER)
+    return !HALF_WIDTH_PUNCTUATION.test(String.fromCharCode(code));
+  return !isPunctuation(kind) && !isSpace(kind) && !isControl(kind) && kind !== JOINED;
+}
 
 /** Later rows win. A row lists characters, and `..` joins the two ends of a range. */
 const ROWS: [kind: number, characters: string][] = [

@@ -8,9 +8,11 @@ const OPENING_LINES = 16;
 const RULE = /^\s*[-－]{5,}\s*$/;
 const LEGEND_WORDS = /記号について|表記について|：ルビ|［＃］/;
 const NOT_THE_AUTHOR = /(?:訳|編|編集|校訂|監修)$/;
+const JAPANESE = /[ぁ-ヿ一-鿿]/;
 
 export interface FrontMatter {
   title: string | null;
+  subtitle: string | null;
   author: string | null;
   /** The offsets between which the legend stands, rules included. */
   legend: { start: number; end: number } | null;
@@ -30,7 +32,7 @@ function* linesOf(text: string): Generator<SourceLine, undefined> {
   }
 }
 
-function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title' | 'author'> {
+function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title' | 'subtitle' | 'author'> {
   const context: NotationContext = {
     hasLegend,
     autoTcy: false,
@@ -40,11 +42,11 @@ function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title
   };
   const [title = '', ...rest] =
     lines.length > HEAD_LINES ? [] : lines.map((line) => plainTextOf(line, context).trim());
-  if ([...title].length > TITLE_LENGTH || title.endsWith('。')) return { title: null, author: null };
-  return {
-    title: title || null,
-    author: rest.filter((line) => line && !NOT_THE_AUTHOR.test(line)).pop() ?? null,
-  };
+  if ([...title].length > TITLE_LENGTH || title.endsWith('。'))
+    return { title: null, subtitle: null, author: null };
+  const names = rest.filter((line) => line && !NOT_THE_AUTHOR.test(line));
+  const author = names.pop() ?? null;
+  return { title: title || null, subtitle: names.find((line) => JAPANESE.test(line)) ?? null, author };
 }
 
 /** Reads the head and finds the legend in the opening of a file. */

@@ -16,6 +16,11 @@ const ENDS_BAR_BASE = /[｜|《［[\r\n]/g;
 const ENDS_DOTTED = /》》|《《|[\r\n]/g;
 const REPEAT_MARK = /／([″”]?)＼/y;
 
+/** All that a section needs to know of those before it. Only the parser looks inside, and it survives JSON. */
+export type ParserState = Indentation & { opensFile?: boolean };
+
+export const FILE_START: ParserState = { ...FLUSH, opensFile: true };
+
 /** Scans annotated text, fed in whole lines, into one section. */
 export class SectionParser {
   private readonly writer: SectionWriter;
@@ -33,12 +38,13 @@ export class SectionParser {
 
   constructor(
     private readonly context: NotationContext,
-    block: Indentation,
-    opensFile: boolean,
+    state: ParserState,
+    opensFile = state.opensFile ?? false,
     private readonly depth = 0,
   ) {
     const plainText = (markup: string): string => plainTextOf(markup, context, depth + 1);
-    this.writer = new SectionWriter(context, block, opensFile, plainText);
+    const { first, wrapped, raise } = state;
+    this.writer = new SectionWriter(context, { first, wrapped, raise }, opensFile, plainText);
   }
 
   /** Whether the section may end here, because no later line can change it. */
@@ -49,6 +55,11 @@ export class SectionParser {
   /** The indent block in force, which is all that the next section needs to know. */
   get block(): Indentation {
     return this.writer.paragraphs.block;
+  }
+
+  /** What the next section starts from. */
+  get state(): ParserState {
+    return this.block;
   }
 
   feed(lines: string, offset: number): void {
@@ -171,6 +182,7 @@ export class SectionParser {
     if (directives.length > 0 || remarksOnMark(inside) || inside.trim() === '') return 0;
     const { character, description } = readGaiji(inside, this.context.canDraw);
     const text = character ?? `〔${plainTextOf(description, this.context, this.depth + 1)}〕`;
+    this.writer.buffer.markups.push(this.base + at, this.base + closer + 1);
     this.writer.addGaiji(text, this.base + at);
     return closer + 1;
   }
@@ -224,7 +236,11 @@ export class SectionParser {
     REPEAT_MARK.lastIndex = at;
     const match = REPEAT_MARK.exec(this.source);
     if (!match) return 0;
-    this.writer.buffer.write(match[1] ? '〴〵' : '〳〵', this.base + at);
+    this.writer.buffer.substitute(
+      match[1] ? '〴〵' : '〳〵',
+      this.base + at,
+      this.base + at + match[0].length,
+    );
     return at + match[0].length;
   }
 
@@ -257,7 +273,7 @@ export class SectionParser {
       return (
         (this.source[at] === '※' ? this.readGaiji(at) : this.readAnnotation(at)) || this.readCharacter(at)
       );
-    this.writer.buffer.write(accent.letter, this.base + at);
+    this.writer.buffer.substitute(accent.letter, this.base + at, this.base + at + accent.length);
     return at + accent.length;
   }
 }

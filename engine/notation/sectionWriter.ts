@@ -5,7 +5,13 @@ import { INLINE_PICTURE, RUBY_REST, RUBY_START } from './charClasses';
 import { Marks } from './marks';
 import { Paragraphs } from './paragraphs';
 import { findRubyBase } from './rubyBase';
-import type { Indentation, NotationContext, PictureRef, Section } from './section';
+import {
+  Section,
+  type Indentation,
+  type NotationContext,
+  type PictureRef,
+  type SectionContent,
+} from './section';
 import { TextBuffer } from './textBuffer';
 
 export const PICTURE_PLACEHOLDER = '[image]';
@@ -109,12 +115,18 @@ export class SectionWriter {
 
   finish(): Section {
     const { units, classes, anchors, length } = this.buffer;
-    const section: Section = {
+    const section: SectionContent = {
       units: units.slice(0, length),
       classes: classes.slice(0, length),
       anchors: new Int32Array(anchors),
       rubies: new Int32Array(this.rubies),
       readings: this.readings.join(''),
+      markups: new Int32Array(this.buffer.markups),
+      leftRubies: [],
+      styles: [],
+      warichus: [],
+      boxes: [],
+      kanbun: new Map(),
       layers: {},
       formats: this.paragraphs.formats,
       pictures: this.pictures,
@@ -123,7 +135,7 @@ export class SectionWriter {
     settleClusters(section);
     applyMarks(section, this.marks.all);
     if (this.context.autoTcy) setAutomaticTateChuYoko(section);
-    return section;
+    return new Section(section);
   }
 
   private leaveParagraph(): void {

@@ -11,6 +11,7 @@ export class TextBuffer {
   units = new Uint16Array(0);
   classes = new Uint8Array(0);
   readonly anchors: number[] = [];
+  readonly markups: number[] = [];
   length = 0;
   /** Source offset minus unit, at the end of the buffer. */
   private lead = -Infinity;
@@ -61,6 +62,12 @@ export class TextBuffer {
   write(text: string, offset: number): void {
     for (let i = 0; i < text.length; i++)
       this.put(text.charCodeAt(i), CLASS_OF[text.charCodeAt(i)], offset + i);
+  }
+
+  /** Appends text that stands for the whole of the markup from `offset` to `end`. */
+  substitute(text: string, offset: number, end: number): void {
+    this.markups.push(offset, end);
+    this.write(text, offset);
   }
 
   truncate(length: number): void {
