@@ -19,4 +19,11 @@ export const LIST_ROW = {
 /** Lists and sheets grow no wider than this on a tablet or in landscape. */
 export const COLUMN_WIDTH = 640;
 
-export const DURATION = { press: 120, sheet: 200, toast: 4000 } as const;
+/** In milliseconds. */
+export const DURATION = {
+  press: 120,
+  sheet: 200,
+  doubleTap: 400,
+  toast: 4000,
+  toastWithAction: 8000,
+} as const;

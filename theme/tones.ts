@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { createContext, use } from 'react';
 
 const day = {
   canvas: '#F4F2ED',
@@ -39,7 +39,9 @@ export const TONES = { day, night };
 export const TEXT_TONES = ['inkStrong', 'inkBody', 'inkQuiet', 'vermilion'] as const;
 export type TextTone = (typeof TEXT_TONES)[number] | 'onFill';
 
-/** The interface's colours, by the system's light or dark mode. */
+export const TonesContext = createContext(day);
+
+/** The interface's colours, for day or night. */
 export function useTones(): Tones {
-  return useColorScheme() === 'dark' ? night : day;
+  return use(TonesContext);
 }

@@ -27,13 +27,15 @@ function useBackground(key: string | null): SkImage | null {
 
 /** A painter for one work's pages, in the colours of the settings. */
 export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): PagePainter | null {
-  const { bold } = settings;
+  const { bold, showRuby } = settings;
   const { textColor, bgColor } = usePageColors(settings);
   const background = useBackground(settings.bgImageUri);
   const [pictures] = useState(() => new PictureCache(Skia, threadPacer()));
   const painter = useMemo(
-    () => fonts && new PagePainter(Skia, fonts.typefaces, pictures, { textColor, bgColor, bold }, background),
-    [fonts, pictures, textColor, bgColor, bold, background],
+    () =>
+      fonts &&
+      new PagePainter(Skia, fonts.typefaces, pictures, { textColor, bgColor, bold, showRuby }, background),
+    [fonts, pictures, textColor, bgColor, bold, showRuby, background],
   );
   useEffect(() => () => pictures.dispose(), [pictures]);
   return painter;

@@ -1,12 +1,20 @@
-import { FlashList, type FlashListProps } from '@shopify/flash-list';
-import type { ReactElement } from 'react';
+import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
+import type { ReactElement, Ref } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { GAP } from '@/theme/measures';
 import { Panel } from './Panel';
 
-type Passed = 'ListHeaderComponent' | 'ListFooterComponent' | 'initialScrollIndex';
+type Passed =
+  | 'ListHeaderComponent'
+  | 'ListFooterComponent'
+  | 'ListEmptyComponent'
+  | 'initialScrollIndex'
+  | 'getItemType'
+  | 'onViewableItemsChanged'
+  | 'extraData';
 
 interface Props<T> extends Pick<FlashListProps<T>, Passed> {
+  ref?: Ref<FlashListRef<T>>;
   items: readonly T[];
   keyOf: (item: T, index: number) => string;
   renderRow: (item: T, index: number) => ReactElement;
@@ -30,6 +38,9 @@ export function PanelList<T>({ items, keyOf, renderRow, ...rest }: Props<T>) {
       <FlashList
         testID="panel-list"
         {...rest}
+        keyboardShouldPersistTaps="handled"
+        // A browser reports every scroll as a drag, also the one that typing causes by shortening the list.
+        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
         data={items}
         keyExtractor={keyOf}
         maintainVisibleContentPosition={STAYS_PUT}

@@ -9,6 +9,8 @@ import { AppText } from './AppText';
 
 interface Props {
   title: string;
+  /** Whether the title is a book's, and so set in Mincho. */
+  ofBook?: boolean;
   hint?: string;
   children: ReactNode;
   /** A pull down, a tap outside, Android's back button or Escape. */
@@ -16,7 +18,7 @@ interface Props {
 }
 
 /** Asks or tells something over the whole screen, for as long as it is mounted. */
-export function Sheet({ title, hint, children, onDismiss }: Props) {
+export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Props) {
   const tones = useTones();
   const { top } = useSafeAreaInsets();
   return (
@@ -44,7 +46,7 @@ export function Sheet({ title, hint, children, onDismiss }: Props) {
         >
           <SheetBody onDismiss={onDismiss}>
             <View style={styles.titles}>
-              <AppText kind="title" role="heading" numberOfLines={5}>
+              <AppText kind={ofBook ? 'book' : 'title'} role="heading" numberOfLines={5}>
                 {title}
               </AppText>
               {!!hint && <AppText tone="inkBody">{hint}</AppText>}

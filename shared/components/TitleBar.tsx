@@ -1,3 +1,4 @@
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/lib/i18n/strings';
@@ -10,9 +11,11 @@ interface Props {
   subtitle?: string;
   /** Whether the title is a book's, and so set in Mincho. */
   ofBook?: boolean;
+  /** One icon button, at the right end. */
+  action?: ReactNode;
 }
 
-export function TitleBar({ title, subtitle, ofBook = false }: Props) {
+export function TitleBar({ title, subtitle, ofBook = false, action }: Props) {
   return (
     <View style={styles.bar}>
       <IconButton icon="chevron-left" size={26} label={t('common.back')} onPress={goBack} />
@@ -26,12 +29,14 @@ export function TitleBar({ title, subtitle, ofBook = false }: Props) {
           </AppText>
         )}
       </View>
+      <View style={styles.action}>{action}</View>
     </View>
   );
 }
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: GAP.x1 },
-  titles: { flex: 1, marginRight: THUMB },
+  titles: { flex: 1 },
+  action: { minWidth: THUMB },
   centred: { textAlign: 'center' },
 });

@@ -6,8 +6,10 @@ import { useTones } from '@/theme/tones';
 import { commitChange } from '../hooks/useDraft';
 import { Field } from './Field';
 
+type SwitchName = { [K in keyof Settings]: Settings[K] extends boolean ? K : never }[keyof Settings];
+
 interface Props {
-  name: { [K in keyof Settings]: Settings[K] extends boolean ? K : never }[keyof Settings];
+  name: Exclude<SwitchName, 'followsSystemColors'>;
   value: boolean;
   hint?: string;
 }

@@ -13,7 +13,7 @@ import { AddBookmarkAction } from './AddBookmarkAction';
 import { MenuAction } from './MenuAction';
 import { PageControls } from './PageControls';
 import { PageShield } from './PageShield';
-import { useStepBack } from './useStepBack';
+import { useStepBack } from '@/shared/surface/useStepBack';
 
 interface Props {
   workId: string;

@@ -1,0 +1,43 @@
+import { NavigationBar } from 'expo-navigation-bar';
+import { StatusBar } from 'expo-status-bar';
+import { createContext, use, useLayoutEffect, useReducer, type ReactNode } from 'react';
+import { Platform, useColorScheme, View } from 'react-native';
+import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
+import { useSettings } from '@/lib/settings/store';
+import { usePageColors } from '@/lib/settings/usePageColors';
+import { isDarkColor } from '@/paint/contrast';
+import { TONES, TonesContext } from '@/theme/tones';
+
+const CountOpenBooks = createContext((_change: 1 | -1) => {});
+
+/** While the caller is mounted, the whole app takes the page's lightness and the reading brightness. */
+export function useReadingLight(): void {
+  const countOpenBooks = use(CountOpenBooks);
+  useLayoutEffect(() => {
+    countOpenBooks(1);
+    return () => countOpenBooks(-1);
+  }, [countOpenBooks]);
+}
+
+/** Chooses day or night for the interface and the system's bars: by the page while a book is open, else by the system. */
+export function Lighting({ children }: { children: ReactNode }) {
+  const [openBooks, countOpenBooks] = useReducer((count: number, change: 1 | -1) => count + change, 0);
+  const settings = useSettings();
+  const isPageDark = isDarkColor(usePageColors(settings).bgColor);
+  const isSystemDark = useColorScheme() === 'dark';
+  const isNight = openBooks > 0 ? isPageDark : isSystemDark;
+  useReaderBrightness(settings.brightness, openBooks > 0);
+
+  const tones = isNight ? TONES.night : TONES.day;
+  const barIcons = isNight ? 'light' : 'dark';
+  const scrollBars = Platform.OS === 'web' && { colorScheme: isNight ? 'dark' : 'light' };
+  return (
+    <View style={{ flex: 1, backgroundColor: tones.canvas, ...scrollBars }}>
+      <StatusBar style={barIcons} />
+      <NavigationBar style={barIcons} />
+      <CountOpenBooks value={countOpenBooks}>
+        <TonesContext value={tones}>{children}</TonesContext>
+      </CountOpenBooks>
+    </View>
+  );
+}
