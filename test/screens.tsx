@@ -7,7 +7,7 @@ import { Text } from 'react-native';
 // Reanimated's own mock, which the router's testing library installs, lacks this hook.
 Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
 jest.mock('@/shared/page/PagePreview', () => ({ PagePreview: jest.fn(() => null) }));
-jest.mock('@/features/reader/lib/warmUp', () => ({ warmUpSoon: () => {} }));
+jest.mock('@/shared/page/PageWarmUp', () => ({ PageWarmUp: () => null }));
 jest.mock('@/lib/device/orientation');
 jest.mock('@expo/vector-icons/Feather', () => Object.assign(() => null, { loadFont: async () => {} }));
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
