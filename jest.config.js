@@ -28,6 +28,7 @@ function phoneProject({ watchPlugins, ...preset }, displayName, testMatch) {
       ...preset.setupFiles,
       '@shopify/react-native-skia/jestSetup.js',
       'react-native-gesture-handler/jestSetup.js',
+      '<rootDir>/test/doubles/nativeModules.ts',
     ],
   };
 }
