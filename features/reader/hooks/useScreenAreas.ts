@@ -16,16 +16,16 @@ const SIDES = ['top', 'bottom', 'left', 'right'] as const;
 
 /**
  * In full screen the system's bars come back for a screen above or a keyboard, and that must not renumber
- * the pages. So the least insets seen at this size hold.
+ * the pages. Bars only add to the insets, so growth alone is ignored. If any side shrinks, the bars have gone or the
+ * phone has turned, and the new insets hold.
  */
 function useSteadyInsets(insets: EdgeInsets, size: string, isFullScreen: boolean): EdgeInsets {
-  const [least, setLeast] = useState({ size, insets });
-  const follows = !isFullScreen || size !== least.size;
-  const steady = { ...insets };
-  if (!follows) for (const side of SIDES) steady[side] = Math.min(insets[side], least.insets[side]);
-  if (size !== least.size || SIDES.some((side) => steady[side] !== least.insets[side]))
-    setLeast({ size, insets: steady });
-  return steady;
+  const [held, setHeld] = useState({ size, insets });
+  const keepsSide = (side: keyof EdgeInsets): boolean =>
+    isFullScreen ? insets[side] >= held.insets[side] : insets[side] === held.insets[side];
+  if (size === held.size && SIDES.every(keepsSide)) return held.insets;
+  setHeld({ size, insets });
+  return insets;
 }
 
 /** From the measured frame, since a tablet may ignore the rotation setting. */
