@@ -1,7 +1,7 @@
-import { queueIfFile } from '@/lib/device/incomingQueue';
+import { isFileUrl } from '@/lib/device/incomingFile';
 
 /** A file's URI is never a route. The app starts in the Library, or stays where it is, until the file is read. */
 export function redirectSystemPath({ path, initial }: { path: string; initial: boolean }): string | null {
-  if (!queueIfFile(path)) return path;
+  if (!isFileUrl(path)) return path;
   return initial ? '/' : null;
 }

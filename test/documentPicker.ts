@@ -4,12 +4,20 @@ import { randomUUID } from 'node:crypto';
 import { extname } from 'node:path';
 import type { DocumentPickerResult } from 'expo-document-picker';
 
-const getDocumentAsync = jest.fn<Promise<DocumentPickerResult>, []>();
-jest.doMock('expo-document-picker', () => ({ getDocumentAsync }));
+const answer = jest.fn<Promise<DocumentPickerResult>, []>();
+let isOpen = false;
+jest.doMock('expo-document-picker', () => ({
+  async getDocumentAsync() {
+    if (isOpen)
+      throw new Error('Different document picking in progress. Await other document picking first.');
+    isOpen = true;
+    return answer().finally(() => (isOpen = false));
+  },
+}));
 
 /** The picker copies each file into the cache, under a generated name. */
 export function offerToPicker(files: Record<string, Uint8Array>): void {
-  getDocumentAsync.mockImplementationOnce(async () => ({
+  answer.mockImplementationOnce(async () => ({
     canceled: false,
     assets: Object.entries(files).map(([name, bytes]) => {
       const uri = `file:///app/cache/DocumentPicker/${randomUUID()}${extname(name)}`;
@@ -20,9 +28,9 @@ export function offerToPicker(files: Record<string, Uint8Array>): void {
 }
 
 export function cancelNextPick(): void {
-  getDocumentAsync.mockResolvedValueOnce({ canceled: true, assets: null });
+  answer.mockResolvedValueOnce({ canceled: true, assets: null });
 }
 
 export function failNextPick(): void {
-  getDocumentAsync.mockRejectedValueOnce(new Error('Failed to read the selected document.'));
+  answer.mockRejectedValueOnce(new Error('Failed to read the selected document.'));
 }

@@ -8,6 +8,8 @@ import type { PickedFile } from '@/lib/library/pickedFile';
 /** Where iOS leaves its copy of a file that is opened with this app. */
 const IN_INBOX = /[/-]Inbox\/[^/]+$/;
 
+export const isFileUrl = (url: string): boolean => /^(?:content|file):/i.test(url);
+
 function deleteInboxCopy(uri: string): void {
   if (Platform.OS !== 'ios' || !IN_INBOX.test(uri)) return;
   try {

@@ -17,10 +17,14 @@ function askForFolder(): Promise<File[] | null> {
   }).finally(() => input.remove());
 }
 
-export async function pickFolder(): Promise<PickedFile[] | null> {
+export async function pickNamedFolder(): Promise<{ name: string; files: PickedFile[] } | null> {
   const files = await askForFolder();
   if (!files) return null;
   if (files.length > LIMITS.entries) throw new Refusal('tooManyEntries');
   // The browser's paths begin with the picked folder's own name.
-  return files.map((file) => fromBrowserFile(file, file.webkitRelativePath.replace(/^[^/]*\//, '')));
+  const name = files.at(0)?.webkitRelativePath.split('/')[0] ?? '';
+  return {
+    name,
+    files: files.map((file) => fromBrowserFile(file, file.webkitRelativePath.slice(name.length + 1))),
+  };
 }

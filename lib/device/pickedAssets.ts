@@ -1,30 +1,19 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import { Directory, File, Paths } from 'expo-file-system';
+import { File } from 'expo-file-system';
+import { handedCopies, readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
-import { fromPhoneFile } from './phoneFile';
 
-/** Kept by kind, because a font may be picked while the books of the last pick are still being read. */
-const copiesInUse = new Map<string, string[]>();
-
-function deleteStaleCopies(): void {
-  const inUse = new Set([...copiesInUse.values()].flat());
-  try {
-    for (const copy of new Directory(Paths.cache, 'DocumentPicker').list()) {
-      if (!inUse.has(copy.name)) copy.delete();
-    }
-  } catch {
-    // The system clears the cache in the end, and the pick itself has succeeded.
-  }
+/** The picker hands over a copy in the cache, whose own name is generated. */
+export function fromPickedAsset({ uri, name }: DocumentPickerAsset): PickedFile {
+  const copy = new File(uri);
+  return { name, size: copy.size ?? 0, read: () => readWholeFile(copy) };
 }
 
-/** Takes over the copies that the picker left in the cache, and deletes those of the pick before. */
-export function adoptPick(kind: string, assets: DocumentPickerAsset[]): PickedFile[] {
-  const copies = assets.map(({ uri }) => new File(uri));
-  copiesInUse.set(
-    kind,
-    copies.map(({ name }) => name),
-  );
-  deleteStaleCopies();
-  // A copy's own name is generated.
-  return copies.map((copy, index) => fromPhoneFile(copy, assets[index].name));
+/** For the app's start. Later on, a copy may belong to a pick that is still being stored. */
+export function deletePickedCopies(): void {
+  try {
+    for (const copy of handedCopies().list()) copy.delete();
+  } catch {
+    // There were none, or the system clears the cache in the end.
+  }
 }

@@ -1,8 +1,10 @@
 import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/lib/library/pickedFile';
-import { adoptPick } from './pickedAssets';
+import { fromPickedAsset } from './pickedAssets';
 
-export { pickFolder } from './pickFolder';
+import { pickNamedFolder } from './pickFolder';
+
+export const pickFolder = async () => (await pickNamedFolder())?.files ?? null;
 
 /** Providers label files inconsistently, so these are wide, and the import judges by the bytes. */
 const MEDIA_TYPES = {
@@ -24,7 +26,7 @@ async function pick(kind: keyof typeof MEDIA_TYPES): Promise<PickedFile[] | null
     copyToCacheDirectory: true,
     base64: false,
   });
-  return assets?.length ? adoptPick(kind, assets) : null;
+  return assets?.length ? assets.map(fromPickedAsset) : null;
 }
 
 /** Texts and archives, with any pictures picked beside them. Null when the reader cancels. */

@@ -1,12 +1,13 @@
 import { device } from '@/test/deviceStorage';
 import { act, renderHook } from '@testing-library/react-native';
 import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { Linking, Platform } from 'react-native';
 import { redirectSystemPath } from '@/app/+native-intent';
 import type { Refusal } from '@/engine/refusal';
 import { MAX_FILE_BYTES } from '@/engine/source/limits';
 import { settle } from '@/test/appState';
 import { implementNative } from '@/test/nativeModule';
+import { takeIncomingFile } from './incomingFile';
 import { useIncomingFiles } from './useIncomingFiles';
 
 /** Linking keeps the last URL until it is cleared. */
@@ -14,6 +15,12 @@ let linkingUrl: string | null = null;
 implementNative('expo-linking/build/ExpoLinking', {
   getLinkingURL: () => linkingUrl,
   clearInitialURL: () => (linkingUrl = null),
+});
+
+const listeners = new Set<(event: { url: string }) => void>();
+jest.spyOn(Linking, 'addEventListener').mockImplementation((_, listener) => {
+  listeners.add(listener);
+  return { remove: () => listeners.delete(listener) };
 });
 
 let nextId = 1042;
@@ -43,7 +50,8 @@ async function startApp(beforeOpening = () => Promise.resolve()) {
 }
 
 async function deliverWarm(url: string): Promise<string | null> {
-  const route = await act(async () => redirectSystemPath({ path: url, initial: false }));
+  const route = redirectSystemPath({ path: url, initial: false });
+  await act(async () => listeners.forEach((listener) => listener({ url })));
   await settle();
   return route;
 }
@@ -97,6 +105,16 @@ test('a file that cannot be read is refused, and the next one still opens', asyn
   await deliverWarm(handOver('b.txt', '二'));
   expect(arrived).toEqual(['unreadable', 'b.txt: 二']);
 });
+
+test.each(['content://mail.fileprovider/big.txt', 'content://drive/pipe/big.txt'])(
+  'a file over 16 MiB from another app arrives whole, and leaves no copy: %s',
+  async (uri) => {
+    const bytes = Buffer.alloc(17 * 2 ** 20, '0123456');
+    device.files.set(uri, new Uint8Array(bytes));
+    expect(bytes.equals(await (await takeIncomingFile(uri)).read())).toBe(true);
+    expect([...device.files.keys()]).toEqual([uri]);
+  },
+);
 
 test('a file over the limit is refused unread', async () => {
   const { arrived } = await startApp();

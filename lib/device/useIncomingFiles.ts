@@ -1,22 +1,32 @@
-import { getLinkingURL } from 'expo-linking';
+import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
+import pLimit from 'p-limit';
 import { useEffect, useEffectEvent } from 'react';
 import type { PickedFile } from '@/lib/library/pickedFile';
-import { useObserved } from '@/lib/observable';
-import { takeIncomingFile } from './incomingFile';
-import { dequeue, incomingUris, queueIfFile } from './incomingQueue';
+import { isFileUrl, takeIncomingFile } from './incomingFile';
+import { deletePickedCopies } from './pickedAssets';
 
 /**
  * Calls `open` for each file that another app hands over, one at a time. Like a picker, `take` gives the file or
  * rejects with a `Refusal`, which `open` is to show. Mount this once, when the app is ready to navigate.
  */
 export function useIncomingFiles(open: (take: () => Promise<PickedFile>) => Promise<unknown>): void {
-  const uri = useObserved(incomingUris)[0];
-  const openUri = useEffectEvent((next: string) => open(() => takeIncomingFile(next)));
-
-  // The router gives up on a cold start's URL after 150 ms.
-  useEffect(() => void queueIfFile(getLinkingURL()), []);
+  const openUrl = useEffectEvent((url: string) => open(() => takeIncomingFile(url)));
 
   useEffect(() => {
-    if (uri) void openUri(uri).finally(() => dequeue(uri));
-  }, [uri]);
+    const inTurn = pLimit(1);
+    const waiting = new Set<string>();
+    function receive(url: string | null): void {
+      if (!url || !isFileUrl(url)) return;
+      // Linking keeps the last URL, and would hand it over again the next time the root mounts.
+      clearInitialURL();
+      if (waiting.has(url)) return;
+      waiting.add(url);
+      void inTurn(() => openUrl(url)).finally(() => waiting.delete(url));
+    }
+    deletePickedCopies();
+    // The file that started the app arrived before anything listened.
+    receive(getLinkingURL());
+    const subscription = addEventListener('url', ({ url }) => receive(url));
+    return () => subscription.remove();
+  }, []);
 }

@@ -71,7 +71,16 @@ export function fileSystemOn(device: Device) {
       device.files.set(this.uri, new Uint8Array());
     }
 
+    async copy(to: File, { overwrite = false } = {}): Promise<void> {
+      if (to.exists && !overwrite) throw new Error('Destination already exists');
+      if (!device.accepts(to.uri)) throw new Error('write failed: ENOSPC');
+      // The copy goes through a channel, and a pipe's channel has no length.
+      device.files.set(to.uri, read(this.uri, 0, this.uri.includes('/pipe/') ? 0 : Infinity));
+    }
+
     open(): Handle {
+      if (this.uri.startsWith('content:') && !/\/(?:document|tree)\//.test(this.uri))
+        throw new Error(`File handle is not supported for ${this.uri}`);
       return new Handle(this.uri);
     }
 
@@ -104,6 +113,19 @@ export function fileSystemOn(device: Device) {
       Promise.reject(Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' })),
     );
   }
+
+  // modules/document-folders. As with Android's Downloads, a URI ends in an id and not in the name.
+  const nameOf = ({ name }: Location) => name.replace(/^msf:/, '');
+  (globalThis.expo.modules ??= {}).DocumentFolders = {
+    describe: async (uri: string) => ({ name: nameOf(new Directory(uri)) }),
+    list: async (uri: string) =>
+      new Directory(uri).list().map((item) => ({
+        uri: item.uri,
+        name: nameOf(item),
+        isFolder: item instanceof Directory,
+        size: device.files.get(item.uri)?.length ?? 0,
+      })),
+  };
 
   return {
     File,
