@@ -26,6 +26,12 @@ export class Book {
     this.pacer = options.pacer;
   }
 
+  /** The position after all others. */
+  get end(): number {
+    const { charStart, size } = this.readers[this.readers.length - 1].part;
+    return charStart + size + 1;
+  }
+
   positionOf({ part, section, unit }: Cursor): number {
     return this.readers[part].part.charStart + offsetOfUnit(section.anchors, unit);
   }
@@ -33,8 +39,7 @@ export class Book {
   /** How far through the work's bytes a cursor's section starts, from 0 to 1. */
   progressAt({ part, index }: Cursor): number {
     const reader = this.readers[part];
-    const last = this.readers[this.readers.length - 1].part;
-    return (reader.part.charStart + reader.starts[index].byte) / (last.charStart + last.size + 1);
+    return (reader.part.charStart + reader.starts[index].byte) / this.end;
   }
 
   /** The first unit at or after a position, or null if there is none. */

@@ -13,7 +13,11 @@ export interface Leaf {
   end: Cursor | null;
 }
 
-const NO_TEXT: Leaf = { page: { offset: 0, lines: [], pictures: [] }, start: null, end: null };
+const NO_TEXT: Leaf = {
+  page: { offset: 0, start: 0, end: 0, lines: [], pictures: [] },
+  start: null,
+  end: null,
+};
 
 /** Finds pages by the index where it reaches, and from the text itself where it does not yet. */
 export class PageFinder {

@@ -87,7 +87,12 @@ export class Paginator {
     const rows: PageRow[] = [];
     const { end, columns, isClosed } = await this.fill(start, rows);
     const { part } = this.book.readers[start.part];
-    const content = { offset: this.book.positionOf(start), rows, columns, isClosed };
+    const following = await this.pageStartFrom(end, false);
+    const range = {
+      start: this.book.positionOf(start),
+      end: following ? this.book.positionOf(following) : this.book.end,
+    };
+    const content = { ...range, partStart: part.charStart, rows, columns, isClosed };
     return {
       page: composePage({ ...content, findPicture: (path) => part.findPicture(path) }, this.geometry),
       end,
