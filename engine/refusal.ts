@@ -11,10 +11,18 @@ export type RefusalReason =
   | 'noTextInSet'
   | 'notFont'
   | 'notPicture'
+  | 'pictureTooLarge'
   | 'notStored';
 
 /** The message's second line: a key under `refusalCause` in the strings. */
-export type RefusalCause = 'damaged' | 'passwordProtected' | 'unsupportedCompression' | 'nestedArchive';
+export type RefusalCause =
+  | 'damaged'
+  | 'passwordProtected'
+  | 'unsupportedCompression'
+  | 'nestedArchive'
+  | 'epub'
+  | 'cutShort'
+  | 'damagedFile';
 
 export class Refusal extends Error {
   constructor(

@@ -1,6 +1,6 @@
 import { zipSync, type ZipOptions } from 'fflate';
 import { Pacer } from '../engine/pacing';
-import { looseSet } from '../engine/source/fileSet';
+import { setOfFiles } from '../engine/source/fileSet';
 import { openChoice, openSet } from '../engine/source/opening';
 import type { SequenceMode } from '../engine/source/sequence';
 import type { SourceFile } from '../engine/source/sourceFile';
@@ -48,7 +48,7 @@ export function fileOf(name: string, content: Content): SourceFile & { bytesRead
 /** Opens a pick as the app does, and then `choice` from its contents if one is given. */
 export async function openPick(files: SourceFile[], choice?: string, sequenceMode: SequenceMode = 'both') {
   const options = { sequenceMode, pacer: new Pacer() };
-  const opened = await openSet(looseSet(files), options);
+  const opened = await openSet(setOfFiles(files), options);
   if (choice === undefined || opened.kind === 'text') return opened;
   return openChoice(
     opened.set,

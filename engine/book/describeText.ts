@@ -1,53 +1,85 @@
-import { readFrontMatter, type FrontMatter } from '../notation/frontMatter';
+import { readFrontMatter } from '../notation/frontMatter';
+import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
 import {
   chooseCharset,
   decoderFor,
   refuseUnlessText,
-  type Charset,
   type Encoding,
   type EncodingMode,
 } from '../source/encoding';
+import { baseNameOf, chapterNameOf, folderOf } from '../source/paths';
+import type { SetEntry } from '../source/sourceFile';
+import type { TextPart } from '../source/textPart';
+import { PartBytes } from './partBytes';
+import { headOfPart, readHead, type TextHead } from './textHead';
 
-const FIRST_LOOK_BYTES = 2 * 1024;
-const LONGEST_LOOK_BYTES = 32 * 1024;
-
-export interface Opening extends FrontMatter {
-  charset: Charset;
-  /** How many bytes it took to read the head and the legend. */
-  byteLength: number;
-  isBlank: boolean;
-}
-
-/** Reads no more of a file than its head and legend need. Refuses one that is no text. */
-export function readOpening(bytes: Uint8Array, mode: EncodingMode): Opening {
-  const charset = chooseCharset(bytes, mode);
-  for (let byteLength = FIRST_LOOK_BYTES; ; byteLength *= 4) {
-    const end = charset.firstByte + byteLength;
-    const text = decoderFor(charset.label).decode(bytes.subarray(charset.firstByte, end));
-    refuseUnlessText(text);
-    const matter = readFrontMatter(text);
-    const isWhole = end >= bytes.length;
-    if (matter.isComplete || isWhole || byteLength >= LONGEST_LOOK_BYTES) {
-      return { ...matter, charset, byteLength, isBlank: isWhole && !/[^\s\x1a]/.test(text) };
-    }
-  }
-}
-
+/** What the Library shows of a text. */
 export interface TextDescription {
   title: string;
+  subtitle: string | null;
   author: string | null;
   encoding: Encoding;
 }
 
-export function describeOpening({ title, author, charset }: Opening, fileName: string): TextDescription {
-  const name = fileName.slice(fileName.lastIndexOf('/') + 1);
-  return { title: title ?? (name.replace(/\.txt$/i, '') || name), author, encoding: charset.encoding };
+export function describeHead(
+  { title, subtitle, author, charset }: TextHead,
+  fileName: string,
+): TextDescription {
+  return { title: title ?? chapterNameOf(fileName), subtitle, author, encoding: charset.encoding };
 }
 
-/** What the Library shows of a text. Throws a `Refusal` if it is empty or no text. */
+function describe(head: TextHead, fileName: string): TextDescription {
+  if (head.isBlank) throw new Refusal('empty');
+  return describeHead(head, fileName);
+}
+
+/** Rejects with a `Refusal` if the text is empty, is no text or cannot be read. */
+export async function describePart(
+  part: TextPart,
+  mode: EncodingMode,
+  pacer: Pacer,
+): Promise<TextDescription> {
+  return describe(await headOfPart(part, new PartBytes(part).read, mode, pacer), part.name);
+}
+
+/** The same for a row of a contents list. Of an archive's entry, only the start is inflated. */
+export async function describeEntry(
+  entry: SetEntry,
+  mode: EncodingMode,
+  pacer: Pacer,
+): Promise<TextDescription> {
+  const { read } = new PartBytes({ read: entry.read, readRange: entry.rangeReader() });
+  return describe(await readHead(read, mode, pacer), entry.name);
+}
+
+/**
+ * Describes a work by its first member that can be read, or rejects with the last one's `Refusal`. A chapter
+ * that names no author begins with its own title, so such a sequence is named after its folder or its set.
+ */
+export async function describeWork(
+  parts: readonly TextPart[],
+  setName: string | null | undefined,
+  mode: EncodingMode,
+  pacer: Pacer,
+): Promise<TextDescription> {
+  const folderName = baseNameOf(folderOf(parts[0].name).slice(0, -1)) || setName;
+  for (let i = 0; ; i++) {
+    try {
+      const first = await describePart(parts[i], mode, pacer);
+      const isChapter = parts.length > 1 && first.author === null;
+      return isChapter && folderName ? { ...first, title: folderName, subtitle: null } : first;
+    } catch (error) {
+      if (!(error instanceof Refusal) || i === parts.length - 1) throw error;
+      await pacer.breathe();
+    }
+  }
+}
+
 export function describeText(bytes: Uint8Array, fileName: string, mode: EncodingMode): TextDescription {
-  const opening = readOpening(bytes, mode);
-  if (opening.isBlank) throw new Refusal('empty');
-  return describeOpening(opening, fileName);
+  const charset = chooseCharset(bytes, mode);
+  const text = decoderFor(charset.label).decode(bytes.subarray(charset.firstByte, 8192));
+  refuseUnlessText(text);
+  const isBlank = bytes.length <= 8192 && !/[^\s\x1a]/.test(text);
+  return describe({ ...readFrontMatter(text), charset, byteLength: 0, isBlank }, fileName);
 }

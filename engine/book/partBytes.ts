@@ -1,41 +1,30 @@
-import type { Pacer } from '../pacing';
+import type { RangeReader } from '../source/sourceFile';
 import type { TextPart } from '../source/textPart';
 
-const LARGE_BYTES = 1024 * 1024;
-/** The opening, and the sections under a page and its neighbours. Reading on from there is quicker in one piece. */
-const MOST_RANGES = 5;
+/** Reads grow as a file system's read-ahead does: one page waits for little, and a whole work for few reads. */
+const READ_AHEAD = { first: 8 * 1024, growth: 4, most: 128 * 1024 };
 
-/** Some of a file's bytes, from `start` on. */
-export interface ByteWindow {
-  bytes: Uint8Array;
-  start: number;
-  reachesEnd: boolean;
-}
-
-/** A part's bytes. The first few ranges of a large stored file are read alone, so reopening it takes no longer. */
+/** A part's bytes. Where it can be read by ranges, only the stretch being read is in memory. */
 export class PartBytes {
-  private loading: Promise<Uint8Array> | null = null;
-  private rangesRead = 0;
+  private whole: Promise<Uint8Array> | null = null;
+  private held: { start: number; end: number; bytes: Uint8Array } | null = null;
+  private ahead = READ_AHEAD.first;
 
-  constructor(
-    private readonly part: TextPart,
-    private readonly pacer: Pacer,
-  ) {}
+  constructor(private readonly part: Pick<TextPart, 'read' | 'readRange'>) {}
 
-  async whole(): Promise<ByteWindow> {
-    return { bytes: await (this.loading ??= this.part.read(this.pacer)), start: 0, reachesEnd: true };
-  }
-
-  /** A window that holds at least this range. */
-  async covering(start: number, end: number): Promise<ByteWindow> {
-    const { readRange, size } = this.part;
-    const isWorthIt = !this.loading && size >= LARGE_BYTES && this.rangesRead++ < MOST_RANGES;
-    return readRange && isWorthIt
-      ? { bytes: await readRange(start, end), start, reachesEnd: end >= size }
-      : this.whole();
-  }
+  read: RangeReader = async (start, end, pacer) => {
+    const { part } = this;
+    if (!part.readRange) return (await (this.whole ??= part.read(pacer))).subarray(start, end);
+    let { held } = this;
+    if (!held || start < held.start || end > held.end) {
+      const reach = Math.max(end, start + this.ahead);
+      this.ahead = Math.min(this.ahead * READ_AHEAD.growth, READ_AHEAD.most);
+      this.held = held = { start, end: reach, bytes: await part.readRange(start, reach, pacer) };
+    }
+    return held.bytes.subarray(start - held.start, end - held.start);
+  };
 
   release(): void {
-    this.loading = null;
+    this.whole = this.held = null;
   }
 }

@@ -3,12 +3,13 @@ import { FLUSH, type Indentation, type NotationContext, type Section } from '../
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
 import { lastAtMost } from '../binarySearch';
-import { SAMPLE_BYTES, type Encoding, type EncodingMode } from '../source/encoding';
+import type { Encoding, EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';
-import { describeOpening, readOpening, type Opening, type TextDescription } from './describeText';
+import { describeHead, type TextDescription } from './describeText';
 import { Lookups } from './lookups';
 import { PartBytes } from './partBytes';
+import { headOfPart, type TextHead } from './textHead';
 
 /** A few pages: small enough to decode and parse well within one slice on a phone. */
 const SECTION_BYTES = 4 * 1024;
@@ -55,7 +56,7 @@ export class PartReader {
   readonly pictures: Lookups<PictureSize | null>;
   private readonly glyphs: Lookups<boolean>;
   private readonly sections: Promise<Section>[] = [];
-  private opened: Promise<Opening | null> | null = null;
+  private opened: Promise<TextHead | null> | null = null;
   private readonly bytes: PartBytes;
   private readonly tally = { sections: 0, characters: 0, undecodable: 0 };
 
@@ -63,16 +64,16 @@ export class PartReader {
     readonly part: TextPart,
     private readonly options: BookOptions,
   ) {
-    this.bytes = new PartBytes(part, options.pacer);
+    this.bytes = new PartBytes(part);
     this.pictures = new Lookups(async (path) => (await part.findPicture(path)?.measure()) ?? null, null);
     this.glyphs = new Lookups(options.canDraw, true);
   }
 
   /** Null past the last section, and for a file that cannot be read. */
   async section(index: number): Promise<Section | null> {
-    const opening = await (this.opened ??= this.open());
-    if (!opening || index >= this.starts.length) return null;
-    return (this.sections[index] ??= this.read(index, opening));
+    const head = await (this.opened ??= this.open());
+    if (!head || index >= this.starts.length) return null;
+    return (this.sections[index] ??= this.read(index, head));
   }
 
   /** The section that holds an offset. It reads on as far as it must. -1 if the file cannot be read. */
@@ -88,19 +89,13 @@ export class PartReader {
     }
   }
 
-  private async open(): Promise<Opening | null> {
+  private async open(): Promise<TextHead | null> {
     try {
-      const head = await this.bytes.covering(0, 2 * SAMPLE_BYTES);
-      // The encoding is judged from the first byte that is not ASCII, and that may come much later.
-      const isEnough =
-        head.reachesEnd || head.bytes.subarray(0, SAMPLE_BYTES - 1).some((byte) => byte >= 0x80);
-      const opening = readOpening(
-        (isEnough ? head : await this.bytes.whole()).bytes,
-        this.options.encodingMode,
-      );
-      this.starts[0] = { byte: opening.charset.firstByte, offset: 0, block: FLUSH };
-      this.description = describeOpening(opening, this.part.name);
-      return opening;
+      const { encodingMode, pacer } = this.options;
+      const head = await headOfPart(this.part, this.bytes.read, encodingMode, pacer);
+      this.starts[0] = { byte: head.charset.firstByte, offset: 0, block: FLUSH };
+      this.description = describeHead(head, this.part.name);
+      return head;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;
       this.failure = error;
@@ -109,15 +104,13 @@ export class PartReader {
     }
   }
 
-  private async read(index: number, opening: Opening): Promise<Section> {
+  private async read(index: number, head: TextHead): Promise<Section> {
     const { pacer, autoTcy, showImages } = this.options;
-    const [start, next] = [this.starts[index], this.starts.at(index + 1)];
-    const window = await (next ? this.bytes.covering(start.byte, next.byte) : this.bytes.whole());
-    const { bytes } = window;
+    const start = this.starts[index];
     let hasMissed = false;
     const onMiss = (): void => void (hasMissed = true);
     const context: NotationContext = {
-      hasLegend: opening.legend !== null,
+      hasLegend: head.legend !== null,
       autoTcy,
       pictureSize: (path) => (showImages ? this.pictures.get(path, onMiss) : null),
       canDraw: (character) => this.glyphs.get(character, onMiss),
@@ -129,12 +122,13 @@ export class PartReader {
     };
 
     const chunks: Chunk[] = [];
-    let { offset } = start;
-    let byte = start.byte - window.start;
-    let least = index === 0 ? Math.max(SECTION_BYTES, opening.byteLength) : SECTION_BYTES;
+    let { offset, byte } = start;
+    let endsFile: boolean;
+    let least = index === 0 ? Math.max(SECTION_BYTES, head.byteLength) : SECTION_BYTES;
     for (;;) {
-      const { text, end } = await decodeWholeLines(bytes, opening.charset, byte, least, pacer);
-      const legend = offset === 0 && opening.legend;
+      const lines = await decodeWholeLines(this.bytes.read, head.charset, byte, least, pacer);
+      const { text } = lines;
+      const legend = offset === 0 && head.legend;
       const shown = legend
         ? [
             { text: text.slice(0, legend.start), offset },
@@ -144,9 +138,9 @@ export class PartReader {
       for (const chunk of shown) await parse(chunk);
       chunks.push(...shown);
       this.tally.undecodable += countUndecodable(text);
-      byte = end;
+      ({ end: byte, endsFile } = lines);
       offset += text.length;
-      if (byte >= bytes.length || parser.isSettled) break;
+      if (endsFile || parser.isSettled) break;
       least = EXTENSION_BYTES;
       if (chunks.length > 8) await pacer.breathe();
     }
@@ -158,14 +152,13 @@ export class PartReader {
       for (const chunk of chunks) await parse(chunk);
     }
 
-    const endsFile = byte >= bytes.length && window.reachesEnd;
-    if (!endsFile) this.starts[index + 1] = { byte: window.start + byte, offset, block: parser.block };
-    this.count(offset - start.offset, opening);
+    if (!endsFile) this.starts[index + 1] = { byte, offset, block: parser.block };
+    this.count(offset - start.offset, head);
     return parser.finish(endsFile);
   }
 
   /** Once every section is read, the bytes can go and the encoding can be judged. */
-  private count(characters: number, { charset }: Opening): void {
+  private count(characters: number, { charset }: TextHead): void {
     const { tally } = this;
     tally.characters += characters;
     if (++tally.sections < this.starts.length) return;

@@ -1,5 +1,7 @@
 import { TextDecoder as LegacyDecoder } from 'text-encoding';
+import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
+import type { RangeReader } from './sourceFile';
 
 export type Encoding = 'sjis' | 'utf8' | 'utf16';
 export type EncodingMode = 'auto' | 'sjis' | 'utf8';
@@ -12,7 +14,9 @@ export interface Charset {
   firstByte: number;
 }
 
-export const SAMPLE_BYTES = 64 * 1024;
+const SAMPLE_BYTES = 64 * 1024;
+const SAMPLE_STEP_BYTES = 8 * 1024;
+const LONGEST_MARK_BYTES = 3;
 const PLAIN: Record<'sjis' | 'utf8', Charset> = {
   sjis: { encoding: 'sjis', label: 'shift_jis', firstByte: 0 },
   utf8: { encoding: 'utf8', label: 'utf-8', firstByte: 0 },
@@ -48,14 +52,45 @@ export function chooseCharset(bytes: Uint8Array, mode: EncodingMode): Charset {
   return isUtf8(bytes) ? PLAIN.utf8 : PLAIN.sjis;
 }
 
+/** Judges by the sample that starts at the first byte that is not ASCII. Shift_JIS fails within a few bytes. */
+async function readsAsUtf8(read: RangeReader, pacer: Pacer): Promise<boolean> {
+  const strict = new TextDecoder('utf-8', { fatal: true });
+  let sampleEnd = Infinity;
+  for (let at = 0; at < sampleEnd; at += SAMPLE_STEP_BYTES) {
+    if (at > 0) await pacer.breathe();
+    const bytes = await read(at, at + SAMPLE_STEP_BYTES, pacer);
+    let start = 0;
+    if (sampleEnd === Infinity) {
+      while (bytes[start] < 0x80) start++;
+      if (start < bytes.length) sampleEnd = at + start + SAMPLE_BYTES;
+    }
+    const endsFile = bytes.length < SAMPLE_STEP_BYTES && at + bytes.length <= sampleEnd;
+    try {
+      strict.decode(bytes.subarray(start, sampleEnd - at), { stream: !endsFile });
+    } catch {
+      return false;
+    }
+    if (endsFile) break;
+  }
+  return true;
+}
+
+export async function detectCharset(read: RangeReader, mode: EncodingMode, pacer: Pacer): Promise<Charset> {
+  const start = await read(0, LONGEST_MARK_BYTES, pacer);
+  const marked = MARKED.find(([mark]) => mark.every((byte, i) => start[i] === byte));
+  if (marked) return marked[1];
+  if (mode !== 'auto') return PLAIN[mode];
+  return (await readsAsUtf8(read, pacer)) ? PLAIN.utf8 : PLAIN.sjis;
+}
+
 const NEVER_IN_TEXT = /[\0-\x08\x0e-\x19\x1c-\x1f]/g;
 const FOREIGN_FORMAT = /^(?:%PDF-|\{\\rtf)/;
 
-/** Refuses a file whose opening characters show that it is no text. Zero padding at the end is let through. */
-export function refuseUnlessText(opening: string): void {
-  let end = opening.length;
-  while (end > 0 && opening.charCodeAt(end - 1) === 0) end--;
-  const controls = opening.slice(0, end).match(NEVER_IN_TEXT)?.length ?? 0;
-  const onlyPadding = end === 0 && opening.length > 0;
-  if (onlyPadding || controls > 4 + end / 50 || FOREIGN_FORMAT.test(opening)) throw new Refusal('notText');
+/** Refuses a file whose first characters show that it is no text. Zero padding at the end is let through. */
+export function refuseUnlessText(start: string): void {
+  let end = start.length;
+  while (end > 0 && start.charCodeAt(end - 1) === 0) end--;
+  const controls = start.slice(0, end).match(NEVER_IN_TEXT)?.length ?? 0;
+  const onlyPadding = end === 0 && start.length > 0;
+  if (onlyPadding || controls > 4 + end / 50 || FOREIGN_FORMAT.test(start)) throw new Refusal('notText');
 }

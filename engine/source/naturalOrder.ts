@@ -1,19 +1,25 @@
 const FULL_WIDTH_OFFSET = 0xfee0;
 
-/** Digits of any width and padding, as text that sorts by their value however long they are. */
+export function withHalfWidthNumbers(name: string): string {
+  return name.replace(/[０-９．]/g, (wide) => String.fromCharCode(wide.charCodeAt(0) - FULL_WIDTH_OFFSET));
+}
+
+/** Digits with any padding, as text that sorts by their value however long they are. */
 export function numberKey(digits: string): string {
-  const value = digits
-    .replace(/[０-９]/g, (digit) => String.fromCharCode(digit.charCodeAt(0) - FULL_WIDTH_OFFSET))
-    .replace(/^0+/, '');
+  const value = digits.replace(/^0+/, '');
   return `0${String.fromCharCode(value.length)}${value}`;
 }
 
 /** Text that sorts as the name should: numbers by value, case ignored, and a folder's files together. */
 export function naturalKey(name: string): string {
-  return name
-    .toLowerCase()
-    .replace(/\//g, '\0')
-    .replace(/[0-9０-９]+/g, numberKey);
+  return (
+    withHalfWidthNumbers(name)
+      .toLowerCase()
+      .replace(/\//g, '\0')
+      // A decimal point sorts after every other character, so 10.5 comes after 10 and whatever follows that.
+      .replace(/(?<=\d)\.(?=\d)/g, '\uffff')
+      .replace(/\d+/g, numberKey)
+  );
 }
 
 const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);

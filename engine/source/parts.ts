@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import type { PictureFinder } from './pictures';
 import type { TextPart } from './textPart';
 
-interface Member {
+export interface Member {
   name: string;
   size: number;
   read(pacer: Pacer): Promise<Uint8Array>;

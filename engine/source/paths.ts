@@ -10,6 +10,8 @@ export const isDesktopMetadata = (name: string) => DESKTOP_METADATA.test(name);
 /** With its closing slash, or empty at the top of the set. */
 export const folderOf = (name: string) => name.slice(0, name.lastIndexOf('/') + 1);
 export const baseNameOf = (name: string) => name.slice(name.lastIndexOf('/') + 1);
+/** A text's file name without `.txt`, unless that is all of it. */
+export const chapterNameOf = (name: string) => baseNameOf(name).replace(/(?!^)\.txt$/i, '');
 
 function stepsOf(path: string): string[] {
   return path

@@ -1,8 +1,8 @@
 import * as fc from 'fast-check';
 import { bytesOf, fileOf, pngHeader } from '../../test/sourceFiles';
 import { Pacer } from '../pacing';
-import { looseSet } from './fileSet';
-import { mentionedPictures } from './mentionedPictures';
+import { setOfFiles } from './fileSet';
+import { pictureMentions } from './mentionedPictures';
 import { measurePicture } from './pictureSize';
 
 const latin1 = (text: string) => Buffer.from(text, 'latin1');
@@ -19,7 +19,7 @@ function jpeg(...before: Buffer[]): Buffer {
 
 describe('paths', () => {
   const names = ['本/話.txt', '本/fig.png', '本/Fig.png', '本/絵/が.png', 'img/A.PNG', 'top.png'];
-  const { findPicture } = looseSet(names.map((name) => fileOf(name, '')));
+  const { findPicture } = setOfFiles(names.map((name) => fileOf(name, '')));
 
   test.each([
     ['fig.png', '本/fig.png'],
@@ -81,8 +81,8 @@ describe('sizes', () => {
 
 describe('mentions', () => {
   const pictures = ['img/図 1.PNG', 'photo.jpg', 'が.gif'].map((name) => ({ name }));
-  const mentioned = async (bytes: Uint8Array) =>
-    (await mentionedPictures(bytes, pictures, new Pacer())).map(({ name }) => name);
+  const mentioned = async (bytes: Uint8Array, mode = 'auto') =>
+    (await pictureMentions(pictures)(bytes, mode, new Pacer())).map(({ name }) => name);
 
   test('are found in any encoding', async () => {
     expect(await mentioned(bytesOf('［＃絵（img\\図 1.png）入る］<img src="か\u3099.gif">'))).toEqual([
@@ -91,6 +91,12 @@ describe('mentions', () => {
     ]);
     expect(await mentioned(latin1('(\x82\xaa.gif)'))).toEqual(['が.gif']);
     expect(await mentioned(Buffer.from('\ufeffphoto.jpg', 'utf16le'))).toEqual(['photo.jpg']);
+  });
+
+  test('are read in the encoding chosen for the text', async () => {
+    const withBadByte = Buffer.concat([latin1('\xff\n'), bytesOf('（が.gif）')]);
+    expect(await mentioned(withBadByte, 'utf8')).toEqual(['が.gif']);
+    expect(await mentioned(withBadByte, 'sjis')).toEqual([]);
   });
 
   test('are found across the end of a slice', async () => {

@@ -1,3 +1,4 @@
+import { Pacer } from '../pacing';
 import { MAX_FILE_BYTES } from './limits';
 import { resolveFrom } from './paths';
 import { measurePicture } from './pictureSize';
@@ -8,8 +9,11 @@ export type PictureFinder = (textName: string, path: string) => PictureFile | nu
 
 function asPicture(entry: SetEntry): PictureFile {
   let size: Promise<PictureSize | null> | undefined;
-  const measure = async () =>
-    entry.size > MAX_FILE_BYTES ? null : measurePicture((length) => entry.readStart(length));
+  const measure = async (): Promise<PictureSize | null> => {
+    if (entry.size > MAX_FILE_BYTES) return null;
+    const read = entry.rangeReader();
+    return measurePicture((length) => read(0, length, new Pacer()));
+  };
   return {
     name: entry.name,
     measure: () => (size ??= measure().catch(() => null)),

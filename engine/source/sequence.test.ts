@@ -1,13 +1,16 @@
 import * as fc from 'fast-check';
+import { fileOf } from '../../test/sourceFiles';
+import { setOfFiles, worksIn } from './fileSet';
 import { inNaturalOrder } from './naturalOrder';
-import { sequenceAround, type SequenceMode } from './sequence';
+import { sequencesAmong, type SequenceMode } from './sequence';
 
 const named = (names: string[]) => names.map((name) => ({ name }));
 
 /** The sequence round the first of the names. */
 function joined(mode: SequenceMode, names: string[]): string[] {
   const files = named(names);
-  return sequenceAround(files[0], files, mode).map(({ name }) => name);
+  const members = sequencesAmong(files, mode).find((group) => group.includes(files[0])) ?? [files[0]];
+  return members.map(({ name }) => name);
 }
 
 const texts = (stems: string) => stems.split(' ').map((stem) => `${stem}.txt`);
@@ -28,6 +31,19 @@ test.each([
   ['both', '1_a1 2_b1', '1_a1 2_b1'],
   ['both', '127_ruby_150 127_ruby_151 53411_txt_43155', '127_ruby_150'],
   ['both', '01_序 851_ruby 02_旅', '01_序 02_旅'],
+  ['both', '9_ruby_8(1) 7_txt_6(1) 9_ruby_8(2) 5_rubyのコピー', '9_ruby_8(1)'],
+  ['both', '第12話　春 第3話 ４話「夏」 第1章', '第3話 ４話「夏」 第12話　春'],
+  ['both', '第百一回 第二十回 九回 第一〇回 第千回 第11回', '九回 第一〇回 第11回 第二十回 第百一回 第千回'],
+  ['both', '一の宿 二の宿', '一の宿'],
+  ['suffix', '第1巻 第2巻', '第1巻'],
+  ['both', '120冬 007春 030秋 45夏 1984年', '007春 030秋 120冬'],
+  ['both', '120冬 130秋', '120冬'],
+  ['both', '00序 01_春 100_冬', '00序 01_春 100_冬'],
+  ['both', '8 7.5 7 7.25', '7 7.25 7.5 8'],
+  ['both', 'ep8 ep７．５ ep7', 'ep7 ep７．５ ep8'],
+  ['both', '第8話 第7.5話 第7話', '第7話 第7.5話 第8話'],
+  ['both', 'ep1.10 ep2.1 ep1.9 ep1.1', 'ep1.1 ep1.9 ep1.10 ep2.1'],
+  ['both', '1.春 2.100日目 3.秋', '1.春 2.100日目 3.秋'],
   ['off', 'ch1 ch2', 'ch1'],
 ])('%s: %s', (mode, stems, expected) => expect(joined(mode, texts(stems))).toEqual(texts(expected)));
 
@@ -46,6 +62,22 @@ test('members are in numeric order, however long the numbers', () => {
   );
 });
 
+test('each choice of a set is in exactly one work, whatever the order of the files', () => {
+  const piece = fc.constantFrom('1', '2', '01', '10', '.5', '_', '第', '話', '十', 'a', 'b/');
+  const name = fc.array(piece, { minLength: 1, maxLength: 4 }).map((pieces) => `${pieces.join('')}.txt`);
+  const worksOf = (names: string[]) =>
+    worksIn(setOfFiles(names.map((path) => fileOf(path, ''))), 'both').map((work) =>
+      work.map((entry) => entry.name),
+    );
+  fc.assert(
+    fc.property(fc.uniqueArray(name, { minLength: 2, maxLength: 12 }), (names) => {
+      expect(worksOf(names).flat().sort()).toEqual([...names].sort());
+      expect(worksOf([...names].reverse())).toEqual(worksOf(names));
+    }),
+    { seed: 3, numRuns: 500 },
+  );
+});
+
 test('natural order goes by value, ignores case, keeps a folder together, and is the same for any input order', () => {
   const order = [
     'a/z.txt',
@@ -57,6 +89,9 @@ test('natural order goes by value, ignores case, keeps a folder together, and is
     'B3.txt',
     'b９.txt',
     'b10.txt',
+    'b10話.txt',
+    'b10.5.txt',
+    'b11.txt',
   ];
   fc.assert(
     fc.property(fc.shuffledSubarray(order, { minLength: order.length }), (shuffled) => {

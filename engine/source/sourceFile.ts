@@ -3,6 +3,9 @@ import type { Pacer } from '../pacing';
 /** Hears how much of a long step is done, from 0 to 1. */
 export type ProgressListener = (fraction: number) => void;
 
+/** Gives the bytes from `start` up to `end`, or to the end of the file if that is nearer. Rejects with a `Refusal`. */
+export type RangeReader = (start: number, end: number, pacer: Pacer) => Promise<Uint8Array>;
+
 /** A file on disk or in memory, read by ranges. */
 export interface SourceFile {
   /** Its path in the set, separated by '/'. */
@@ -12,16 +15,18 @@ export interface SourceFile {
   read(start: number, end: number): Promise<Uint8Array>;
 }
 
-/** One member of a set: a loose file, or an entry of an archive. */
+/** One member of a set: a plain file, or an entry of an archive. */
 export interface SetEntry<F extends SourceFile = SourceFile> {
   readonly name: string;
   readonly size: number;
   /** The file itself, or the archive that holds the entry. */
   readonly file: F;
+  /** The CRC-32 that an archive states for the entry. Null for a plain file. */
+  readonly crc: number | null;
   /** All of it, verified. Rejects with a `Refusal`. */
-  read(pacer: Pacer, onProgress?: ProgressListener): Promise<Uint8Array>;
-  /** At least its first `length` bytes, where it has as many. Not verified. */
-  readStart(length: number): Promise<Uint8Array>;
+  read(pacer: Pacer): Promise<Uint8Array>;
+  /** A reader that inflates only as far as it is asked. Only a range that reaches the end is verified. */
+  rangeReader(): RangeReader;
 }
 
 export function viewOfBytes(bytes: Uint8Array): DataView {

@@ -1,4 +1,5 @@
 import type { Pacer } from '../pacing';
+import type { RangeReader } from './sourceFile';
 
 export interface PictureSize {
   width: number;
@@ -27,7 +28,7 @@ export interface TextPart {
   /** The verified bytes. Rejects with a `Refusal`. */
   read(pacer: Pacer): Promise<Uint8Array>;
   /** Present where a range can be read without the rest. */
-  readRange?: (start: number, end: number) => Promise<Uint8Array>;
+  readRange?: RangeReader;
   /** The picture that a path written in this text points to. */
   findPicture(path: string): PictureFile | null;
 }

@@ -1,8 +1,11 @@
 import type { Pacer } from '../pacing';
 import { decoderFor, type Charset } from './encoding';
+import type { RangeReader } from './sourceFile';
 
 /** The most that is decoded without a pause. Even, so that UTF-16 stays aligned. */
-const PIECE_BYTES = 16 * 1024;
+const PIECE_BYTES = 6 * 1024;
+/** Enough to see the LF after a CR that ends the piece, and whether anything follows that. */
+const PEEK_BYTES = 4;
 const LF = 10;
 const CR = 13;
 
@@ -22,21 +25,23 @@ function lineEndIn(bytes: Uint8Array, { label }: Charset, from: number, to: numb
 
 /** Decodes at least `least` bytes, an even number, from `start`, and on to the end of that line. */
 export async function decodeWholeLines(
-  bytes: Uint8Array,
+  read: RangeReader,
   charset: Charset,
   start: number,
   least: number,
   pacer: Pacer,
-): Promise<{ text: string; end: number }> {
+): Promise<{ text: string; end: number; endsFile: boolean }> {
   const decoder = decoderFor(charset.label);
   const pieces = [];
   for (let from = start; ; from += PIECE_BYTES) {
-    const to = Math.min(bytes.length, from + PIECE_BYTES);
-    const lineEnd = lineEndIn(bytes, charset, Math.max(from, start + least), to);
-    const isLast = lineEnd >= 0 || to === bytes.length;
-    const end = lineEnd >= 0 ? lineEnd : to;
-    pieces.push(decoder.decode(bytes.subarray(from, end), { stream: !isLast }));
-    if (isLast) return { text: pieces.join(''), end };
+    const bytes = await read(from, from + PIECE_BYTES + PEEK_BYTES, pacer);
+    const length = Math.min(bytes.length, PIECE_BYTES);
+    const lineEnd = lineEndIn(bytes, charset, Math.max(0, start + least - from), length);
+    const end = lineEnd >= 0 ? lineEnd : length;
+    const endsFile = end >= bytes.length;
+    const isLast = lineEnd >= 0 || endsFile;
+    pieces.push(decoder.decode(bytes.subarray(0, end), { stream: !isLast }));
+    if (isLast) return { text: pieces.join(''), end: from + end, endsFile };
     await pacer.breathe();
   }
 }

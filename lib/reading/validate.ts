@@ -1,4 +1,6 @@
 import { Skia } from '@shopify/react-native-skia';
+import { Refusal } from '@/engine/refusal';
+import { refuseUnlessWholeFont } from '@/engine/source/fontFile';
 import { MAX_PICTURE_PIXELS } from '@/engine/source/limits';
 import { dataOf } from '@/paint/skia';
 
@@ -14,4 +16,13 @@ export function isUsablePicture(bytes: Uint8Array): boolean {
   const isUsable = image !== null && image.width() * image.height() <= MAX_PICTURE_PIXELS;
   image?.dispose();
   return isUsable;
+}
+
+export function refuseUnlessFont(bytes: Uint8Array): void {
+  refuseUnlessWholeFont(bytes);
+  if (!isUsableFont(bytes)) throw new Refusal('notFont', 'damagedFile');
+}
+
+export function refuseUnlessPicture(bytes: Uint8Array): void {
+  if (!isUsablePicture(bytes)) throw new Refusal('notPicture');
 }

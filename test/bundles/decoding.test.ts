@@ -13,7 +13,7 @@ class Utf8OnlyDecoder extends TextDecoder {
 }
 
 const bundle = join(scratchFolder(), 'decoding.android.js');
-const phone: Record<string, any> = { TextDecoder: Utf8OnlyDecoder, TextEncoder };
+const phone: Record<string, any> = { TextDecoder: Utf8OnlyDecoder, TextEncoder, performance };
 
 beforeAll(() => {
   const entry = join(PROJECT, 'test', 'bundles', 'decodingEntry.ts');
@@ -33,8 +33,8 @@ describe("the decoding code in Metro's Android bundle, with only a UTF-8 TextDec
     ['sjis', [0x93, 0x8c, 0x8b, 0x9e]],
     ['utf8', [0xe6, 0x9d, 0xb1, 0xe4, 0xba, 0xac]],
     ['utf16', [0xff, 0xfe, 0x71, 0x67, 0xac, 0x4e]],
-  ])('decodes %s', (encoding, bytes) => {
-    expect(phone.decode(bytes)).toEqual({ encoding, text: '東京' });
+  ])('decodes %s', async (encoding, bytes) => {
+    expect(await phone.decode(bytes)).toEqual({ encoding, text: '東京' });
   });
 
   test("leaves the platform's decoder in place", () => {

@@ -1,8 +1,13 @@
-import { chooseCharset, decoderFor } from '../../engine/source/encoding';
+import { Pacer } from '../../engine/pacing';
+import { decoderFor, detectCharset } from '../../engine/source/encoding';
 
-function decode(values: number[]) {
+async function decode(values: number[]) {
   const bytes = Uint8Array.from(values);
-  const { encoding, label, firstByte } = chooseCharset(bytes, 'auto');
+  const { encoding, label, firstByte } = await detectCharset(
+    async (start, end) => bytes.subarray(start, end),
+    'auto',
+    new Pacer(),
+  );
   return { encoding, text: decoderFor(label).decode(bytes.subarray(firstByte)) };
 }
 

@@ -10,6 +10,7 @@ import {
   textOf,
   zipOf,
 } from '../../../test/sourceFiles';
+import { PartReader } from '../../book/partReader';
 import { Cancelled, Pacer } from '../../pacing';
 import { archiveSet } from './archive';
 
@@ -152,6 +153,7 @@ describe('refusals', () => {
     ['no entries', zipOf({}), undefined],
     ['no text', zipOf({ 'fig.png': 'x' }), undefined],
     ['an inner archive', zipOf({ 'in.zip': whole }), 'nestedArchive'],
+    ['an EPUB', zipOf({ mimetype: 'application/epub+zip', 'META-INF/container.xml': 'x' }), 'epub'],
     ['a missing end', whole.subarray(0, -9), 'damaged'],
     [
       'a missing end after an inner archive',
@@ -172,7 +174,7 @@ describe('refusals', () => {
     const LAST_BLOCK = 1;
     archive[30 + 'a.txt'.length] |= LAST_BLOCK;
     const file = fileOf('book.zip', archive);
-    await expect(openPick([file])).rejects.toMatchObject(refusal('damaged'));
+    await expect((await openPick([file])).verify(new Pacer())).rejects.toMatchObject(refusal('damaged'));
     expect(file.bytesRead).toBeLessThan(MB);
   });
 });
@@ -191,8 +193,14 @@ describe('limits', () => {
   });
 
   test('the warning counts inflated text', async () => {
-    expect((await openZip(zipOf({ 'a.txt': new Uint8Array(21 * MB) }))).large).toBe(true);
-    expect((await openZip(zipOf({ 'a.txt': SEA }))).large).toBe(false);
+    expect((await openZip(zipOf({ 'a.txt': new Uint8Array(21 * MB) }))).warning).toBe('large');
+    expect((await openZip(zipOf({ 'a.txt': SEA }))).warning).toBeNull();
+  });
+
+  test('a large archive warns when it is opened, and its small entries do not', async () => {
+    const archive = zipOf({ 'a.txt': SEA, 'b.txt': SKY, 'plate.png': new Uint8Array(21 * MB) }, { level: 0 });
+    expect((await openZip(archive)).warning).toBe('largeArchive');
+    expect((await openZip(archive, 'a.txt')).warning).toBeNull();
   });
 
   test('20,000 entries list, and one more is refused', async () => {
@@ -224,11 +232,39 @@ describe('work done', () => {
     expect(picture.equals(await parts[0].findPicture('fig.png').read(new Pacer()))).toBe(true);
   });
 
-  test('inflating reports its progress, and can be cancelled on the way', async () => {
+  test('inflating can be cancelled on the way, and another reader carries on', async () => {
+    const { verify } = await openZip(zipOf({ 'a.txt': noise(MB) }));
     const pacer = new Pacer();
-    const { entries } = await archiveSet(fileOf('book.zip', zipOf({ 'a.txt': noise(MB) })), pacer);
-    const reading = entries[0].read(pacer, (fraction) => fraction > 0.25 && pacer.cancel());
-    await expect(reading).rejects.toBeInstanceOf(Cancelled);
-    expect(inflatedBytes).toBeLessThan(MB / 2);
+    pacer.cancel();
+    await expect(verify(pacer)).rejects.toBeInstanceOf(Cancelled);
+    expect(inflatedBytes).toBeLessThan(MB / 4);
+    await verify(new Pacer());
+    expect(inflatedBytes).toBe(MB);
+  });
+});
+
+describe('a long entry', () => {
+  const text = Array.from(noise(100_000), (byte) => `第${byte}章\n`).join('');
+  const archive = zipOf({ 'a.txt': text });
+  const readerOf = ({ parts }) =>
+    new PartReader(parts[0], { encodingMode: 'auto', pacer: new Pacer(), onNote() {} });
+
+  test('gives its first section before much is inflated', async () => {
+    const reader = readerOf(await openZip(archive));
+    expect(await reader.section(0)).not.toBeNull();
+    expect(inflatedBytes).toBeLessThan(bytesOf(text).length / 4);
+  });
+
+  test('is inflated once, though it is read and verified at the same time', async () => {
+    const opened = await openZip(archive);
+    await Promise.all([readerOf(opened).sectionAt(Infinity), opened.verify(new Pacer())]);
+    expect(await textOf(opened.parts[0])).toBe(text);
+    expect(inflatedBytes).toBe(bytesOf(text).length);
+  });
+
+  test('with a wrong CRC is refused by the check, and by reading on to its end', async () => {
+    const opened = await openZip(withField(archive, 'crc', 1));
+    await expect(opened.verify(new Pacer())).rejects.toMatchObject(refusal('damaged'));
+    await expect(readerOf(opened).sectionAt(Infinity)).rejects.toMatchObject(refusal('damaged'));
   });
 });

@@ -18,7 +18,7 @@ async function outcomesOf(archive: Uint8Array): Promise<(Uint8Array | Refusal)[]
   const asOutcome = (error: unknown) => (error instanceof Refusal ? error : Promise.reject(error));
   const set = await archiveSet(fileOf('book.zip', archive), new Pacer()).catch(asOutcome);
   if (set instanceof Refusal) return [set];
-  await Promise.all(set.entries.map((entry) => entry.readStart(30).catch(asOutcome)));
+  await Promise.all(set.entries.map((entry) => entry.rangeReader()(0, 30, new Pacer()).catch(asOutcome)));
   return Promise.all(set.entries.map((entry) => entry.read(new Pacer()).catch(asOutcome)));
 }
 

@@ -91,7 +91,7 @@ function parseRecord(bytes: Uint8Array, view: DataView, at: number, shift: numbe
  * Lists an archive's files from its central directory alone. A broken record is stepped over, so that it
  * hides no other; `isWhole` says whether there was one.
  */
-export async function readDirectory(file: SourceFile, pacer: Pacer) {
+export async function readDirectory(file: SourceFile, pacer: Pacer, mostEntries: number = LIMITS.entries) {
   const { start, end, shift } = await locateDirectory(file);
   const bytes = await file.read(start, end);
   if (bytes.length !== end - start) throw archiveRefusal('damaged');
@@ -109,7 +109,7 @@ export async function readDirectory(file: SourceFile, pacer: Pacer) {
     const { record, next } = parsed;
     if (record && !isDesktopMetadata(record.name)) {
       record.name = distinct(record.name);
-      if (records.push(record) > LIMITS.entries) throw new Refusal('tooManyEntries');
+      if (records.push(record) > mostEntries) throw new Refusal('tooManyEntries');
     }
     covered += next - at;
     at = next;

@@ -3,7 +3,7 @@ import { decoderFor } from '../encoding';
 import { viewOfBytes } from '../sourceFile';
 
 const utf8 = decoderFor('utf-8');
-let cp932: TextDecoder | undefined;
+const cp932 = decoderFor('shift_jis');
 
 /** Info-ZIP's field holds a version, the CRC of the name that it translates, and the translation. */
 function translatedName(raw: Uint8Array, field: Uint8Array | null): string | null {
@@ -20,5 +20,5 @@ export function decodeEntryName(
 ): string {
   const name = translatedName(raw, unicodePath) ?? utf8.decode(raw);
   if (flaggedUtf8 || !name.includes('\ufffd')) return name;
-  return (cp932 ??= decoderFor('shift_jis')).decode(raw);
+  return cp932.decode(raw);
 }
