@@ -73,12 +73,9 @@ function centringShift(
   return { from, shift: followsText ? Math.max(0, shift) : shift };
 }
 
-export interface PageContent {
-  offset?: number;
-  start?: number;
-  end?: number;
+export interface PageContent extends TextRange {
   /** The position of the file that the rows come from. */
-  partStart?: number;
+  partStart: number;
   rows: PageRow[];
   /** How many lines the rows take. */
   columns: number;
@@ -89,7 +86,7 @@ export interface PageContent {
 
 /** Positions every glyph, mark and picture of one page. */
 export function composePage(content: PageContent, geometry: PageGeometry): Page {
-  const { rows, columns, isClosed, partStart = 0, offset = 0, start = offset, end = Infinity } = content;
+  const { rows, columns, isClosed, partStart, start, end } = content;
   const { firstLineX, linePitch, bodySize, textBox, linesPerPage } = geometry;
   const centring = isClosed ? centringShift(rows, columns, linesPerPage) : { from: -1, shift: 0 };
   const lines: PageLine[] = [];

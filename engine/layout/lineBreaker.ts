@@ -54,6 +54,7 @@ export class LineBreaker extends Ruler {
 
   /** Where the line after the one at `start` begins. */
   nextLine(start: number): number {
+    if (this.section.kindAt(start) > PARAGRAPH_END) return start + 1;
     this.enter(start);
     let end = this.findEnd();
     const { raiseFrom } = this.format;

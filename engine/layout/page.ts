@@ -10,7 +10,7 @@ export interface TextRange {
 }
 
 /** A laid-out page: everything positioned in dp, ready to paint. It ends where the next page starts. */
-export interface Page extends Partial<TextRange> {
+export interface Page extends TextRange {
   /** The position of its start. */
   offset: number;
   /** Right to left. */

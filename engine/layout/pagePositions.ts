@@ -41,7 +41,7 @@ export function glyphAt(page: Page, point: Point): TextGlyph | null {
 /** The boundary between characters that is nearest to a point. */
 export function positionAt(page: Page, point: Point): number {
   const glyph = nearestGlyph(page, point)?.glyph;
-  if (!glyph) return page.offset;
+  if (!glyph) return page.start;
   return point.y <= glyph.box.y + glyph.box.height / 2 ? glyph.start : glyph.end;
 }
 
