@@ -1,0 +1,65 @@
+import { useState, type ReactNode } from 'react';
+import { t } from '@/lib/i18n/strings';
+import { InputBox } from './InputBox';
+import { InputError } from './InputError';
+import { PillButton } from './PillButton';
+import { Sheet } from './Sheet';
+
+interface Props {
+  title: string;
+  hint?: string;
+  /** The field's name. */
+  label: string;
+  initialText: string;
+  /** In characters. */
+  maxLength: number;
+  multiline?: boolean;
+  onSave: (text: string) => void;
+  /** Called after saving too. */
+  onClose: () => void;
+  /** Buttons under "Save". */
+  children?: ReactNode;
+}
+
+/** Edits one text, and asks before it throws away what was typed. */
+export function TextEntrySheet(props: Props) {
+  const { title, hint, label, initialText, maxLength, multiline = false, onSave, onClose, children } = props;
+  const [text, setText] = useState(initialText);
+  const [isAsking, setIsAsking] = useState(false);
+  // Not the field's `maxLength`, which counts a rare kanji twice and cuts into text that is still being converted.
+  const isTooLong = Array.from(text.trim()).length > maxLength;
+
+  function save() {
+    if (isTooLong) return;
+    onSave(text.trim());
+    onClose();
+  }
+
+  if (isAsking) {
+    const keepEditing = () => setIsAsking(false);
+    return (
+      <Sheet title={t('textEntry.discardQuestion')} hint={text} onDismiss={keepEditing}>
+        <PillButton label={t('textEntry.keepEditing')} onPress={keepEditing} />
+        <PillButton look="quiet" label={t('textEntry.discard')} onPress={onClose} />
+      </Sheet>
+    );
+  }
+  return (
+    <Sheet title={title} hint={hint} onDismiss={text === initialText ? onClose : () => setIsAsking(true)}>
+      <InputBox
+        label={label}
+        placeholder={label}
+        value={text}
+        invalid={isTooLong}
+        autoFocus
+        multiline={multiline}
+        enterKeyHint={multiline ? 'enter' : 'done'}
+        onChangeText={setText}
+        onSubmitEditing={multiline ? undefined : save}
+      />
+      {isTooLong && <InputError text={t('textEntry.tooLong', { max: maxLength })} />}
+      <PillButton label={t('common.save')} disabled={isTooLong} onPress={save} />
+      {children}
+    </Sheet>
+  );
+}
