@@ -1,4 +1,4 @@
-import type { CDPSession, Locator, Page } from '@playwright/test';
+import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
   x: number;
@@ -19,6 +19,8 @@ export class Finger {
   constructor(private readonly page: Page) {}
 
   async down(point: Point): Promise<void> {
+    // The app ignores a touch that could be the second half of a double tap.
+    await expect(this.page.getByTestId('double-tap-cover')).toHaveCount(0);
     await this.send('touchStart', [(this.at = point)]);
   }
 
