@@ -1,8 +1,9 @@
 import '@expo/metro-runtime';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
+import skiaUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 
 // Skia's modules read CanvasKit as they are evaluated, so the app is required only once it has loaded.
-LoadSkiaWeb({ locateFile: (file) => `/${file}` }).then(
+LoadSkiaWeb({ locateFile: () => skiaUrl }).then(
   () => require('expo-router/entry'),
   (error) => {
     console.error(error);

@@ -20,7 +20,7 @@ beforeAll(async () => {
     cpSync(join(PROJECT, name), join(installed, name), { recursive: true });
   mkdirSync(join(build, 'assets', '@fonts'), { recursive: true });
   writeFileSync(join(build, 'index.html'), 'the app');
-  writeFileSync(join(build, 'canvaskit.wasm'), 'skia');
+  writeFileSync(join(build, 'assets', 'canvaskit.2c3d.wasm'), 'skia');
   writeFileSync(join(build, 'assets', '@fonts', 'mincho.0a1b.ttf'), 'a font');
   server = await serveWebBuild({ folder: build });
 });
@@ -30,7 +30,7 @@ describe('the server', () => {
   test.each([
     ['/', 'the app', 'text/html; charset=utf-8', 'no-cache'],
     ['/reader/12?entry=a.txt', 'the app', 'text/html; charset=utf-8', 'no-cache'],
-    ['/canvaskit.wasm', 'skia', 'application/wasm', 'no-cache'],
+    ['/assets/canvaskit.2c3d.wasm', 'skia', 'application/wasm', 'max-age=31536000, immutable'],
     ['/assets/%40fonts/mincho.0a1b.ttf', 'a font', 'font/ttf', 'max-age=31536000, immutable'],
   ])('answers %s', async (path, body, type, caching) => {
     const response = await fetch(server.url + path);
