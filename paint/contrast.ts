@@ -1,7 +1,8 @@
 /** WCAG's least contrast for body text. */
 export const READABLE_CONTRAST = 4.5;
 
-function luminance(hex: string): number {
+/** WCAG's relative luminance of a `#RRGGBB` colour, from 0 to 1. */
+export function luminance(hex: string): number {
   const [red, green, blue] = [1, 3, 5].map((start) => {
     const channel = parseInt(hex.slice(start, start + 2), 16) / 255;
     return channel <= 0.04045 ? channel / 12.92 : ((channel + 0.055) / 1.055) ** 2.4;

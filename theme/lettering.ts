@@ -14,6 +14,8 @@ export const LETTERING = {
   action: { fontSize: 15, lineHeight: 20, fontWeight: '600' },
   detail: { fontSize: 13, lineHeight: 18, fontVariant: ['tabular-nums'] },
   caption: { fontSize: 12, lineHeight: 16, fontWeight: '600', letterSpacing: 0.4 },
+  /** Names the icon or the swatch beside it. */
+  tag: { fontSize: 11, lineHeight: 14, fontWeight: '500' },
   bookLarge: { fontSize: 22, lineHeight: 31, fontWeight: '600', fontFamily: MINCHO },
   book: { fontSize: 17, lineHeight: 25, fontFamily: MINCHO },
 } satisfies Record<string, TextStyle>;

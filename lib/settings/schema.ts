@@ -1,8 +1,13 @@
 import { z } from 'zod';
 
-/** The two bundled faces: Mincho, which is the default, and Gothic. */
 export const BUILTIN_FONT_ID = 'builtin';
 export const GOTHIC_FONT_ID = 'gothic';
+
+/** The fonts that come with the app. The first is the default, and stands in for one that fails. */
+export const BUNDLED_FONTS = [
+  { id: BUILTIN_FONT_ID, name: 'Noto Serif JP', style: 'mincho' },
+  { id: GOTHIC_FONT_ID, name: 'Noto Sans JP', style: 'gothic' },
+] as const;
 
 /** The colour schemes offered for the page. */
 export const PAGE_COLORS = {

@@ -3,6 +3,7 @@ import { t } from '@/lib/i18n/strings';
 import { SETTING_RANGES } from '@/lib/settings/schema';
 import { saveSettings, useSettings } from '@/lib/settings/store';
 import { GAP } from '@/theme/measures';
+import { AppText } from './AppText';
 import { Chip } from './Chip';
 import { Icon } from './Icon';
 import { RangeTrack } from './RangeTrack';
@@ -14,28 +15,40 @@ const RESTING_LEVEL = 0.5;
 export function BrightnessControl() {
   const { brightness } = useSettings();
   const followsSystem = brightness === null;
+  const valueText = followsSystem ? t('overlay.system') : `${Math.round(brightness * 100)}%`;
+  const setLevel = (level: number | null) => saveSettings({ brightness: level });
   return (
     <View style={styles.row}>
-      <Icon name="sun" tone="inkQuiet" />
+      <View aria-hidden style={styles.level}>
+        <Icon name="sun" size={18} tone="inkQuiet" />
+        {!followsSystem && (
+          <AppText kind="tag" tone="inkBody">
+            {valueText}
+          </AppText>
+        )}
+      </View>
       <RangeTrack
         label={t('overlay.brightness')}
         value={brightness ?? RESTING_LEVEL}
-        valueText={followsSystem ? t('overlay.system') : `${Math.round(brightness * 100)}%`}
+        valueText={valueText}
         range={SETTING_RANGES.brightness}
         idle={followsSystem}
-        onChange={(level) => saveSettings({ brightness: level })}
+        onDrag={setLevel}
+        onChange={setLevel}
       />
       <Chip
         role="checkbox"
         label={t('overlay.system')}
         aria-label={t('overlay.useSystem')}
         chosen={followsSystem}
-        onPress={() => saveSettings({ brightness: followsSystem ? RESTING_LEVEL : null })}
+        onPress={() => setLevel(followsSystem ? RESTING_LEVEL : null)}
       />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.x3 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: GAP.x2 },
+  // Wide enough for 100%, so that the track does not move under the finger.
+  level: { minWidth: GAP.x8, alignItems: 'center' },
 });

@@ -1,4 +1,6 @@
+import { useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { isDarkColor } from '@/paint/contrast';
 import { LETTERING } from '@/theme/lettering';
 import { CORNER, GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
@@ -8,7 +10,18 @@ interface Props extends TextInputProps {
   invalid: boolean;
 }
 
-export function InputBox({ label, invalid, style, ...rest }: Props) {
+/**
+ * In a sheet, `value` arrives one render after the keystroke. React Native would put the old text back meanwhile, and
+ * so end an input method's conversion. This keeps what was typed until `value` changes.
+ */
+function useTypedText(value: string | undefined) {
+  const [state, setState] = useState({ given: value, typed: value });
+  if (state.given !== value) setState({ given: value, typed: value });
+  return [state.typed, (typed: string) => setState({ given: value, typed })] as const;
+}
+
+export function InputBox({ label, invalid, value, onChangeText, style, ...rest }: Props) {
+  const [typed, setTyped] = useTypedText(value);
   const tones = useTones();
   const colors = {
     color: tones.inkStrong,
@@ -24,6 +37,12 @@ export function InputBox({ label, invalid, style, ...rest }: Props) {
       autoComplete="off"
       // In landscape Android would cover the screen, and the error with it.
       disableFullscreenUI
+      keyboardAppearance={isDarkColor(tones.surface) ? 'dark' : 'light'}
+      value={typed}
+      onChangeText={(text) => {
+        setTyped(text);
+        onChangeText?.(text);
+      }}
       {...rest}
       style={[styles.box, colors, style]}
     />

@@ -1,9 +1,8 @@
-import { useEffect } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { AppText } from './AppText';
+import { useAnnouncement } from './useAnnouncement';
 
 export function InputError({ text }: { text: string }) {
-  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
   return (
     <AppText kind="detail" tone="vermilion" role="alert">
       {text}

@@ -2,6 +2,7 @@ import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
 import { THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import { useThumb } from './useThumb';
 
 export interface RangeTrackProps {
   label: string;
@@ -9,7 +10,10 @@ export interface RangeTrackProps {
   /** What a screen reader says for the value. */
   valueText: string;
   range: { min: number; max: number; step: number };
+  /** The value at the end of a drag, or after a step by a key or a screen reader. */
   onChange: (value: number) => void;
+  /** Each value that the thumb passes under a finger. */
+  onDrag: (value: number) => void;
   /** Puts the least value on the right. */
   leftward?: boolean;
   /** Greys a slider whose value is not in force. */
@@ -23,11 +27,13 @@ export function RangeTrack({
   valueText,
   range,
   onChange,
+  onDrag,
   leftward,
   idle,
   disabled,
 }: RangeTrackProps) {
   const tones = useTones();
+  const thumb = useThumb(onDrag, onChange);
   const tint = idle ? tones.inkFaint : tones.vermilion;
   return (
     <Slider
@@ -41,7 +47,9 @@ export function RangeTrack({
       disabled={disabled}
       tapToSeek
       // The native sliders count in single precision, and report 0.15 as 0.15000000596.
-      onValueChange={(moved) => onChange(Number(moved.toFixed(2)))}
+      onValueChange={(moved) => thumb.move(Number(moved.toFixed(2)))}
+      onSlidingStart={thumb.grab}
+      onSlidingComplete={thumb.release}
       minimumTrackTintColor={tint}
       maximumTrackTintColor={tones.inkFaint}
       thumbTintColor={tint}

@@ -1,6 +1,7 @@
 import { THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import type { RangeTrackProps } from './RangeTrack';
+import { useThumb } from './useThumb';
 
 /** The browser's own slider. The library's web one takes no keys, and draws an inverted slider the wrong way round. */
 export function RangeTrack({
@@ -9,11 +10,13 @@ export function RangeTrack({
   valueText,
   range,
   onChange,
+  onDrag,
   leftward,
   idle,
   disabled,
 }: RangeTrackProps) {
   const tones = useTones();
+  const thumb = useThumb(onDrag, onChange);
   const tint = idle || disabled ? tones.inkFaint : tones.vermilion;
   const filled = (100 * (value - range.min)) / (range.max - range.min || 1);
   const track = `linear-gradient(to ${leftward ? 'left' : 'right'}, ${tint} ${filled}%, ${tones.edge} 0)`;
@@ -31,7 +34,10 @@ export function RangeTrack({
         {...range}
         value={value}
         disabled={disabled}
-        onChange={(event) => onChange(event.target.valueAsNumber)}
+        onChange={(event) => thumb.move(event.target.valueAsNumber)}
+        onPointerDown={thumb.grab}
+        onPointerUp={thumb.release}
+        onPointerCancel={thumb.release}
         style={{ ...INPUT, color: tint, background: `${track} center / 100% 4px no-repeat` }}
       />
     </>

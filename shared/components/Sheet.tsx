@@ -1,17 +1,21 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { useLayoutEffect, type ReactNode } from 'react';
+import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useDoubleTapGuard } from '@/shared/surface/DoubleTapGuard';
+import { TopLayer } from '@/shared/surface/TopLayer';
+import { useStepBack } from '@/shared/surface/useStepBack';
 import { GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
-import { SheetBody } from './SheetBody';
 import { AppText } from './AppText';
+import { SheetBody } from './SheetBody';
+import { useAnnouncement } from './useAnnouncement';
 
 interface Props {
   title: string;
   /** Whether the title is a book's, and so set in Mincho. */
   ofBook?: boolean;
   hint?: string;
+  /** They are drawn outside the screen that mounts the sheet, so they cannot use its navigation hooks. */
   children: ReactNode;
   /** A pull down, a tap outside, Android's back button or Escape. */
   onDismiss: () => void;
@@ -21,17 +25,20 @@ interface Props {
 export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Props) {
   const tones = useTones();
   const { top } = useSafeAreaInsets();
+  useStepBack(onDismiss);
+  useDoubleTapGuard(title);
+  useAnnouncement(title);
+  // The keyboard of a field underneath would hide the sheet.
+  useLayoutEffect(() => Keyboard.dismiss(), []);
+
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      supportedOrientations={['portrait', 'portrait-upside-down', 'landscape']}
-      aria-label={title}
-      onRequestClose={onDismiss}
-    >
-      {/* On Android a modal is a window of its own, outside the app's gesture root. */}
-      <GestureHandlerRootView style={[styles.fill, { backgroundColor: tones.veil }]}>
+    <TopLayer>
+      <View
+        role="dialog"
+        aria-modal
+        aria-label={title}
+        style={[styles.fill, { backgroundColor: tones.veil }]}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
@@ -40,6 +47,7 @@ export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Prop
           style={StyleSheet.absoluteFill}
         />
         <KeyboardAvoidingView
+          testID="above-keyboard"
           behavior="padding"
           onAccessibilityEscape={onDismiss}
           style={[styles.fill, styles.foot, { paddingTop: top + GAP.x2 }]}
@@ -54,8 +62,8 @@ export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Prop
             {children}
           </SheetBody>
         </KeyboardAvoidingView>
-      </GestureHandlerRootView>
-    </Modal>
+      </View>
+    </TopLayer>
   );
 }
 

@@ -13,11 +13,13 @@ const DISMISS_VELOCITY = 600;
 
 interface Props {
   children: ReactNode;
+  /** Makes it as narrow as a phone, in the left corner. */
+  atLeft?: boolean;
   onDismiss: () => void;
 }
 
 /** A sheet at the foot of its parent, with a handle to pull it down by. It scrolls when room is short. */
-export function SheetBody({ children, onDismiss }: Props) {
+export function SheetBody({ children, atLeft = false, onDismiss }: Props) {
   const tones = useTones();
   const insets = useSafeAreaInsets();
   const drop = useSharedValue(ENTRY_DISTANCE);
@@ -37,7 +39,12 @@ export function SheetBody({ children, onDismiss }: Props) {
       {/* On a wide screen there is room to tap outside on both sides of the sheet. */}
       <Pressable aria-hidden tabIndex={-1} onPress={onDismiss} style={StyleSheet.absoluteFill} />
       <Animated.View
-        style={[styles.sheet, { backgroundColor: tones.surface, borderColor: tones.edge }, dropStyle]}
+        style={[
+          styles.sheet,
+          atLeft && styles.atLeft,
+          { backgroundColor: tones.surface, borderColor: tones.edge },
+          dropStyle,
+        ]}
       >
         <GestureDetector gesture={pull}>
           <View testID="sheet-handle" collapsable={false} style={styles.grip}>
@@ -67,7 +74,8 @@ const styles = StyleSheet.create({
     borderTopLeftRadius: CORNER.sheet,
     borderTopRightRadius: CORNER.sheet,
   },
-  grip: { height: GAP.x8, alignItems: 'center', paddingTop: GAP.x3 },
+  atLeft: { alignSelf: 'flex-start', maxWidth: 304, marginLeft: GAP.x2 },
+  grip: { height: GAP.x6, alignItems: 'center', paddingTop: GAP.x2 },
   handle: { width: 36, height: 4, borderRadius: CORNER.round, opacity: 0.6 },
   content: { gap: GAP.x3, paddingHorizontal: GAP.x4 },
 });

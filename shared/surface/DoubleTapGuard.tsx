@@ -23,9 +23,14 @@ interface Spot {
 
 const CoverLastTouch = createContext(() => {});
 
+/** For a press that takes its own control away. */
+export function useCoverLastTouch(): () => void {
+  return use(CoverLastTouch);
+}
+
 /** Tells the guard that other controls are now under the finger: on mount, on unmount, and when `shown` changes. */
 export function useDoubleTapGuard(shown?: unknown): void {
-  const coverLastTouch = use(CoverLastTouch);
+  const coverLastTouch = useCoverLastTouch();
   useLayoutEffect(() => {
     coverLastTouch();
     return coverLastTouch;

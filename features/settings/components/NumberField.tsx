@@ -25,7 +25,7 @@ export function NumberField(props: Props) {
           disabled={value <= range.min}
           onPress={() => stepBy(-1)}
         />
-        <RangeTrack {...props} />
+        <RangeTrack {...props} onDrag={onChange} />
         <IconButton
           icon="plus"
           size={18}

@@ -16,7 +16,7 @@ export function MenuAction({ icon, label, done = false, onPress }: Props) {
   return (
     <Tappable aria-label={label} onPress={onPress} style={styles.action}>
       <Icon name={icon} size={22} tone={done ? 'vermilion' : 'inkStrong'} />
-      <AppText kind="caption" tone={done ? 'vermilion' : 'inkBody'} style={styles.label}>
+      <AppText kind="tag" tone={done ? 'vermilion' : 'inkBody'}>
         {label}
       </AppText>
     </Tappable>
@@ -26,11 +26,9 @@ export function MenuAction({ icon, label, done = false, onPress }: Props) {
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    flexBasis: 'auto',
-    minWidth: '20%',
+    minWidth: '17%',
     alignItems: 'center',
     gap: GAP.x1,
     paddingVertical: GAP.x1,
   },
-  label: { letterSpacing: 0 },
 });

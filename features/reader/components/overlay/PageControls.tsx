@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { Reading } from '@/engine/book/reading';
 import { t } from '@/lib/i18n/strings';
@@ -14,7 +15,9 @@ import { usePageRequest } from './usePageRequest';
 /** The field comes first, so that it is what stays in view above the keyboard. */
 export function PageControls({ reading, onArrive }: { reading: Reading; onArrive: () => void }) {
   const tones = useTones();
-  const { pageNumber, totalPages } = useReadingState(reading);
+  const { pageNumber: shownPage, totalPages } = useReadingState(reading);
+  const [draggedPage, setDraggedPage] = useState<number | null>(null);
+  const pageNumber = draggedPage ?? shownPage;
   const { typed, status, edit, submit } = usePageRequest(reading, onArrive);
   const isCounted = pageNumber !== null && totalPages !== null;
   const place = isCounted
@@ -56,7 +59,14 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
         // A slider needs two ends, even while it is disabled.
         range={{ min: 1, max: Math.max(2, totalPages ?? 0), step: 1 }}
         disabled={!isCounted || totalPages === 1}
-        onChange={(page) => reading.goToPage(page)}
+        onDrag={(page) => {
+          setDraggedPage(page);
+          reading.goToPage(page);
+        }}
+        onChange={(page) => {
+          setDraggedPage(null);
+          reading.goToPage(page);
+        }}
       />
     </View>
   );

@@ -1,0 +1,7 @@
+import { useEffect } from 'react';
+import { AccessibilityInfo } from 'react-native';
+
+/** Has a screen reader say the text when it appears or changes. */
+export function useAnnouncement(text: string): void {
+  useEffect(() => void AccessibilityInfo.announceForAccessibility(text), [text]);
+}

@@ -1,1 +1,0 @@
-export { isDarkColor as isDarkGround } from '@/paint/contrast';
