@@ -20,7 +20,7 @@ export interface Ink {
 }
 
 /** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
-const PICTURE_GROUND = '#E9E6DF';
+export const PICTURE_GROUND = '#E9E6DF';
 const PLACEHOLDER_SIZE = 18;
 
 const glyphsOf = (page: Page): Glyph[] =>
