@@ -1,3 +1,4 @@
+import { Platform } from 'react-native';
 import type { Device } from './device';
 
 /** The part of expo-file-system that the app uses, failing where its Android source does. */
@@ -13,6 +14,14 @@ export function fileSystemOn(device: Device) {
     const bytes = contentOf(uri).slice(start, end);
     device.bytesRead += bytes.length;
     return bytes;
+  }
+
+  /** A write that fails is torn: half of it stays. */
+  function append(uri: string, bytes: Uint8Array): void {
+    const isAccepted = device.accepts(uri);
+    const written = isAccepted ? bytes : bytes.subarray(0, bytes.length >> 1);
+    device.files.set(uri, new Uint8Array(Buffer.concat([contentOf(uri), written])));
+    if (!isAccepted) throw new Error('write failed: ENOSPC');
   }
 
   class Location {
@@ -41,12 +50,10 @@ export function fileSystemOn(device: Device) {
       return read(this.uri, this.offset, (this.offset += length));
     }
 
-    /** A write that fails is torn: half of it stays. */
     writeBytes(bytes: Uint8Array): void {
-      const isAccepted = device.accepts(this.uri);
-      const written = isAccepted ? bytes : bytes.subarray(0, bytes.length >> 1);
-      device.files.set(this.uri, new Uint8Array(Buffer.concat([contentOf(this.uri), written])));
-      if (!isAccepted) throw new Error('write failed: ENOSPC');
+      // Nothing holds on to a document's descriptor, so a garbage collection closes it.
+      if (this.uri.startsWith('content:')) throw new Error('write failed: EBADF');
+      append(this.uri, bytes);
     }
 
     close(): void {}
@@ -77,6 +84,17 @@ export function fileSystemOn(device: Device) {
       // The copy goes through a channel, and a pipe's channel has no length.
       device.files.set(to.uri, read(this.uri, 0, this.uri.includes('/pipe/') ? 0 : Infinity));
     }
+
+    write(bytes: Uint8Array, options: { append?: boolean } = {}): void {
+      if (Platform.OS === 'ios' && options.append)
+        throw new Error('This append crashes the app on a full disk');
+      // It is up to the app that provides a folder what the append mode means.
+      if (!options.append || this.uri.includes('/overwriting/')) device.files.set(this.uri, new Uint8Array());
+      append(this.uri, bytes);
+    }
+
+    /** It reports every failure as a cancellation. */
+    static pickFileAsync = jest.fn(async () => ({ canceled: true, result: null }));
 
     open(): Handle {
       if (this.uri.startsWith('content:') && !/\/(?:document|tree)\//.test(this.uri))
@@ -109,6 +127,12 @@ export function fileSystemOn(device: Device) {
       );
     }
 
+    createFile(name: string): File {
+      const file = new File(this, name);
+      file.create();
+      return file;
+    }
+
     static pickDirectoryAsync = jest.fn(() =>
       Promise.reject(Object.assign(new Error('The picker was cancelled'), { code: 'ERR_PICKER_CANCELLED' })),
     );
@@ -130,7 +154,7 @@ export function fileSystemOn(device: Device) {
   return {
     File,
     Directory,
-    FileMode: { ReadOnly: 'r', WriteOnly: 'w' },
+    FileMode: { ReadOnly: 'r', WriteOnly: 'w', Append: 'wa' },
     Paths: { document: new Directory('file:///app/files'), cache: new Directory('file:///app/cache') },
   };
 }
