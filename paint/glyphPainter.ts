@@ -1,4 +1,5 @@
 import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
+import { VOICING_MARKS } from '../engine/layout/letters';
 import type { Glyph } from '../engine/layout/page';
 import { ASCENT, REFERENCE_SIZE, type Face } from './face';
 import type { Pens } from './pens';
@@ -9,6 +10,21 @@ const RULE_WIDTH = 0.045;
 const RULE_END_GAP = 0.05;
 /** How far the baseline lies from the middle of the em box. */
 const BASELINE = ASCENT - 0.5;
+
+/** Slanted text drops this far for each step to the right, which for sideways text is an italic's lean. */
+const SLANT = 0.2;
+/** In em. A voicing mark's ink is at the upper left of its own box, so this puts it at its kana's upper right. */
+const VOICING_SHIFT = 0.7;
+
+/** No font composes a kana with a voicing mark that was typed as a character of its own. */
+function withVoicingApart(glyph: Glyph): Glyph | Glyph[] {
+  const { text, form, x, size } = glyph;
+  if (text.length === 1 || form === 'tateChuYoko' || !VOICING_MARKS.includes(text.slice(-1))) return glyph;
+  return [
+    { ...glyph, text: text.slice(0, -1) },
+    { ...glyph, text: text.slice(-1), form: 'upright', x: x + VOICING_SHIFT * size },
+  ];
+}
 
 interface Batch {
   face: Face;
@@ -27,7 +43,8 @@ export class GlyphPainter {
     private readonly isBold: boolean,
   ) {}
 
-  paint(canvas: SkCanvas, glyphs: Glyph[]): void {
+  paint(canvas: SkCanvas, characters: Glyph[]): void {
+    const glyphs = characters.flatMap(withVoicingApart);
     const batches: Batch[] = [];
     for (let i = 0; i < glyphs.length; i++) {
       const glyph = glyphs[i];
@@ -53,13 +70,13 @@ export class GlyphPainter {
   }
 
   private weightOf(glyph: Glyph): number {
-    return Number(glyph.bold) + Number(this.isBold);
+    return glyph.weight + Number(this.isBold);
   }
 
   private addToBatch(batches: Batch[], glyph: Glyph): boolean {
     const { text, form, x, y, length, size } = glyph;
     const isSideways = form === 'sideways';
-    if ((form !== 'upright' && !isSideways) || firstCodePoint(text) !== text) return false;
+    if ((form !== 'upright' && !isSideways) || glyph.isSlanted || firstCodePoint(text) !== text) return false;
     const face = this.typefaces.faceOf(text, false);
     if (!face) return false;
     const { id, width } = face.glyph(text);
@@ -95,6 +112,7 @@ export class GlyphPainter {
     const scale = size / REFERENCE_SIZE;
     canvas.save();
     canvas.translate(x, y + length / 2);
+    if (glyph.isSlanted) canvas.concat([1, 0, 0, SLANT, 1, 0, 0, 0, 1]);
     if (form === 'sideways') canvas.rotate(90, 0, 0);
     canvas.scale(Math.min(scale, length / Math.max(1, width)), scale);
     canvas.translate(-width / 2, BASELINE * REFERENCE_SIZE);

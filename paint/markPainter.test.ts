@@ -3,6 +3,7 @@ import { LINE_KIND_LIST, LINE_KINDS } from '../engine/notation/lineKinds';
 import { startHeadless } from '../scripts/pages/headless';
 import { DARK, difference, LIGHT, paintedPage, totalInk, withOnly } from '../test/paintedPage';
 import { typeset } from '../test/typeset';
+import { PageBackground } from './pageBackground';
 
 const INKED_AT_CENTRE = ['sesame', 'circle', 'blackTriangle', 'bullseye', 'cross'];
 const NO_MARGINS = { top: 0, bottom: 0, left: 0, right: 0 };
@@ -50,12 +51,15 @@ describe.each(
   test.each([
     ['', 1],
     ['左に', -1],
-  ])('each is whole and centred beside its cell (%s)', async (side, direction) => {
-    for (const { glyph, bounds } of await paintAll(side)) {
+  ])('each is whole, centred on its cell and close against it (%s)', async (side, direction) => {
+    for (const { kind, glyph, bounds } of await paintAll(side)) {
       const { left, top, right, bottom } = bounds();
       const tolerance = bodySize / 30 + 0.2;
       expect(Math.abs((top + bottom) / 2 - glyph.y - bodySize / 2)).toBeLessThan(tolerance);
-      expect(Math.abs((left + right) / 2 - glyph.x - direction * 0.75 * bodySize)).toBeLessThan(tolerance);
+      expect(Math.abs(right - left - (DOT_KINDS[kind].width / 200) * bodySize)).toBeLessThan(tolerance + 0.2);
+      const fromCell = direction * ((direction > 0 ? left : right) - glyph.x) - bodySize / 2;
+      expect(fromCell).toBeGreaterThan(0);
+      expect(fromCell).toBeLessThan(bodySize / 12);
     }
   });
 
@@ -81,7 +85,13 @@ test('a hollow dot shows the background image through it', async () => {
   const surface = headless.skia.Surface.Make(2, 2);
   surface.getCanvas().clear(headless.skia.Color('#20c060'));
   const { pages, area, dots } = await typeset('［＃白丸傍点］国', { chars: 1, lines: 1 });
-  const { colorAt } = await paintedPage(headless, pages[0], area, {}, surface.makeImageSnapshot());
+  const { colorAt } = await paintedPage(
+    headless,
+    pages[0],
+    area,
+    {},
+    new PageBackground(headless.skia, surface.makeImageSnapshot()),
+  );
   expect(colorAt(dots[0].x, dots[0].y)).toEqual([0x20, 0xc0, 0x60]);
 });
 

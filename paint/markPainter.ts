@@ -1,11 +1,10 @@
 import type { SkCanvas, SkPath } from '@shopify/react-native-skia';
-import type { PageDot, PageSideLine } from '../engine/layout/page';
-import { DOT_KINDS, type DotKind } from '../engine/notation/dotKinds';
+import type { PageBox, PageDot, PageRule, PageSideLine } from '../engine/layout/page';
+import { DOT_BOX_SIDE, DOT_KINDS, type DotKind } from '../engine/notation/dotKinds';
 import type { LineKind } from '../engine/notation/lineKinds';
 import type { Pens } from './pens';
 import { EVEN_ODD, type SkiaApi } from './skia';
 
-const DOT_SHAPE_SIDE = 100;
 /** In em. */
 const LINE_WIDTH = 1 / 16;
 const THIN_LINE_WIDTH = 1 / 22;
@@ -18,7 +17,7 @@ function repeats(top: number, bottom: number, period: number): { starts: number[
   return { starts: Array.from({ length: count }, (_, i) => top + i * step), step };
 }
 
-/** Draws emphasis dots and side lines as vector shapes, the same in every font. */
+/** Draws emphasis dots, side lines, rules and boxes as vector shapes, the same in every font. */
 export class MarkPainter {
   private readonly dotPaths = new Map<DotKind, SkPath>();
 
@@ -30,7 +29,7 @@ export class MarkPainter {
   paintDot(canvas: SkCanvas, { kind, x, y, size }: PageDot): void {
     canvas.save();
     canvas.translate(x, y);
-    canvas.scale(size / DOT_SHAPE_SIDE, size / DOT_SHAPE_SIDE);
+    canvas.scale(size / DOT_BOX_SIDE, size / DOT_BOX_SIDE);
     canvas.drawPath(this.dotPath(kind), this.pens.fill);
     canvas.restore();
   }
@@ -62,6 +61,19 @@ export class MarkPainter {
       },
     };
     painters[line.kind]();
+  }
+
+  paintRule(canvas: SkCanvas, { x, top, bottom, thickness }: PageRule): void {
+    canvas.drawRect({ x: x - thickness / 2, y: top, width: thickness, height: bottom - top }, this.pens.fill);
+  }
+
+  paintBox(canvas: SkCanvas, { left, top, right, bottom, isDrawn, thickness }: PageBox): void {
+    const down = { y: top, width: thickness, height: bottom - top };
+    const across = { x: left, width: right - left, height: thickness };
+    if (isDrawn.left) canvas.drawRect({ ...down, x: left }, this.pens.fill);
+    if (isDrawn.right) canvas.drawRect({ ...down, x: right - thickness }, this.pens.fill);
+    if (isDrawn.top) canvas.drawRect({ ...across, y: top }, this.pens.fill);
+    if (isDrawn.bottom) canvas.drawRect({ ...across, y: bottom - thickness }, this.pens.fill);
   }
 
   private dotPath(kind: DotKind): SkPath {

@@ -1,4 +1,4 @@
-import type { SkCanvas, SkImage, SkPaint } from '@shopify/react-native-skia';
+import type { SkCanvas, SkPaint } from '@shopify/react-native-skia';
 import type { Region } from '../engine/layout/geometry';
 import type { Glyph, Page, PagePicture, PageRuby } from '../engine/layout/page';
 import { PICTURE_PLACEHOLDER } from '../engine/notation/sectionWriter';
@@ -6,6 +6,7 @@ import { isDarkColor } from './contrast';
 import { GlyphPainter } from './glyphPainter';
 import { paintImage } from './images';
 import { MarkPainter } from './markPainter';
+import type { PageBackground } from './pageBackground';
 import { Pens } from './pens';
 import type { PictureCache } from './pictureCache';
 import type { SkiaApi } from './skia';
@@ -23,8 +24,13 @@ export interface Ink {
 export const PICTURE_GROUND = '#E9E6DF';
 const PLACEHOLDER_SIZE = 18;
 
-const glyphsOf = (page: Page): Glyph[] =>
-  page.lines.flatMap((line) => [...line.glyphs, ...line.rubies.flatMap((ruby) => ruby.glyphs)]);
+/** All of a page's text but its readings, which may be hidden. */
+const textGlyphsOf = (page: Page): Glyph[] =>
+  page.lines
+    .flatMap((line) => [line, ...line.kanbun, ...line.asides])
+    .flatMap(({ glyphs }): Glyph[] => glyphs);
+
+const readingsOf = (page: Page): PageRuby[] => page.lines.flatMap((line) => line.rubies);
 
 /** Turns a laid-out page into Skia calls. */
 export class PagePainter {
@@ -37,7 +43,7 @@ export class PagePainter {
     private readonly typefaces: Typefaces,
     private readonly pictures: PictureCache,
     private readonly ink: Ink,
-    private readonly background: SkImage | null = null,
+    private readonly background: PageBackground | null = null,
   ) {
     const pens = new Pens(skia, ink.textColor);
     this.glyphs = new GlyphPainter(typefaces, pens, ink.bold);
@@ -47,33 +53,22 @@ export class PagePainter {
 
   /** Loads what a page needs, which until then is left out of it. Null once all is here. */
   prepare(page: Page): Promise<void> | null {
-    return this.prepareFonts(glyphsOf(page)) ?? this.pictures.prepare(page.pictures.map(({ file }) => file));
+    const glyphs = textGlyphsOf(page).concat(readingsOf(page).flatMap((ruby) => ruby.glyphs));
+    return this.prepareFonts(glyphs) ?? this.pictures.prepare(page.pictures.map(({ file }) => file));
   }
 
   paint(canvas: SkCanvas, page: Page, width: number, height: number): void {
     canvas.drawColor(this.skia.Color(this.ink.bgColor));
-    if (this.background) {
-      const scale = Math.max(width / this.background.width(), height / this.background.height());
-      const cover = { width: this.background.width() * scale, height: this.background.height() * scale };
-      paintImage(this.skia, canvas, this.background, {
-        x: (width - cover.width) / 2,
-        y: (height - cover.height) / 2,
-        ...cover,
-      });
-    }
+    this.background?.paint(canvas, width, height, this.ink);
     for (const picture of page.pictures) this.paintPicture(canvas, picture);
-    this.paintGlyphs(
-      canvas,
-      page.lines.flatMap((line) => line.glyphs),
-    );
-    if (this.ink.showRuby !== false)
-      this.paintReadings(
-        canvas,
-        page.lines.flatMap((line) => line.rubies),
-      );
+    this.paintGlyphs(canvas, textGlyphsOf(page));
+    if (this.ink.showRuby !== false) this.paintReadings(canvas, readingsOf(page));
     for (const line of page.lines) {
       for (const sideLine of line.sideLines) this.marks.paintSideLine(canvas, sideLine);
       for (const dot of line.dots) this.marks.paintDot(canvas, dot);
+      for (const box of line.boxes) this.marks.paintBox(canvas, box);
+      for (const strike of line.strikes) this.marks.paintRule(canvas, strike);
+      if (line.divider) this.marks.paintRule(canvas, line.divider);
     }
   }
 
@@ -112,6 +107,8 @@ export class PagePainter {
     );
     const length = Math.min(natural * size, Math.max(height, size));
     const place = { x: x + width / 2, y: y + (height - length) / 2, length };
-    this.glyphs.paint(canvas, [{ text: PICTURE_PLACEHOLDER, form: 'sideways', ...place, size, bold: false }]);
+    this.glyphs.paint(canvas, [
+      { text: PICTURE_PLACEHOLDER, form: 'sideways', ...place, size, weight: 0, isSlanted: false },
+    ]);
   }
 }

@@ -48,7 +48,17 @@ export async function paintedPage({ skia, typefaces }, page, area, changes = {},
 
 /** The page with only some kinds of thing left on its lines. */
 export function withOnly(page, ...kept) {
-  const none = { glyphs: [], rubies: [], dots: [], sideLines: [] };
+  const none = {
+    glyphs: [],
+    kanbun: [],
+    rubies: [],
+    asides: [],
+    dots: [],
+    sideLines: [],
+    boxes: [],
+    strikes: [],
+    divider: null,
+  };
   const lines = page.lines.map((line) => ({
     ...line,
     ...none,

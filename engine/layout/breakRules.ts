@@ -5,6 +5,7 @@ import {
   HALF_CLOSER,
   HALF_OPENER,
   HYPHEN,
+  IRREGULAR,
   isSpace,
   JOINED,
   LEADER,
@@ -18,6 +19,7 @@ import {
   WORD,
 } from '../notation/charClasses';
 import type { Section } from '../notation/section';
+import { glyphStyleOf } from './textStyles';
 
 const setOf = (...kinds: number[]): number => kinds.reduce((set, kind) => set | (1 << kind), 0);
 const has = (set: number, kind: number): boolean => (set & (1 << kind)) !== 0;
@@ -34,10 +36,10 @@ const NUMBER_SEPARATOR = /[．，・]/;
 const isWideDigit = (code: number): boolean => code >= 0xff10 && code <= 0xff19;
 
 /** The class of the cell that ends just before `unit`. */
-function classBefore(classes: Uint8Array, unit: number): number {
-  let i = unit - 1;
-  while (i > 0 && (classes[i] & CLASS_BITS) === JOINED) i--;
-  return i < 0 ? PARAGRAPH_END : classes[i] & CLASS_BITS;
+function classBefore(section: Section, unit: number): number {
+  let kind = JOINED;
+  for (let i = unit - 1; kind === JOINED; i--) kind = section.kindAt(i);
+  return kind;
 }
 
 const isRun = (before: number, after: number): boolean =>
@@ -45,27 +47,36 @@ const isRun = (before: number, after: number): boolean =>
 const isInWord = (before: number, after: number): boolean =>
   has(WORD_ENDS, before) && has(WORD_STARTS, after);
 
+const isScript = (section: Section, unit: number): boolean =>
+  (section.traitsAt(unit) & IRREGULAR) !== 0 && glyphStyleOf(section.stylesAt(unit)).shift !== undefined;
+
+/** A superscript, a subscript or a note's number stays with what it follows (JLReq 3.1.10). */
+const startsScript = (section: Section, unit: number): boolean =>
+  isScript(section, unit) && !isScript(section, unit - 1);
+
 /** Whether the characters on each side of `unit`'s start let a line end there. Ruby is not considered. */
-export function allowsBreak({ units, classes }: Section, unit: number): boolean {
-  const after = classes[unit] & CLASS_BITS;
+export function allowsBreak(section: Section, unit: number): boolean {
+  const after = section.kindAt(unit);
   if (after === PARAGRAPH_END) return true;
-  if (has(NEVER_FIRST, after)) return false;
-  const before = classBefore(classes, unit);
+  if (has(NEVER_FIRST, after) || startsScript(section, unit)) return false;
+  const before = classBefore(section, unit);
   if (has(NEVER_LAST, before) || isInWord(before, after)) return false;
   if (isSpace(after)) return isSpace(before);
+  const code = section.codeAt(unit);
   // JLReq 3.1.10. A long rule may break where it leaves a pair on each side.
-  if (isRun(before, after)) return units[unit - 2] === units[unit] && units[unit + 1] === units[unit];
+  if (isRun(before, after)) return section.codeAt(unit - 2) === code && section.codeAt(unit + 1) === code;
   if (after !== WIDE_ALPHANUMERIC) return true;
   if (before === WIDE_ALPHANUMERIC) return false;
-  const isDecimal = isWideDigit(units[unit]) && isWideDigit(units[unit - 2]);
-  return !(isDecimal && NUMBER_SEPARATOR.test(String.fromCharCode(units[unit - 1])));
+  const isDecimal = isWideDigit(code) && isWideDigit(section.codeAt(unit - 2));
+  return !(isDecimal && NUMBER_SEPARATOR.test(section.text(unit - 1, unit)));
 }
 
 /** Whether a line may be stretched just before `unit` (JLReq 3.8.4). */
-export function allowsStretch({ units, classes }: Section, unit: number): boolean {
-  const after = classes[unit] & CLASS_BITS;
-  if (has(HUGS_WHAT_PRECEDES, after) || isSpace(after) || units[unit] === REPEAT_MARK_TAIL) return false;
-  const before = classBefore(classes, unit);
-  if (has(NEVER_LAST, before) || isRun(before, after)) return false;
+export function allowsStretch(section: Section, unit: number): boolean {
+  const after = section.kindAt(unit);
+  if (has(HUGS_WHAT_PRECEDES, after) || isSpace(after) || startsScript(section, unit)) return false;
+  const before = classBefore(section, unit);
+  if (has(NEVER_LAST, before) || isRun(before, after) || section.codeAt(unit) === REPEAT_MARK_TAIL)
+    return false;
   return !isInWord(before === HYPHEN ? WORD : before, after);
 }

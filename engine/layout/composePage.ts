@@ -1,15 +1,18 @@
-import { offsetOfUnit } from '../notation/anchors';
-import { INLINE_PICTURE, isSideways, PICTURE } from '../notation/charClasses';
-import { textOf, type PictureRef } from '../notation/section';
+import { INLINE_PICTURE, PARAGRAPH_END, PICTURE } from '../notation/charClasses';
+import type { PictureRef } from '../notation/section';
 import type { PictureFile, PictureSize } from '../source/textPart';
-import type { PageGeometry } from './geometry';
-import { closeGaps, glyphForm } from './glyphForm';
-import { cellTop, justify, type Cell } from './justify';
+import { middleOf, shiftOf } from './cells';
+import { fitPicture as fitWithCaption } from './fitPicture';
+import type { PageGeometry, Region } from './geometry';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
-import type { Page, PageLine, PagePicture, TextGlyph, TextRange } from './page';
+import { SIDES, type Page, type PageLine, type TextRange } from './page';
+import { placeGlyphs, placeKanbun } from './placeGlyphs';
 import { placeDots, placeSideLines } from './placeMarks';
 import { placeRubies } from './placeRuby';
+import { placeBoxes, placeDivider, placeFrames, placeStrikes } from './placeRules';
+import { runsOf } from './runs';
+import { SetLine } from './setLine';
 import { shareGaps } from './shareGaps';
 
 /** One line, or one picture, and the first of the page's lines that it takes. */
@@ -18,59 +21,6 @@ export interface PageRow {
   start: number;
   next: number;
   column: number;
-}
-
-/** A picture is scaled down to fit the page, never up, and takes whole lines. */
-export function fitPicture(
-  picture: PictureSize,
-  { textBox, linePitch }: PageGeometry,
-): PictureSize & { lines: number } {
-  const scale = Math.min(1, textBox.width / picture.width, textBox.height / picture.height);
-  const width = picture.width * scale;
-  return { width, height: picture.height * scale, lines: Math.max(1, Math.ceil(width / linePitch - 1e-6)) };
-}
-
-function glyphsOf(
-  { section, metrics }: LineBreaker,
-  cells: Cell[],
-  x: number,
-  rangeOf: (from: number, to: number) => TextRange,
-): TextGlyph[] {
-  const { bodySize, cellPitch, textBox } = metrics.geometry;
-  const dp = cellPitch / CELL;
-  const glyphs = cells.map((cell): TextGlyph => {
-    const text = textOf(section.units, cell.unit, cell.end);
-    const isProportional = isSideways(cell.kind) && cell.advance !== CELL;
-    return {
-      text,
-      form: glyphForm(text, cell.kind),
-      x,
-      y: textBox.y + cellTop(cell) * dp + (isProportional ? 0 : (cellPitch - bodySize) / 2),
-      length: isProportional ? cell.advance * dp : bodySize,
-      size: bodySize,
-      bold: Boolean(section.layers.heading?.[cell.unit]),
-      ...rangeOf(cell.unit, cell.end),
-      box: { x: x - bodySize / 2, y: textBox.y + cell.top * dp, width: bodySize, height: cell.advance * dp },
-    };
-  });
-  return closeGaps(glyphs);
-}
-
-/** How far the rows move left to centre those after ページの左右中央, in lines. */
-function centringShift(
-  rows: PageRow[],
-  columns: number,
-  linesPerPage: number,
-): { from: number; shift: number } {
-  const from = rows.findIndex(({ breaker, start }) => {
-    breaker.enter(start);
-    return breaker.format.centred && breaker.format.at === start;
-  });
-  if (from < 0) return { from, shift: 0 };
-  const { column } = rows[from];
-  const shift = (linesPerPage - (columns - column)) / 2 - column;
-  const followsText = rows.slice(0, from).some(({ breaker, start }) => breaker.section.units[start] >= 0x20);
-  return { from, shift: followsText ? Math.max(0, shift) : shift };
 }
 
 export interface PageContent extends TextRange {
@@ -84,68 +34,109 @@ export interface PageContent extends TextRange {
   findPicture(path: string): PictureFile | null;
 }
 
+type PlacedPicture = PictureRef & Region;
+
+/** The rows, with those from a ページの左右中央 on moved to the middle of the page. */
+function centred({ rows, columns, isClosed }: PageContent, { linesPerPage }: PageGeometry): PageRow[] {
+  if (!isClosed) return rows;
+  const from = rows.findIndex(({ breaker, start }) => {
+    const format = breaker.section.formatAt(start);
+    return format.centred && format.start === start;
+  });
+  if (from < 0) return rows;
+  const { column } = rows[from];
+  const toMiddle = (linesPerPage - (columns - column)) / 2 - column;
+  const followsContent = rows
+    .slice(0, from)
+    .some(({ breaker, start }) => breaker.section.kindAt(start) !== PARAGRAPH_END);
+  const shift = followsContent ? Math.max(0, toMiddle) : toMiddle;
+  return rows.map((row, i) => (i < from ? row : { ...row, column: row.column + shift }));
+}
+
+const around = (x: number, y: number, { width, height }: PictureSize): Region => ({
+  x: x - width / 2,
+  y: y - height / 2,
+  width,
+  height,
+});
+
+/** A picture with the page to itself stands in the middle. One with a caption starts level with it, at the top. */
+function placePicture({ breaker, start, column }: PageRow, isAlone: boolean): PlacedPicture {
+  const { textBox, linePitch, linesPerPage } = breaker.metrics.geometry;
+  const fitted = fitWithCaption(breaker, start);
+  const middle = isAlone ? linesPerPage / 2 : column + fitted.lines / 2;
+  const y = textBox.y + (fitted.captionLines > 0 ? fitted.height : textBox.height) / 2;
+  const { path } = breaker.section.pictureAt(start);
+  return { path, ...around(textBox.x + textBox.width - middle * linePitch, y, fitted) };
+}
+
+function placeInlinePictures(line: SetLine): PlacedPicture[] {
+  const { bodySize } = line.geometry;
+  return line.cells
+    .filter(({ kind }) => kind === INLINE_PICTURE)
+    .map((cell) => {
+      const { path, width, height } = line.section.pictureAt(cell.unit);
+      const scale = Math.min(1, (bodySize * cell.scale) / Math.max(width, height));
+      const size = { width: width * scale, height: height * scale };
+      return { path, ...around(line.x + shiftOf(cell) * bodySize, line.yOf(middleOf(cell)), size) };
+    });
+}
+
+function warichuTexts({ cells, section }: SetLine): string[][] {
+  return runsOf(cells, ({ row, unit }) => row && section.warichuAt(unit)).map(({ items }) =>
+    SIDES.map((side) =>
+      items.map(({ row, unit, end }) => (row === side ? section.text(unit, end) : '')).join(''),
+    ),
+  );
+}
+
+function pageLine(line: SetLine): PageLine {
+  const limit = line.limit / CELL;
+  return {
+    start: line.top / CELL,
+    end: line.bottom / CELL,
+    limit: line.cells.length > 0 && limit < line.geometry.charsPerLine ? limit : null,
+    continues: line.continues,
+    x: line.x,
+    pitch: line.geometry.linePitch,
+    glyphs: placeGlyphs(line),
+    kanbun: placeKanbun(line),
+    warichu: warichuTexts(line),
+    ...placeRubies(line),
+    dots: placeDots(line),
+    sideLines: placeSideLines(line),
+    boxes: placeBoxes(line),
+    strikes: placeStrikes(line),
+    divider: placeDivider(line),
+  };
+}
+
 /** Positions every glyph, mark and picture of one page. */
 export function composePage(content: PageContent, geometry: PageGeometry): Page {
-  const { rows, columns, isClosed, partStart, start, end } = content;
-  const { firstLineX, linePitch, bodySize, textBox, linesPerPage } = geometry;
-  const centring = isClosed ? centringShift(rows, columns, linesPerPage) : { from: -1, shift: 0 };
-  const lines: PageLine[] = [];
-  const pictures: PagePicture[] = [];
-  const addPicture = (
-    { path }: PictureRef,
-    centreX: number,
-    centreY: number,
-    { width, height }: PictureSize,
-  ): void => {
-    const file = content.findPicture(path);
-    if (file) pictures.push({ file, x: centreX - width / 2, y: centreY - height / 2, width, height });
-  };
-
-  rows.forEach(({ breaker, start, next, column: natural }, i) => {
-    const column = natural + (i >= centring.from ? centring.shift : 0);
-    const { section } = breaker;
-    if (section.classes[start] === PICTURE) {
-      const picture = section.pictures.get(start)!;
-      const fitted = fitPicture(picture, geometry);
-      // A picture with the page to itself stands in the middle.
-      const middle = rows.length === 1 ? linesPerPage / 2 : column + fitted.lines / 2;
-      return addPicture(
-        picture,
-        textBox.x + textBox.width - middle * linePitch,
-        textBox.y + textBox.height / 2,
-        fitted,
-      );
+  const rows = centred(content, geometry);
+  const setLines: SetLine[] = [];
+  const placed: PlacedPicture[] = [];
+  for (const row of rows) {
+    const { breaker, start, next, column } = row;
+    if (breaker.section.kindAt(start) === PICTURE) placed.push(placePicture(row, rows.length === 1));
+    else {
+      const x = geometry.firstLineX - column * geometry.linePitch;
+      const line = new SetLine(breaker, start, next, x, content.partStart);
+      setLines.push(line);
+      placed.push(...placeInlinePictures(line));
     }
-    const x = firstLineX - column * linePitch;
-    const cells = justify(breaker, start, next);
-    const rangeOf = (from: number, to: number): TextRange => ({
-      start: partStart + offsetOfUnit(section.anchors, from),
-      end: partStart + offsetOfUnit(section.anchors, to - 1) + 1,
-    });
-    const glyphs = glyphsOf(breaker, cells, x, rangeOf);
-    cells.forEach(({ kind, unit }, index) => {
-      if (kind !== INLINE_PICTURE) return;
-      const picture = section.pictures.get(unit)!;
-      const scale = Math.min(1, bodySize / Math.max(picture.width, picture.height));
-      addPicture(picture, x, glyphs[index].y + bodySize / 2, {
-        width: picture.width * scale,
-        height: picture.height * scale,
-      });
-    });
-    const [first, last] = [cells[0], cells[cells.length - 1]] as (Cell | undefined)[];
-    lines.push({
-      start: first ? (first.top - first.padBefore) / CELL : 0,
-      end: last ? (last.top + last.advance + last.padAfter) / CELL : 0,
-      // Raised text that did not fit after the rest is a line of its own, not a wrapped one.
-      continues: breaker.continues && start !== breaker.format.raiseFrom,
-      x,
-      pitch: linePitch,
-      glyphs: glyphs.filter(({ text }) => text !== ''),
-      rubies: placeRubies(breaker, cells, x, rangeOf),
-      dots: placeDots(breaker, cells, x),
-      sideLines: placeSideLines(breaker, cells, x),
-    });
+  }
+  const lines = setLines.map(pageLine);
+  for (const { line, frame } of placeFrames(setLines)) lines[setLines.indexOf(line)].boxes.push(frame);
+  shareGaps(setLines, placed, geometry);
+  const pictures = placed.flatMap(({ path, ...region }) => {
+    const file = content.findPicture(path);
+    return file ? { file, ...region } : [];
   });
-  shareGaps(lines, pictures, geometry);
-  return { offset: start, start, end, lines, pictures };
+  return { offset: content.start, start: content.start, end: content.end, lines, pictures };
+}
+
+export function fitPicture(picture: PictureSize, { textBox, linePitch }: PageGeometry): { lines: number } {
+  const scale = Math.min(1, textBox.width / picture.width, textBox.height / picture.height);
+  return { lines: Math.max(1, Math.ceil((picture.width * scale) / linePitch - 1e-6)) };
 }

@@ -28,6 +28,8 @@ export interface PageGeometry {
   firstLineX: number;
   /** Where the lines stand, and how large a picture may be. */
   textBox: Region;
+  /** The page with its margins, which nothing may leave. */
+  area: Region;
 }
 
 export const DOT_BOX_EM = 0.5;
@@ -75,6 +77,7 @@ export function pageGeometry(area: Region, style: PageStyle): PageGeometry {
     linePitch,
     firstLineX,
     textBox: { x, y, width, height },
+    area,
   };
 }
 

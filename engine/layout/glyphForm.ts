@@ -9,12 +9,19 @@ import {
 import type { Glyph, GlyphForm } from './page';
 
 /** The rest of Vertical_Orientation's Tu and Tr, whose glyphs change in vertical text. */
-const OTHER_VERTICAL = /[〜～〰゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
+const OTHER_VERTICAL = /[〜～゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
+
+/** Western quotation marks, which the parser classes as Japanese brackets where they stand round Japanese. */
+const VERTICAL_QUOTES: Record<string, string> = { '“': '〝', '”': '〟' };
+
+export const drawnText = (text: string, kind: number): string =>
+  isPunctuation(kind) ? (VERTICAL_QUOTES[text] ?? text) : text;
 
 export function glyphForm(text: string, kind: number): GlyphForm {
   if (kind === TATE_CHU_YOKO) return 'tateChuYoko';
   if (kind === DASH) return text === '―' || text === '—' ? 'rule' : 'sideways';
-  if (isSideways(kind)) return 'sideways';
+  // Few fonts have a vertical glyph for the wavy dash.
+  if (isSideways(kind) || text === '〰') return 'sideways';
   const changes =
     isPunctuation(kind) || kind === TRAILING_KANA || kind === LEADER || OTHER_VERTICAL.test(text);
   return changes ? 'vertical' : 'upright';
@@ -24,6 +31,7 @@ export function glyphForm(text: string, kind: number): GlyphForm {
 export function closeGaps<G extends Glyph>(glyphs: G[]): G[] {
   for (let i = 1; i < glyphs.length; i++) {
     const [above, below] = [glyphs[i - 1], glyphs[i]];
+    if (above.x !== below.x) continue;
     const gap = below.y - above.y - above.length;
     if (above.form === 'rule' && below.form === 'rule') above.length += gap;
     else if (below.text === '〵' && (above.text === '〳' || above.text === '〴')) {

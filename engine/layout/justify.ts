@@ -1,76 +1,42 @@
-import {
-  CLASS_BITS,
-  isSideways,
-  isSpace,
-  JOINED,
-  OPENER,
-  PARAGRAPH_END,
-  RUBY_START,
-  STOP,
-} from '../notation/charClasses';
+import { isControl, isSideways, isSpace, STOP } from '../notation/charClasses';
 import { allowsStretch } from './breakRules';
-import type { LineBreaker } from './lineBreaker';
+import { endOf, lengthOf, naturalCells, shrink, type Cell } from './cells';
+import type { LineRuler } from './lineRuler';
 import { CELL } from './metrics';
+import { SIDES } from './page';
+import { runsOf } from './runs';
 
 /** A line that would need more than this between its characters is left short. */
 const MOST_STRETCH = CELL;
 
-/** One cell of a line. Lengths are in ticks. */
-export interface Cell {
-  /** Its first unit, and the one after its last. */
-  unit: number;
-  end: number;
-  kind: number;
-  advance: number;
-  /** Its share of a long reading's spread. */
-  padBefore: number;
-  padAfter: number;
-  /** Where its advance begins, from the top of the page's lines. */
-  top: number;
-}
+const totalLength = (cells: Cell[]): number => cells.reduce((sum, cell) => sum + lengthOf(cell), 0);
 
-const lengthOf = (cells: Cell[]): number =>
-  cells.reduce((sum, cell) => sum + cell.padBefore + cell.advance + cell.padAfter, 0);
-
-function naturalCells(line: LineBreaker, end: number): Cell[] {
-  const cells: Cell[] = [];
-  for (let unit = line.start; unit < end; unit++) {
-    const kind = line.section.classes[unit] & CLASS_BITS;
-    if (kind === JOINED && cells.length > 0) cells[cells.length - 1].end++;
-    else {
-      const advance = line.advance(unit) - line.flushTrim(unit);
-      cells.push({ unit, end: unit + 1, kind, advance, padBefore: 0, padAfter: 0, top: 0 });
+/** Spreads each base 1:2:1 under long ruby. A word keeps its letters together. */
+function spreadBases(line: LineRuler, cells: Cell[], end: number): void {
+  for (const side of SIDES) {
+    for (const { value: ruby, items, first, last } of runsOf(cells, ({ unit }) => line.rubyOn(side, unit))) {
+      if (ruby.start < line.start) continue;
+      const spread = line.spreadInLine(side, ruby, ruby.end >= end);
+      const isWord = items.some(({ kind }) => isSideways(kind));
+      const pad = spread / (isWord ? 2 : 2 * items.length);
+      for (const cell of items) {
+        if (!isWord || cell === first) cell.padBefore += pad;
+        if (!isWord || cell === last) cell.padAfter += pad;
+      }
     }
-  }
-  return cells;
-}
-
-/** Spreads each base 1:2:1 under a long reading. A word keeps its letters together. */
-function spreadBases(line: LineBreaker, cells: Cell[], end: number): void {
-  const { classes, rubies } = line.section;
-  for (const { unit } of cells) {
-    if (!(classes[unit] & RUBY_START)) continue;
-    const ruby = line.rubyAt(unit);
-    const baseEnd = rubies[3 * ruby + 1];
-    const spread = line.spreadInLine(ruby, baseEnd >= end);
-    if (spread === 0) continue;
-    const base = cells.filter((cell) => cell.unit >= unit && cell.unit < baseEnd);
-    if (base.some(({ kind }) => isSideways(kind)))
-      base[0].padBefore = base[base.length - 1].padAfter = spread / 2;
-    else for (const cell of base) cell.padBefore = cell.padAfter = spread / base.length / 2;
   }
 }
 
 /** Shortens a line that runs over, and returns the length of a stop left hanging below it. */
-function fitRoom(line: LineBreaker, cells: Cell[], end: number, isWrapped: boolean): number {
+function fitRoom(line: LineRuler, cells: Cell[], end: number, isWrapped: boolean): number {
   const last = cells[cells.length - 1];
   const spare = line.spareAtEnd(end);
-  if (isSpace(last.kind) && (isWrapped || lengthOf(cells) > line.room)) last.advance -= spare;
-  let excess = lengthOf(cells) - line.room;
+  if (isSpace(last.kind) && (isWrapped || totalLength(cells) > line.room)) last.advance -= spare;
+  let excess = totalLength(cells) - line.room;
   if (excess <= 0) return 0;
 
   const blank = spare > 0 ? line.blankOf(last.unit) : 0;
-  const hanging = last.kind === STOP && excess > blank ? spare : 0;
+  const hanging = last.kind === STOP && excess > blank && spare > blank ? spare : 0;
   const trimmed = hanging > 0 ? 0 : Math.min(blank, excess);
   last.advance -= trimmed;
   excess -= hanging + trimmed;
@@ -78,14 +44,16 @@ function fitRoom(line: LineBreaker, cells: Cell[], end: number, isWrapped: boole
   if (excess > 0 && slack > 0) {
     for (const cell of cells) cell.advance -= line.squeezable(cell.unit, end) * Math.min(1, excess / slack);
   }
+  // A line takes at least one cell, which may be too long for it: a large character, or one with long okurigana.
+  if (excess - slack >= 1) for (const cell of cells) shrink(cell, line.room / (line.room + excess - slack));
   return hanging;
 }
 
 /** Places the cells of the line from `start` to `next`, so that every line but a paragraph's last ends level. */
-export function justify(line: LineBreaker, start: number, next: number): Cell[] {
+export function justify(line: LineRuler, start: number, next: number): Cell[] {
   line.enter(start);
   const { section, format } = line;
-  const endsParagraph = section.classes[next - 1] === PARAGRAPH_END;
+  const endsParagraph = isControl(section.kindAt(next - 1));
   const end = endsParagraph ? next - 1 : next;
   const cells = naturalCells(line, end);
   if (cells.length === 0) return cells;
@@ -93,7 +61,7 @@ export function justify(line: LineBreaker, start: number, next: number): Cell[] 
 
   const isWrapped = !endsParagraph && end !== format.raiseFrom;
   const hanging = fitRoom(line, cells, end, isWrapped);
-  const shortfall = Math.max(0, line.room + hanging - lengthOf(cells));
+  const shortfall = Math.max(0, line.room + hanging - totalLength(cells));
   const stretches = cells.map(
     ({ unit }, i) => (isWrapped || hanging > 0) && i > 0 && allowsStretch(section, unit),
   );
@@ -103,13 +71,9 @@ export function justify(line: LineBreaker, start: number, next: number): Cell[] 
   let top = line.indent + (line.isRaised && stretch === 0 ? shortfall : 0);
   cells.forEach((cell, i) => {
     const startsRaisedTail = i > 0 && cell.unit >= format.raiseFrom && cells[i - 1].unit < format.raiseFrom;
-    if (startsRaisedTail) top += Math.max(0, shortfall - line.raise);
+    if (startsRaisedTail) top += Math.max(0, shortfall - line.bounds.raise);
     cell.top = top + cell.padBefore + (stretches[i] ? stretch : 0);
-    top = cell.top + cell.advance + cell.padAfter;
+    top = endOf(cell);
   });
   return cells;
 }
-
-/** The top of the whole cell that a glyph is centred in. An opening bracket gives up its blank from above. */
-export const cellTop = (cell: Cell): number =>
-  cell.kind === OPENER ? cell.top + cell.advance - CELL : cell.top;

@@ -1,117 +1,32 @@
-import {
-  CLASS_BITS,
-  CLOSER,
-  isSpace,
-  JOINED,
-  OPENER,
-  PARAGRAPH_END,
-  RUBY_REST,
-  RUBY_START,
-  STOP,
-  isControl,
-} from '../notation/charClasses';
-import { FLUSH, type ParagraphFormat } from '../notation/section';
-import { lastAtMost } from '../binarySearch';
+import { IRREGULAR, isSpace, JOINED, PARAGRAPH_END } from '../notation/charClasses';
+import type { Gauge } from '../notation/section';
 import { allowsBreak } from './breakRules';
-import { CELL, VARIES } from './metrics';
-import { Ruler } from './ruler';
+import { LineRuler } from './lineRuler';
+import { CELL } from './metrics';
 
 /** Beyond this a squeezed line looks worse than a stretched one. */
 const MOST_SQUEEZE = 1.5 * CELL;
-const UNFORMATTED: ParagraphFormat = { ...FLUSH, at: 0, raiseFrom: 0, centred: false };
 
 /**
  * Finds where lines end. It needs only the unit at which a line starts, so the page index and the visible
  * page go through the same steps, and any page can be laid out alone.
  */
-export class LineBreaker extends Ruler {
-  /** The line last entered. Lengths are in ticks. */
-  start = 0;
-  continues = false;
-  format = UNFORMATTED;
-  indent = 0;
-  /** The length that the line may take below its indent. */
-  room = 0;
-  /** The space kept under raised text. */
-  raise = 0;
-  /** The least room of any line in the paragraph, which every ruby group must fit. */
-  private longestGroup = 0;
-  private formatEnd = 0;
-  private firstIndent = 0;
-  private wrappedIndent = 0;
+export class LineBreaker extends LineRuler implements Gauge {
+  readonly fixedAdvances = this.metrics.fixedAdvances;
+  fitted = 0;
 
-  get isRaised(): boolean {
-    return this.format.raise !== null && this.start >= this.format.raiseFrom;
-  }
-
-  enter(start: number): void {
-    if (start < this.format.at || start >= this.formatEnd) this.loadFormat(start);
-    this.start = start;
-    this.continues = start > 0 && !isControl(this.section.classes[start - 1] & CLASS_BITS);
-    this.indent = this.continues ? this.wrappedIndent : this.firstIndent;
-    this.room = this.metrics.geometry.charsPerLine * CELL - this.indent - (this.isRaised ? this.raise : 0);
-  }
-
-  /** Where the line after the one at `start` begins. */
+  /** Where the row after the line, picture or dividing rule at `start` begins. */
   nextLine(start: number): number {
-    if (this.section.kindAt(start) > PARAGRAPH_END) return start + 1;
+    const { section } = this;
+    if (section.kindAt(start) >= PARAGRAPH_END) return start + 1;
     this.enter(start);
     let end = this.findEnd();
     const { raiseFrom } = this.format;
-    const { classes } = this.section;
     if (start < raiseFrom && raiseFrom < end) {
-      const tailFits = classes[end] === PARAGRAPH_END && this.lengthTo(end) <= this.room - this.raise;
-      if (!tailFits) end = raiseFrom;
+      const isWhole = section.kindAt(end) === PARAGRAPH_END;
+      if (!isWhole || this.lengthTo(end) > this.room - this.bounds.raise) end = raiseFrom;
     }
-    return classes[end] === PARAGRAPH_END ? end + 1 : end;
-  }
-
-  /** A unit's advance in this line, with any spreading by a reading that starts on it. */
-  advanceInLine(unit: number): number {
-    const byte = this.section.classes[unit];
-    let advance = this.advance(unit) - this.flushTrim(unit);
-    if (byte & RUBY_START) advance += this.spreadInLine(this.rubyAt(unit), false);
-    return advance;
-  }
-
-  /** A wrapped line starts flush with an opening bracket. */
-  flushTrim(unit: number): number {
-    const isFlush =
-      unit === this.start && this.continues && (this.section.classes[unit] & CLASS_BITS) === OPENER;
-    return isFlush ? this.blankOf(unit) : 0;
-  }
-
-  spreadInLine(ruby: number, endsLine: boolean): number {
-    return this.spread(ruby, this.section.rubies[3 * ruby] === this.start, endsLine, this.longestGroup);
-  }
-
-  /** How much of the line's last character may stand below the line: a blank, a space or a hanging stop. */
-  spareAtEnd(end: number): number {
-    const kind = this.section.classes[end - 1];
-    if (kind === CLOSER) return this.blankOf(end - 1);
-    return end - 1 > this.start && (kind === STOP || isSpace(kind)) ? this.advance(end - 1) : 0;
-  }
-
-  /** The blank that a unit can give up to a line that ends at `end`. */
-  squeezable(unit: number, end: number): number {
-    const byte = this.section.classes[unit];
-    // The blank above a paragraph's opening bracket is its indent, which must match the others on the page.
-    const isAtEdge = unit === end - 1 || (unit === this.start && byte === OPENER);
-    return isAtEdge || byte > CLASS_BITS ? 0 : this.blankOf(unit);
-  }
-
-  private loadFormat(unit: number): void {
-    const { formats } = this.section;
-    const index = lastAtMost(formats.length, (i) => formats[i].at, unit);
-    const format = (this.format = formats[index] ?? UNFORMATTED);
-    this.formatEnd = formats[index + 1]?.at ?? Infinity;
-    const { charsPerLine } = this.metrics.geometry;
-    const capped = (cells: number): number => Math.min(cells, charsPerLine >> 1) * CELL;
-    this.firstIndent = capped(format.first);
-    this.wrappedIndent = capped(format.wrapped);
-    const rest = charsPerLine * CELL - Math.max(this.firstIndent, this.wrappedIndent);
-    this.raise = Math.min(capped(format.raise ?? 0), rest - CELL);
-    this.longestGroup = rest - this.raise;
+    return section.kindAt(end) === PARAGRAPH_END ? end + 1 : end;
   }
 
   private lengthTo(end: number): number {
@@ -120,92 +35,73 @@ export class LineBreaker extends Ruler {
     return length;
   }
 
-  /** What a reading adds when its base ends the line and so has nothing below to overhang. */
-  private lostOverhang(end: number): number {
-    if (this.section.classes[end - 1] <= CLASS_BITS || end === this.start) return 0;
-    const ruby = this.rubyAt(end - 1);
-    if (this.section.rubies[3 * ruby] < this.start) return 0;
-    return this.spreadInLine(ruby, true) - this.spreadInLine(ruby, false);
-  }
-
   /** How far the line would run past its room if it ended at `end`, given the sum of its advances. */
   private excess(end: number, advances: number): number {
     return advances + this.lostOverhang(end) - this.spareAtEnd(end) - this.room;
   }
 
-  private splitsRuby(unit: number): boolean {
-    if (!(this.section.classes[unit] & RUBY_REST)) return false;
-    return this.baseLength(this.rubyAt(unit), this.longestGroup) <= this.longestGroup;
+  /** Ruby stays whole, and so does a warichu whose rows the text names, unless it fits no line. */
+  private splitsGroup(unit: number): boolean {
+    if (this.splitsRuby(unit)) return true;
+    const warichu = this.section.traitsAt(unit) & IRREGULAR ? this.section.warichuAt(unit) : null;
+    if (!warichu?.divide || warichu.start === unit || warichu.start < this.start) return false;
+    return this.rowsOf(warichu, warichu.end).length <= this.bounds.leastRoom;
   }
 
   private canBreak(unit: number): boolean {
-    return allowsBreak(this.section, unit) && !this.splitsRuby(unit);
+    return allowsBreak(this.section, unit) && !this.splitsGroup(unit);
   }
 
   private findEnd(): number {
-    const { classes } = this.section;
-    const { fixedAdvances } = this.metrics;
-    const { room } = this;
-    let length = 0;
-    let unit = this.start;
-    for (; ; unit++) {
-      let advance = fixedAdvances[classes[unit]];
-      if (advance === VARIES) {
-        if (classes[unit] === PARAGRAPH_END) break;
-        advance = this.advanceInLine(unit);
-      }
-      if (length + advance > room) break;
-      length += advance;
-    }
-    if (classes[unit] === PARAGRAPH_END && this.excess(unit, length) <= 0) return unit;
-    return this.settleEnd(unit, length);
+    const overflow = this.section.fit(this.start, this);
+    const endsParagraph = this.section.kindAt(overflow) === PARAGRAPH_END;
+    if (endsParagraph && this.excess(overflow, this.fitted) <= 0) return overflow;
+    return this.settleEnd(overflow, this.fitted);
   }
 
   /** Chooses the end of a line that is full at `overflow`: hang, else squeeze, else push down. */
   private settleEnd(overflow: number, length: number): number {
-    const { start, room } = this;
+    const { start, room, section } = this;
     let earlier = overflow;
     let earlierLength = length;
     while (earlier > start && !(this.canBreak(earlier) && this.excess(earlier, earlierLength) <= 0)) {
       earlierLength -= this.advanceInLine(--earlier);
     }
-    if (earlier === overflow && length === room && !isSpace(this.section.classes[overflow])) return earlier;
+    if (earlier === overflow && length === room && !isSpace(section.kindAt(overflow))) return earlier;
 
     let later = overflow;
     let laterLength = length;
-    if (this.section.classes[later] !== PARAGRAPH_END) {
+    if (section.kindAt(later) !== PARAGRAPH_END) {
       do laterLength += this.advanceInLine(later++);
       while (!this.canBreak(later) && laterLength - earlierLength <= room + MOST_SQUEEZE);
     }
     const shortfall = room - earlierLength;
     const excess = this.canBreak(later) ? this.excess(later, laterLength) : Infinity;
     const worthSqueezing = earlier === overflow && earlier > start ? shortfall : MOST_SQUEEZE;
-    if (excess <= 0 || (excess <= Math.min(worthSqueezing, MOST_SQUEEZE) && excess <= this.slack(later)))
-      return later;
+    if (excess <= Math.min(worthSqueezing, MOST_SQUEEZE) && this.canSqueeze(excess, later)) return later;
 
     // What is too long for any line gives way here, rather than leave this line short.
     const fitsNoLine = laterLength - earlierLength > room + CELL && shortfall > MOST_SQUEEZE;
     return earlier > start && !fitsNoLine ? earlier : this.forcedEnd(overflow, length);
   }
 
-  private slack(end: number): number {
-    let slack = 0;
-    const { classes } = this.section;
-    for (let i = this.start; i < end; i++) if (classes[i] >= OPENER) slack += this.squeezable(i, end);
-    return slack;
+  private canSqueeze(excess: number, end: number): boolean {
+    let left = excess;
+    for (let unit = this.start; unit < end && left > 0; unit++) left -= this.squeezable(unit, end);
+    return left <= 0;
   }
 
-  /** The last cell boundary that fits, whatever stands beside it. A line takes at least one cell. */
+  /** The last cell boundary that fits, outside a group if there is one. A line takes at least one cell. */
   private forcedEnd(overflow: number, length: number): number {
-    const isInCell = (unit: number): boolean => (this.section.classes[unit] & CLASS_BITS) === JOINED;
-    let end = overflow;
-    let advances = length;
-    while (end > this.start && (isInCell(end) || this.splitsRuby(end) || this.excess(end, advances) > 0)) {
-      advances -= this.advanceInLine(--end);
+    const { section, start } = this;
+    let insideGroup = 0;
+    for (let end = overflow, advances = length; end > start; advances -= this.advanceInLine(--end)) {
+      if (section.kindAt(end) === JOINED || this.excess(end, advances) > 0) continue;
+      if (!this.splitsGroup(end)) return end;
+      insideGroup ||= end;
     }
-    if (end > this.start) return end;
-    do end++;
-    while (isInCell(end));
+    let end = insideGroup || start + 1;
+    while (section.kindAt(end) === JOINED) end++;
     return end;
   }
 }

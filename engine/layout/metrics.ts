@@ -1,6 +1,7 @@
 import {
   BLANK_PAGE,
   CLASS_BITS,
+  IRREGULAR,
   isControl,
   isPunctuation,
   isSideways,
@@ -24,6 +25,8 @@ export class Metrics {
   /** The blank half of a bracket, comma or stop. */
   readonly blank: number;
   readonly rubyEm: number;
+  /** What a box adds to the line at each of its ends. */
+  readonly boxPad: number;
   /** By a unit's class and flags. */
   readonly fixedAdvances = new Int32Array(256);
   private readonly sidewaysAdvances = new Map<number, number>();
@@ -35,10 +38,12 @@ export class Metrics {
     this.em = (CELL * geometry.bodySize) / geometry.cellPitch;
     this.blank = Math.round(this.em / 2);
     this.rubyEm = Math.round((CELL * geometry.rubySize) / geometry.cellPitch);
+    this.boxPad = Math.round(this.em / 4);
     for (let byte = 0; byte < 256; byte++) {
       const kind = byte & CLASS_BITS;
       if (kind > BLANK_PAGE) continue;
-      const varies = byte & RUBY_START || isPunctuation(kind) || isSideways(kind) || isControl(kind);
+      const varies =
+        byte & (RUBY_START | IRREGULAR) || isPunctuation(kind) || isSideways(kind) || isControl(kind);
       this.fixedAdvances[byte] = varies ? VARIES : kind === JOINED ? 0 : CELL;
     }
   }
@@ -54,8 +59,8 @@ export class Metrics {
     return advance;
   }
 
-  /** The advance of a character of a reading. */
-  inReading(code: number, kind: number): number {
+  /** The advance of a character of ruby. */
+  inRuby(code: number, kind: number): number {
     if (kind === JOINED) return 0;
     return isSideways(kind)
       ? Math.round(Math.min(1, this.sideways(code) / this.em) * this.rubyEm)

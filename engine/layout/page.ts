@@ -1,5 +1,7 @@
 import type { DotKind } from '../notation/dotKinds';
 import type { LineKind } from '../notation/lineKinds';
+import type { Kanbun, Side } from '../notation/section';
+import type { StyleKind } from '../notation/styleKinds';
 import type { PictureFile } from '../source/textPart';
 import type { Region } from './geometry';
 
@@ -18,7 +20,9 @@ export interface Page extends TextRange {
   pictures: PagePicture[];
 }
 
-export type Side = 'right' | 'left';
+export const SIDES: Side[] = ['right', 'left'];
+/** The direction of x away from a line, on one side of it. */
+export const outward = (side: Side): number => (side === 'right' ? 1 : -1);
 
 /** How a cell is drawn. `vertical` is the font's own vertical glyph, and `rule` a dash drawn as a line. */
 export type GlyphForm = 'upright' | 'vertical' | 'sideways' | 'tateChuYoko' | 'rule';
@@ -32,19 +36,29 @@ export interface Glyph {
   y: number;
   length: number;
   size: number;
-  bold: boolean;
+  /** Steps of boldness, from 0. */
+  weight: number;
+  isSlanted: boolean;
 }
 
 /** A character of the body text, and the source that it came from. */
 export interface TextGlyph extends Glyph, TextRange {
   /** The room that it takes in its line. Unlike em boxes, these never overlap. */
   box: Region;
+  styles: readonly StyleKind[];
 }
 
-/** A reading. Its range is that of its base. */
+/** A reading or a note beside the text. Its range is that of its base. */
 export interface PageRuby extends TextRange {
   base: string;
   reading: string;
+  side: Side;
+  glyphs: Glyph[];
+}
+
+export interface PageKanbun extends Kanbun {
+  /** The character that the marks stand below. */
+  after: string;
   glyphs: Glyph[];
 }
 
@@ -66,23 +80,51 @@ export interface PageSideLine {
   x: number;
   top: number;
   bottom: number;
-  /** The body size, from which its thickness follows. */
+  /** The size from which its thickness and its pattern follow. */
   em: number;
+}
+
+/** A straight line down the page. */
+export interface PageRule {
+  x: number;
+  top: number;
+  bottom: number;
+  thickness: number;
+}
+
+export type Edge = Side | 'top' | 'bottom';
+
+/** A box, by its outer edges. One is not drawn where a line or a page cuts the box. */
+export interface PageBox extends Record<Edge, number> {
+  isDrawn: Record<Edge, boolean>;
+  thickness: number;
 }
 
 export interface PageLine {
   /** Where the text begins and ends down the line, in cells. */
   start: number;
   end: number;
+  /** The cell at which it would end if it were full, where that is above the foot of the page. */
+  limit: number | null;
   continues: boolean;
   /** Its middle, and the step to the next line's. */
   x: number;
   pitch: number;
   /** In reading order. */
   glyphs: TextGlyph[];
+  kanbun: PageKanbun[];
+  /** The text of each warichu's right row and left row. */
+  warichu: string[][];
+  /** The readings. */
   rubies: PageRuby[];
+  /** The other ruby: margin notes, side marks and readings on the left. */
+  asides: PageRuby[];
   dots: PageDot[];
   sideLines: PageSideLine[];
+  /** Those round its characters, and one round whole lines if this is the first of them. */
+  boxes: PageBox[];
+  strikes: PageRule[];
+  divider: PageRule | null;
 }
 
 export interface PagePicture extends Region {

@@ -1,103 +1,104 @@
-import { takesDot } from '../notation/applyMarks';
-import { isSideways, isSpace, OPENER, CLOSER, STOP } from '../notation/charClasses';
-import { DOT_KIND_LIST } from '../notation/dotKinds';
-import { LINE_KIND_LIST, LINE_KINDS } from '../notation/lineKinds';
-import { DOT_ON_PUNCTUATION, textOf } from '../notation/section';
+import { CLOSER, OPENER, STOP } from '../notation/charClasses';
+import { DOT_BOX_SIDE, DOT_KINDS, type DotKind } from '../notation/dotKinds';
+import { LINE_KINDS } from '../notation/lineKinds';
+import type { Side } from '../notation/section';
+import { middleOf, type Cell } from './cells';
 import { DOT_BOX_EM } from './geometry';
-import { cellTop, type Cell } from './justify';
-import type { LineBreaker } from './lineBreaker';
-import { CELL } from './metrics';
-import type { PageDot, PageSideLine, Side } from './page';
+import { outward, SIDES, type PageDot, type PageSideLine } from './page';
+import { runsOf } from './runs';
+import { freeSide, type SetLine, type Span } from './setLine';
 
-export const SIDES: Side[] = ['right', 'left'];
-export const outward = (side: Side): number => (side === 'right' ? 1 : -1);
-
-/** The stretches of cells for which `valueOf` gives the same value, other than 0. */
-function runsOf(cells: Cell[], valueOf: (cell: Cell) => number): { value: number; cells: Cell[] }[] {
-  const runs: { value: number; cells: Cell[] }[] = [];
-  let previous = 0;
-  for (const cell of cells) {
-    const value = valueOf(cell);
-    if (value !== 0 && value !== previous) runs.push({ value, cells: [] });
-    if (value !== 0) runs[runs.length - 1].cells.push(cell);
-    previous = value;
-  }
-  return runs;
-}
+/**
+ * A dot's size, and the space under its ink, as shares of its box. Outside ruby it is nearer to the next line
+ * than to its own, so it is set small and tight, to be seen as a part of the ruby.
+ */
+const DOT_ON_TEXT = { scale: 1, gap: 0.08 };
+const DOT_ON_RUBY = { scale: 0.75, gap: 0.01 };
 
 const bottomOf = (cell: Cell): number => cell.top + cell.advance;
 
-export function placeSideLines(line: LineBreaker, cells: Cell[], x: number): PageSideLine[] {
-  const { section, metrics } = line;
-  const { bodySize, cellPitch, textBox, charsPerLine } = metrics.geometry;
-  const toY = (ticks: number): number => textBox.y + (ticks / CELL) * cellPitch;
-  return SIDES.flatMap((side) => {
-    const layer = section.layers[side === 'right' ? 'rightLine' : 'leftLine'];
-    return runsOf(layer ? cells : [], ({ unit }) => layer![unit]).map((run) => {
-      const [first, last] = [run.cells[0], run.cells[run.cells.length - 1]];
-      const kind = LINE_KIND_LIST[run.value - 1];
-      return {
-        text: textOf(section.units, first.unit, last.end),
-        kind,
-        side,
-        x: x + (outward(side) * bodySize * (1 + LINE_KINDS[kind].band)) / 2,
-        top: toY(first.top),
-        bottom: toY(Math.min(bottomOf(last), charsPerLine * CELL + metrics.blank)),
-        em: bodySize,
-      };
-    });
-  });
+/** The stretch that a line drawn along some cells covers. It leaves out the blank of a hanging stop. */
+export function spanAlong(line: SetLine, first: Cell, last: Cell): Span {
+  const bottom = Math.min(bottomOf(last) + last.kanbunLength, line.limit + line.ruler.metrics.blank);
+  return { top: line.yOf(first.top), bottom: line.yOf(bottom) };
+}
+
+export function placeSideLines(line: SetLine): PageSideLine[] {
+  const { section } = line;
+  const em = line.geometry.bodySize;
+  return SIDES.flatMap((side) =>
+    line
+      .markedRuns(side, (unit) => section.sideLineAt(unit, side))
+      .map(({ value: kind, first, last }) => {
+        const span = spanAlong(line, first, last);
+        const mark = { text: section.text(first.unit, last.end), kind, side, x: line.x, ...span, em };
+        const [drawnSide, depth] = [freeSide(first, side), LINE_KINDS[kind].band * em];
+        const settle = (edge: number, share: number): void => {
+          mark.em *= share;
+          mark.x = edge + (outward(drawnSide) * depth * share) / 2;
+        };
+        line.claims.push({ layer: 'sideLine', side: drawnSide, ...span, depth, settle });
+        return mark;
+      }),
+  );
+}
+
+/** Where a dot goes down the line, in ticks, and the cells that it stands for. */
+interface DotPlace {
+  middle: number;
+  cells: Cell[];
 }
 
 /** The middle of a cell's ink, which for punctuation is in the half that is not blank. */
-function middleOf(cell: Cell, em: number): number {
-  const shift = cell.kind === OPENER ? em / 4 : cell.kind === CLOSER || cell.kind === STOP ? -em / 4 : 0;
-  return cellTop(cell) + CELL / 2 + shift;
+function placeOnCell(cell: Cell, em: number): DotPlace {
+  const toInk = cell.kind === OPENER ? 1 : cell.kind === CLOSER || cell.kind === STOP ? -1 : 0;
+  return { middle: middleOf(cell) + (toInk * em) / 4, cells: [cell] };
 }
 
 /** Sideways text gets one dot an em, each standing for the letters beside it. */
-function dotsAlong(word: Cell[], em: number): { middle: number; cells: Cell[] }[] {
+function placesAlong(word: Cell[], em: number): DotPlace[] {
   const top = word[0].top;
   const length = bottomOf(word[word.length - 1]) - top;
   const count = Math.min(word.length, Math.max(1, Math.round(length / em)));
-  const dots = Array.from({ length: count }, (_, i) => ({
-    middle: top + ((i + 0.5) * length) / count,
-    cells: [] as Cell[],
-  }));
+  const places = Array.from({ length: count }, (_, i): DotPlace => {
+    return { middle: top + ((i + 0.5) * length) / count, cells: [] };
+  });
   for (const cell of word) {
-    const index = Math.floor(((cell.top + cell.advance / 2 - top) / length) * count);
-    dots[Math.min(count - 1, index || 0)].cells.push(cell);
+    const index = Math.floor(((middleOf(cell) - top) / length) * count);
+    places[Math.min(count - 1, index || 0)].cells.push(cell);
   }
-  return dots;
+  return places;
 }
 
-/** Dots at their full size, hard against the text. `shareGaps` then moves them clear of what else is there. */
-export function placeDots(line: LineBreaker, cells: Cell[], x: number): PageDot[] {
-  const { section, metrics } = line;
-  const { bodySize, cellPitch, textBox } = metrics.geometry;
-  const size = bodySize * DOT_BOX_EM;
-  return SIDES.flatMap((side) => {
-    const layer = section.layers[side === 'right' ? 'rightDots' : 'leftDots'];
-    if (!layer) return [];
-    const dotOf = ({ unit }: Cell): number =>
-      layer[unit] & DOT_ON_PUNCTUATION || takesDot(section, unit) ? layer[unit] & ~DOT_ON_PUNCTUATION : 0;
-    const isLetter = (cell: Cell): boolean =>
-      isSideways(cell.kind) && (cell.advance !== CELL || isSpace(cell.kind));
-    return runsOf(cells, dotOf).flatMap((run) =>
-      runsOf(run.cells, (cell) => (isLetter(cell) ? -1 : cell.unit + 1))
-        .flatMap(({ value, cells: group }) =>
-          value < 0
-            ? dotsAlong(group, metrics.em)
-            : [{ middle: middleOf(group[0], metrics.em), cells: group }],
-        )
-        .map(({ middle, cells: marked }) => ({
-          text: marked.map(({ unit, end }) => textOf(section.units, unit, end)).join(''),
-          kind: DOT_KIND_LIST[run.value - 1],
-          side,
-          x: x + (outward(side) * (bodySize + size)) / 2,
-          y: textBox.y + (middle / CELL) * cellPitch,
-          size,
-        })),
-    );
-  });
+/** `first` is the cell, or the first letter of the word, that gives the dot its size and its side. */
+function placeDot(line: SetLine, kind: DotKind, side: Side, first: Cell, place: DotPlace): PageDot {
+  const { scale, gap } = line.ruler.rubyOn(side, first.unit) ? DOT_ON_RUBY : DOT_ON_TEXT;
+  const size = line.geometry.bodySize * DOT_BOX_EM * scale * Math.min(1, first.scale);
+  const text = place.cells.map(({ unit, end }) => line.section.text(unit, end)).join('');
+  const y = line.yOf(place.middle);
+  const dot = { text, kind, side, x: line.x, y, size };
+  // Room is claimed for the ink alone, which brings a small shape as close to its text as a large one.
+  const ink = DOT_KINDS[kind].width / DOT_BOX_SIDE;
+  const drawnSide = freeSide(first, side);
+  const settle = (edge: number, share: number): void => {
+    dot.size *= share;
+    dot.x = edge + outward(drawnSide) * dot.size * (gap + ink / 2);
+  };
+  const span = { top: y - size / 2, bottom: y + size / 2 };
+  line.claims.push({ layer: 'dot', side: drawnSide, ...span, depth: size * (gap + ink), settle });
+  return dot;
+}
+
+export function placeDots(line: SetLine): PageDot[] {
+  const isNewWord = (before: Cell, after: Cell): boolean => !before.isProportional || !after.isProportional;
+  return SIDES.flatMap((side) =>
+    line
+      .markedRuns(side, (unit) => line.section.dotAt(unit, side))
+      .flatMap(({ value, items }) => runsOf(items, () => value, isNewWord))
+      .flatMap(({ value: kind, items, first }) => {
+        const em = line.ruler.metrics.em * first.scale;
+        const places = first.isProportional ? placesAlong(items, em) : [placeOnCell(first, em)];
+        return places.map((place) => placeDot(line, kind, side, first, place));
+      }),
+  );
 }

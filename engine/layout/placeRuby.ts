@@ -1,103 +1,116 @@
-import { CLASS_OF, IN_RUBY, isSideways, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
-import { textOf } from '../notation/section';
+import { CLASS_OF, isSideways, JOINED } from '../notation/charClasses';
+import type { Ruby, Side } from '../notation/section';
+import { endOf, startOf, type Cell } from './cells';
 import { closeGaps, glyphForm } from './glyphForm';
-import type { Cell } from './justify';
-import type { LineBreaker } from './lineBreaker';
-import { CELL } from './metrics';
-import type { PageRuby, TextRange } from './page';
+import { lettersOf } from './letters';
+import { outward, SIDES, type Glyph, type PageRuby } from './page';
+import type { Run } from './runs';
+import { freeSide, type SetLine } from './setLine';
 
 /** In ruby em: what parts a long reading from the next one, so that the eye sees two. */
 const PARTING = 0.12;
 
-interface ReadingCell {
-  text: string;
-  kind: number;
-  advance: number;
-}
+type Base = Run<Cell, Ruby>;
 
-function readingCells(line: LineBreaker, reading: string): ReadingCell[] {
-  const cells: ReadingCell[] = [];
-  for (let i = 0; i < reading.length; i++) {
-    const code = reading.charCodeAt(i);
-    const kind = CLASS_OF[code];
-    if (kind === JOINED && cells.length > 0) cells[cells.length - 1].text += reading[i];
-    else cells.push({ text: reading[i], kind, advance: line.metrics.inReading(code, kind) });
-  }
-  return cells;
-}
-
-/** A base too long for one line shares its reading out in proportion. */
-function readingOver(line: LineBreaker, ruby: number, from: number, to: number): string {
-  const { rubies, readings } = line.section;
-  const [start, end] = [rubies[3 * ruby], rubies[3 * ruby + 1]];
-  const [readingStart, readingEnd] = [rubies[3 * ruby - 1] ?? 0, rubies[3 * ruby + 2]];
+/** A base too long for one line shares its ruby out in proportion. */
+function textOver({ start, end, text }: Ruby, from: number, to: number): string {
   const cut = (unit: number): number => {
-    let at = readingStart + Math.round(((unit - start) / (end - start)) * (readingEnd - readingStart));
-    while (at > readingStart && at < readingEnd && CLASS_OF[readings.charCodeAt(at)] === JOINED) at++;
+    let at = Math.round(((unit - start) / (end - start)) * text.length);
+    while (at > 0 && at < text.length && CLASS_OF[text.charCodeAt(at)] === JOINED) at++;
     return at;
   };
-  return readings.slice(cut(from), cut(to));
+  return text.slice(cut(from), cut(to));
 }
 
-function placeOne(
-  line: LineBreaker,
-  cells: Cell[],
-  first: number,
-  last: number,
-  x: number,
-): Omit<PageRuby, keyof TextRange> {
-  const { section, metrics } = line;
-  const { rubySize, bodySize, cellPitch, textBox } = metrics.geometry;
-  const [from, to] = [cells[first].unit, cells[last].end];
-  const reading = readingOver(line, line.rubyAt(from), from, to);
-  const letters = readingCells(line, reading);
-  const natural = letters.reduce((sum, { advance }) => sum + advance, 0);
-
-  let top = cells[first].top - cells[first].padBefore;
-  let room = cells[last].top + cells[last].advance + cells[last].padAfter - top;
-  let parting = 0;
-  if (natural > room || cells[first].padBefore > 0) {
-    const before = first > 0 ? line.overhang(from - 1, -1) : 0;
-    const after = last < cells.length - 1 ? line.overhang(to, 1) : 0;
-    const reach = Math.max(0, Math.min(natural - room, before + after));
-    top -= Math.min(before, Math.max(reach / 2, reach - after));
-    room += reach;
-    const step = letters.length > 1 ? PARTING * metrics.rubyEm : 0;
-    if (first > 0 && section.classes[from - 1] & IN_RUBY) top += parting = step;
-    if (last < cells.length - 1 && section.classes[to] & RUBY_START) parting += step;
+/**
+ * The stretch of the line, in ticks, for ruby of a natural length: its base, then as need be the kanbun marks
+ * below the base and the neighbours that it may overhang. `meets` tells at which ends it reaches other ruby.
+ */
+function roomFor(
+  { cells, ruler }: SetLine,
+  side: Side,
+  { first, last }: Base,
+  natural: number,
+): { top: number; length: number; meets: { above: boolean; below: boolean } } {
+  const top = startOf(first);
+  const base = endOf(last) - top;
+  if (natural <= base && first.padBefore === 0) {
+    const length = Math.max(natural, base - last.kanbunLength);
+    return { top, length, meets: { above: false, below: false } };
   }
+  const hasAbove = first !== cells[0] && !first.row;
+  const hasBelow = last !== cells[cells.length - 1] && !last.row;
+  const before = hasAbove ? ruler.overhang(side, first.unit - 1, -1) : 0;
+  const after = hasBelow ? ruler.overhang(side, last.end, 1) : 0;
+  const reach = Math.max(0, Math.min(natural - base, before + after));
+  return {
+    top: top - Math.min(before, Math.max(reach / 2, reach - after)),
+    length: base + reach,
+    meets: {
+      above: hasAbove && ruler.rubyOn(side, first.unit - 1) !== null,
+      below: hasBelow && ruler.rubyOn(side, last.end) !== null,
+    },
+  };
+}
 
-  // A short reading is spread 1:2:1 (JLReq 3.3.6), unless it is a word. One with too little room shrinks.
-  const scale = Math.min(1, room / natural);
-  const spare = room - parting - natural * scale;
-  const isWord = letters.some(({ kind }) => isSideways(kind));
-  const gap = spare < 0 ? spare / Math.max(1, letters.length - 1) : isWord ? 0 : spare / letters.length;
-  const size = rubySize * scale;
-  const dp = cellPitch / CELL;
-  top += (spare - gap * (letters.length - 1)) / 2;
-  const glyphs = letters.map(({ text, kind, advance }) => {
-    const [y, length] = [textBox.y + top * dp, advance * scale * dp];
-    top += advance * scale + gap;
-    return { text, form: glyphForm(text, kind), x: x + (bodySize + size) / 2, y, length, size, bold: false };
+/** The glyphs of a ruby's text, placed down the line but not yet across it. */
+function setAlong(line: SetLine, side: Side, base: Base, text: string): Glyph[] {
+  const { ruler, dpPerTick } = line;
+  const letters = lettersOf(text);
+  const advances = letters.map((letter) => ruler.metrics.inRuby(letter.text.charCodeAt(0), letter.kind));
+  const solid = advances.reduce((sum, advance) => sum + advance, 0);
+  const fullScale = ruler.rubyScale(base.value);
+  const room = roomFor(line, side, base, solid * fullScale);
+  const scale = Math.min(fullScale, room.length / solid || fullScale);
+  const parting = letters.length > 1 ? PARTING * ruler.metrics.rubyEm * scale : 0;
+  const [above, below] = [room.meets.above ? parting : 0, room.meets.below ? parting : 0];
+
+  // Short ruby is spread 1:2:1 (JLReq 3.3.6), unless it is a word or stands on a gaiji's description.
+  const spare = room.length - above - below - solid * scale;
+  const isSolid = base.value.wraps || letters.some(({ kind }) => isSideways(kind));
+  const gap = spare < 0 ? spare / Math.max(1, letters.length - 1) : isSolid ? 0 : spare / letters.length;
+  const size = line.geometry.rubySize * scale;
+  let top = room.top + above + (spare - gap * (letters.length - 1)) / 2;
+  const glyphs = letters.map((letter, i): Glyph => {
+    const [y, length] = [line.yOf(top), advances[i] * scale * dpPerTick];
+    top += advances[i] * scale + gap;
+    const form = glyphForm(letter.text, letter.kind);
+    return { text: letter.text, form, x: line.x, y, length, size, weight: 0, isSlanted: false };
   });
-  return { base: textOf(section.units, from, to), reading, glyphs: closeGaps(glyphs) };
+  return closeGaps(glyphs);
 }
 
-/** The readings of a justified line whose middle is at `x`. */
-export function placeRubies(
-  line: LineBreaker,
-  cells: Cell[],
-  x: number,
-  rangeOf: (from: number, to: number) => TextRange,
-): PageRuby[] {
-  const { classes } = line.section;
-  const rubies = [];
-  for (let first = 0; first < cells.length; first++) {
-    if (!(classes[cells[first].unit] & IN_RUBY)) continue;
-    let last = first;
-    while (last + 1 < cells.length && classes[cells[last + 1].unit] & RUBY_REST) last++;
-    rubies.push({ ...placeOne(line, cells, first, last, x), ...rangeOf(cells[first].unit, cells[last].end) });
-    first = last;
+function claimRoom(line: SetLine, side: Side, glyphs: Glyph[]): void {
+  const [first, last] = [glyphs[0], glyphs[glyphs.length - 1]];
+  const [top, bottom] = [first.y, last.y + last.length];
+  const middle = (top + bottom) / 2;
+  const settle = (edge: number, share: number): void => {
+    for (const glyph of glyphs) {
+      glyph.size *= share;
+      glyph.length *= share;
+      glyph.y += (middle - glyph.y) * (1 - share);
+      glyph.x = edge + (outward(side) * glyph.size) / 2;
+    }
+  };
+  line.claims.push({ layer: 'ruby', side, top, bottom, depth: first.size, settle });
+}
+
+/** A line's readings, and the other ruby on both its sides. */
+export function placeRubies(line: SetLine): { rubies: PageRuby[]; asides: PageRuby[] } {
+  const placed = { rubies: [] as PageRuby[], asides: [] as PageRuby[] };
+  for (const side of SIDES) {
+    for (const base of line.markedRuns(side, (unit) => line.ruler.rubyOn(side, unit))) {
+      const { value: ruby, first, last } = base;
+      // A base that wraps has all its ruby beside its start.
+      if (ruby.wraps && first.unit > ruby.start) continue;
+      const [from, to] = [first.unit, ruby.wraps ? ruby.end : last.end];
+      const reading = textOver(ruby, from, to);
+      const glyphs = setAlong(line, side, base, reading);
+      if (glyphs.length > 0) claimRoom(line, freeSide(first, side), glyphs);
+      const entry = { ...line.rangeOf(from, to), base: line.section.text(from, to), reading, side, glyphs };
+      placed[ruby.isAside ? 'asides' : 'rubies'].push(entry);
+    }
   }
-  return rubies;
+  placed.asides.sort((a, b) => a.start - b.start);
+  return placed;
 }

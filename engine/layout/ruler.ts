@@ -4,6 +4,7 @@ import {
   CLOSER,
   DASH,
   IN_RUBY,
+  IRREGULAR,
   isPunctuation,
   isSideways,
   JOINED,
@@ -15,8 +16,8 @@ import {
   TRAILING_KANA,
   WIDE_SPACE,
 } from '../notation/charClasses';
-import type { Section } from '../notation/section';
-import { lastAtMost } from '../binarySearch';
+import type { Ruby, Section, Side } from '../notation/section';
+import { lettersOf } from './letters';
 import { CELL, type Metrics } from './metrics';
 
 const UNDER_OVERHANG = new Set([
@@ -31,86 +32,117 @@ const UNDER_OVERHANG = new Set([
   STOP,
 ]);
 
-/** The natural lengths of a section's characters and readings, in ticks. */
+/** The natural lengths of a section's characters and ruby, in ticks, whichever line they fall on. */
 export class Ruler {
-  /** The ruby last asked for. Lines are mostly measured in order, so the next is usually its neighbour. */
-  private recentRuby = 0;
-
   constructor(
     readonly section: Section,
     readonly metrics: Metrics,
   ) {}
 
-  /** A unit's own advance, in a line where it is not the first. */
+  /** The advance of a unit's own glyph. */
   advance(unit: number): number {
-    const kind = this.section.classes[unit] & CLASS_BITS;
-    if (kind < JOINED) return CELL;
-    if (isPunctuation(kind)) return this.sharesBlank(unit, kind) ? CELL - this.metrics.blank : CELL;
-    return isSideways(kind) ? this.metrics.sideways(this.section.units[unit]) : 0;
+    const traits = this.section.traitsAt(unit);
+    const kind = traits & CLASS_BITS;
+    let advance = 0;
+    if (kind < JOINED) advance = CELL;
+    else if (isPunctuation(kind)) advance = this.sharesBlank(unit, kind) ? CELL - this.metrics.blank : CELL;
+    else if (isSideways(kind)) advance = this.metrics.sideways(this.section.codeAt(unit));
+    return traits & IRREGULAR ? this.scaled(advance, unit) : advance;
+  }
+
+  /** A unit's advance, with the kanbun marks below it and the ends of a box round it. */
+  length(unit: number): number {
+    const advance = this.advance(unit);
+    if (!(this.section.traitsAt(unit) & IRREGULAR)) return advance;
+    return this.boxPadBefore(unit) + advance + this.kanbunLength(unit) + this.boxPadAfter(unit);
+  }
+
+  /** The length of a range of units. It stops counting once it is past `enough`. */
+  lengthOf(from: number, to: number, enough: number): number {
+    let length = 0;
+    for (let unit = from; unit < to && length <= enough; unit++) length += this.length(unit);
+    return length;
   }
 
   /** The blank that a bracket, comma or stop still has, and could give up. */
   blankOf(unit: number): number {
-    const kind = this.section.classes[unit] & CLASS_BITS;
-    return isPunctuation(kind) && !this.sharesBlank(unit, kind) ? this.metrics.blank : 0;
+    const traits = this.section.traitsAt(unit);
+    const kind = traits & CLASS_BITS;
+    if (!isPunctuation(kind) || this.sharesBlank(unit, kind)) return 0;
+    return traits & IRREGULAR ? this.scaled(this.metrics.blank, unit) : this.metrics.blank;
   }
 
-  /** The ruby whose base holds `unit`. */
-  rubyAt(unit: number): number {
-    const { rubies } = this.section;
-    let at = 3 * this.recentRuby;
-    if (unit >= rubies[at + 1]) at += 3;
-    const isNear = unit >= rubies[at] && unit < rubies[at + 1];
-    return (this.recentRuby = isNear ? at / 3 : lastAtMost(rubies.length / 3, (i) => rubies[3 * i], unit));
+  kanbunLength(unit: number): number {
+    const kanbun = this.section.kanbunAt(unit);
+    if (!kanbun) return 0;
+    const count = Math.max(lettersOf(kanbun.okurigana).length, lettersOf(kanbun.kaeriten).length);
+    return this.scaled((count * this.metrics.em) / 2, unit);
   }
 
-  /** Stops counting once it is past `enough`. */
-  baseLength(ruby: number, enough: number): number {
-    const { rubies } = this.section;
+  boxPadBefore(unit: number): number {
+    return this.section.boxesIn(unit, unit)[0]?.start === unit ? this.metrics.boxPad : 0;
+  }
+
+  boxPadAfter(unit: number): number {
+    return this.section.boxesIn(unit, unit)[0]?.end === unit + 1 ? this.metrics.boxPad : 0;
+  }
+
+  rubyOn(side: Side, unit: number): Ruby | null {
+    return side === 'right' ? this.section.rubyAt(unit) : this.section.leftRubyAt(unit);
+  }
+
+  /** Ruby is smaller on smaller text, and never larger than the ruby size. */
+  rubyScale({ start }: Ruby): number {
+    return this.section.traitsAt(start) & IRREGULAR ? Math.min(1, this.section.scaleAt(start)) : 1;
+  }
+
+  /** The length of a ruby's text, set solid. */
+  rubyLength(ruby: Ruby): number {
     let length = 0;
-    for (let i = rubies[3 * ruby], end = rubies[3 * ruby + 1]; i < end && length <= enough; i++) {
-      length += this.advance(i);
+    for (let i = 0; i < ruby.text.length; i++) {
+      const code = ruby.text.charCodeAt(i);
+      length += this.metrics.inRuby(code, CLASS_OF[code]);
     }
-    return length;
+    return Math.ceil(length * this.rubyScale(ruby));
   }
 
-  /** How far a long reading may reach over the unit just outside its base. `step` points away from the base. */
-  overhang(neighbour: number, step: 1 | -1): number {
-    const { classes } = this.section;
-    // A neighbour with a reading of its own carries a flag, and so is not in the set.
-    if (!UNDER_OVERHANG.has(classes[neighbour])) return 0;
+  /** How far long ruby may reach over the unit just outside its base. `step` points away from the base. */
+  overhang(side: Side, neighbour: number, step: 1 | -1): number {
+    const traits = this.section.traitsAt(neighbour);
+    if (!UNDER_OVERHANG.has(traits & CLASS_BITS) || this.hasRuby(side, neighbour)) return 0;
+    if (traits & IRREGULAR && this.section.warichuAt(neighbour)) return 0;
     const { rubyEm } = this.metrics;
     const room = this.advance(neighbour);
-    const isShared = (classes[neighbour + step] & IN_RUBY) !== 0;
+    const isShared = this.hasRuby(side, neighbour + step);
     return Math.min(rubyEm, isShared ? Math.max(0, (room - (rubyEm >> 1)) >> 1) : room);
   }
 
   /**
-   * How much a reading lengthens its base (JLReq 3.3.8). It cannot overhang an end of the line, and a group
-   * is never made longer than `longest`.
+   * How much a ruby lengthens its base (JLReq 3.3.8). It cannot overhang an end of the line, and a base is
+   * never made longer than `longest`.
    */
-  spread(ruby: number, startsLine: boolean, endsLine: boolean, longest: number): number {
-    const { rubies, readings } = this.section;
-    const start = rubies[3 * ruby];
-    const end = rubies[3 * ruby + 1];
-    const readingStart = ruby === 0 ? 0 : rubies[3 * ruby - 1];
-    const readingEnd = rubies[3 * ruby + 2];
-    const base = this.baseLength(ruby, longest);
-    if ((readingEnd - readingStart) * this.metrics.rubyEm <= base || base >= longest) return 0;
+  spread(side: Side, ruby: Ruby, startsLine: boolean, endsLine: boolean, longest: number): number {
+    const { start, end } = ruby;
+    const base = this.lengthOf(start, end, longest);
+    if (ruby.text.length * this.metrics.rubyEm <= base || base >= longest) return 0;
+    if (ruby.wraps || this.section.warichuAt(start)) return 0;
+    const before = startsLine ? 0 : this.overhang(side, start - 1, -1);
+    const after = endsLine ? 0 : this.overhang(side, end, 1);
+    return Math.max(0, Math.min(this.rubyLength(ruby) - before - after, longest) - base);
+  }
 
-    let reading = 0;
-    for (let i = readingStart; i < readingEnd; i++) {
-      const code = readings.charCodeAt(i);
-      reading += this.metrics.inReading(code, CLASS_OF[code]);
-    }
-    const before = startsLine ? 0 : this.overhang(start - 1, -1);
-    const after = endsLine ? 0 : this.overhang(end, 1);
-    return Math.max(0, Math.min(reading - before - after, longest) - base);
+  private hasRuby(side: Side, unit: number): boolean {
+    const { section } = this;
+    return side === 'right' ? (section.traitsAt(unit) & IN_RUBY) !== 0 : section.leftRubyAt(unit) !== null;
+  }
+
+  private scaled(length: number, unit: number): number {
+    return Math.round(length * this.section.scaleAt(unit));
   }
 
   /** Adjacent punctuation shares one blank (JLReq 3.1.4). */
   private sharesBlank(unit: number, kind: number): boolean {
-    const neighbour = this.section.classes[kind === OPENER ? unit - 1 : unit + 1] & CLASS_BITS;
+    const neighbour = this.section.kindAt(kind === OPENER ? unit - 1 : unit + 1);
     return neighbour === MIDDLE_DOT || (kind === OPENER ? neighbour === OPENER : isPunctuation(neighbour));
   }
 }

@@ -1,18 +1,24 @@
-import { lineText, type Page, type PageDot, type PageLine } from '../../engine/layout/page';
+import { lineText, type Page, type PageLine } from '../../engine/layout/page';
+import { runsOf } from '../../engine/layout/runs';
 import { PICTURE_PLACEHOLDER } from '../../engine/notation/sectionWriter';
+import { STYLE_KIND_LIST } from '../../engine/notation/styleKinds';
 import type { PictureCache } from '../../paint/pictureCache';
 
 const rounded = (cells: number): number => Math.round(cells * 1000) / 1000;
 const unlessEmpty = <T>(list: T[]): T[] | undefined => (list.length > 0 ? list : undefined);
+const textOf = (items: { text: string }[]): string => items.map(({ text }) => text).join('');
 
-function dotRuns(dots: PageDot[]): Pick<PageDot, 'text' | 'kind' | 'side'>[] {
-  const runs: Pick<PageDot, 'text' | 'kind' | 'side'>[] = [];
-  for (const { text, kind, side } of dots) {
-    const last = runs.at(-1);
-    if (last?.kind === kind && last.side === side) last.text += text;
-    else runs.push({ text, kind, side });
-  }
-  return runs;
+function dotRuns({ dots }: PageLine): object[] {
+  const runs = runsOf(dots, ({ kind, side }) => kind + side);
+  return runs.map(({ items, first: { kind, side } }) => ({ text: textOf(items), kind, side }));
+}
+
+function styledRuns({ glyphs }: PageLine): object[] {
+  const runs = STYLE_KIND_LIST.flatMap((kind) =>
+    runsOf(glyphs, ({ styles }) => (styles.includes(kind) ? kind : null)),
+  );
+  runs.sort((a, b) => a.first.start - b.first.start);
+  return runs.map(({ items, value: kind }) => ({ text: textOf(items), kind }));
 }
 
 function lineJson(line: PageLine): object {
@@ -22,9 +28,21 @@ function lineJson(line: PageLine): object {
     end: rounded(line.end),
     continues: line.continues || undefined,
     ruby: unlessEmpty(line.rubies.map(({ base, reading }) => ({ base, reading }))),
-    dots: unlessEmpty(dotRuns(line.dots)),
+    dots: unlessEmpty(dotRuns(line)),
     sideLines: unlessEmpty(line.sideLines.map(({ text, kind, side }) => ({ text, kind, side }))),
     tcy: unlessEmpty(line.glyphs.filter(({ form }) => form === 'tateChuYoko').map(({ text }) => text)),
+    limit: line.limit ?? undefined,
+    rule: line.divider ? true : undefined,
+    asides: unlessEmpty(line.asides.map(({ base, reading, side }) => ({ base, text: reading, side }))),
+    kanbun: unlessEmpty(
+      line.kanbun.map(({ after, okurigana, kaeriten }) => ({
+        after,
+        okurigana: okurigana || undefined,
+        kaeriten: kaeriten || undefined,
+      })),
+    ),
+    warichu: unlessEmpty(line.warichu),
+    styled: unlessEmpty(styledRuns(line)),
   };
 }
 

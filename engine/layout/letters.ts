@@ -1,0 +1,23 @@
+import { CLASS_OF, JOINED, KANA } from '../notation/charClasses';
+
+/** ゛ and ゜ as characters of their own, which are set on the kana before them. */
+export const VOICING_MARKS = '゛゜';
+
+/** A character with the marks that sit on it, and its class. */
+export interface Letter {
+  text: string;
+  kind: number;
+}
+
+/** Divides the text of a ruby or a kanbun mark, which has no cells in the section. */
+export function lettersOf(text: string): Letter[] {
+  const letters: Letter[] = [];
+  for (let i = 0; i < text.length; i++) {
+    const kind = CLASS_OF[text.charCodeAt(i)];
+    const last = letters.at(-1);
+    const isVoicing = last?.kind === KANA && VOICING_MARKS.includes(text[i]);
+    if (last && (kind === JOINED || isVoicing)) last.text += text[i];
+    else letters.push({ text: text[i], kind });
+  }
+  return letters;
+}

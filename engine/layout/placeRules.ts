@@ -1,0 +1,111 @@
+import { DIVIDER } from '../notation/charClasses';
+import type { Side, UnitRange } from '../notation/section';
+import { endOf, shiftOf, startOf, type Cell } from './cells';
+import { outward, SIDES, type PageBox, type PageRule } from './page';
+import { spanAlong } from './placeMarks';
+import { runsOf } from './runs';
+import type { Layer, SetLine, Span } from './setLine';
+
+/** In em. */
+const HAIRLINE = 1 / 24;
+const STRIKE_THICKNESS = 1 / 16;
+/** How far a box's outer edge is from what it encloses, in em: round characters, and round whole lines. */
+const PADDING = { box: 0.14, frame: 0.35 } satisfies Partial<Record<Layer, number>>;
+/** The share of the line that a dividing rule leaves empty at each end. */
+const DIVIDER_INSET = 1 / 8;
+
+export function placeDivider({ section, start, geometry, x }: SetLine): PageRule | null {
+  if (section.kindAt(start) !== DIVIDER) return null;
+  const { y, height } = geometry.textBox;
+  const inset = height * DIVIDER_INSET;
+  return { x, top: y + inset, bottom: y + height - inset, thickness: geometry.bodySize * HAIRLINE };
+}
+
+export function placeStrikes(line: SetLine): PageRule[] {
+  const { bodySize } = line.geometry;
+  const runs = runsOf(line.cells, (cell) => (cell.styles.includes('struck') ? shiftOf(cell) : null));
+  return runs.map(({ value: shift, first, last }) => ({
+    x: line.x + shift * bodySize,
+    ...spanAlong(line, first, last),
+    thickness: bodySize * first.scale * STRIKE_THICKNESS,
+  }));
+}
+
+function claimEdge(line: SetLine, layer: keyof typeof PADDING, box: PageBox, side: Side): void {
+  const depth = PADDING[layer] * line.geometry.bodySize;
+  const settle = (edge: number, share: number): void => {
+    box[side] = edge + outward(side) * Math.max(depth * share, box.thickness);
+  };
+  line.claims.push({ layer, side, top: box.top, bottom: box.bottom, depth, settle });
+}
+
+/** The boxes round characters of a line, each open where the line cuts it. */
+export function placeBoxes(line: SetLine): PageBox[] {
+  const { section, x } = line;
+  const { boxPad, blank } = line.ruler.metrics;
+  const { bodySize } = line.geometry;
+  /** A box round a part of a warichu keeps to its row. */
+  const rowOf = ({ row, unit }: Cell): Side | null => {
+    const [box, warichu] = [section.boxesIn(unit, unit)[0]!, section.warichuAt(unit)];
+    return warichu && (box.start > warichu.start || box.end < warichu.end) ? row : null;
+  };
+  const runs = runsOf(
+    line.cells,
+    ({ unit, styles }) => (styles.includes('boxed') ? section.boxesIn(unit, unit)[0] : null),
+    (before, after) => rowOf(before) !== rowOf(after),
+  );
+  return runs.map(({ value: range, items, first, last }) => {
+    const [starts, ends] = [first.unit <= range.start, last.end >= range.end];
+    const outside = boxPad * line.dpPerTick - PADDING.box * bodySize;
+    const box: PageBox = {
+      left: x,
+      right: x,
+      top: line.yOf(startOf(first)) + (starts ? outside : 0),
+      bottom: line.yOf(Math.min(Math.max(...items.map(endOf)), line.limit + blank)) - (ends ? outside : 0),
+      isDrawn: { left: true, right: true, top: starts, bottom: ends },
+      thickness: bodySize * HAIRLINE,
+    };
+    const row = rowOf(first);
+    for (const side of row ? [row] : SIDES) claimEdge(line, 'box', box, side);
+    return box;
+  });
+}
+
+/** The stretch of the page that a line's text or dividing rule covers, if it has either. */
+function spanOf(line: SetLine): Span | null {
+  if (line.cells.length === 0) return placeDivider(line);
+  const bottom = Math.min(line.bottom, line.limit + line.ruler.metrics.blank);
+  return { top: line.yOf(line.top), bottom: line.yOf(bottom) };
+}
+
+function frameRound(lines: SetLine[], range: UnitRange): PageBox | null {
+  const spans = lines.flatMap((line) => spanOf(line) ?? []);
+  if (spans.length === 0) return null;
+  const [first, last] = [lines[0], lines[lines.length - 1]];
+  const { area, bodySize } = first.geometry;
+  const padding = PADDING.frame * bodySize;
+  const frame: PageBox = {
+    left: last.x,
+    right: first.x,
+    top: Math.max(area.y, Math.min(...spans.map(({ top }) => top)) - padding),
+    bottom: Math.min(area.y + area.height, Math.max(...spans.map(({ bottom }) => bottom)) + padding),
+    isDrawn: { left: last.next >= range.end, right: first.start <= range.start, top: true, bottom: true },
+    thickness: bodySize * HAIRLINE,
+  };
+  claimEdge(first, 'frame', frame, 'right');
+  claimEdge(last, 'frame', frame, 'left');
+  return frame;
+}
+
+/** The boxes round whole lines, each with its first line. One is open where the page or a picture cuts it. */
+export function placeFrames(lines: SetLine[]): { line: SetLine; frame: PageBox }[] {
+  const runs = runsOf(
+    lines,
+    ({ section, start }) => section.boxesIn(start, start)[0] ?? null,
+    (before, after) => before.next !== after.start,
+  );
+  return runs.flatMap(({ value, items, first }) => {
+    const frame = frameRound(items, value);
+    return frame ? { line: first, frame } : [];
+  });
+}
