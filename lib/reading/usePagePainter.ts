@@ -1,24 +1,26 @@
-import { Skia, type SkImage } from '@shopify/react-native-skia';
+import { Skia } from '@shopify/react-native-skia';
 import { useEffect, useMemo, useState } from 'react';
 import { readBackgroundBytes } from '@/lib/settings/background';
 import type { Settings } from '@/lib/settings/schema';
 import { usePageColors } from '@/lib/settings/usePageColors';
 import { threadPacer } from '@/lib/threadPacer';
 import { decodePicture } from '@/paint/images';
+import { PageBackground } from '@/paint/pageBackground';
 import { PagePainter } from '@/paint/pagePainter';
 import { PictureCache } from '@/paint/pictureCache';
 import type { ReadingFonts } from './readingFonts';
 
-let lastBackground: { key: string; image: SkImage | null } | null = null;
+let lastBackground: { key: string; image: PageBackground | null } | null = null;
 
-function useBackground(key: string | null): SkImage | null {
+function useBackground(key: string | null): PageBackground | null {
   const [background, setBackground] = useState(lastBackground);
   const isLoaded = background?.key === key;
   useEffect(() => {
     if (key === null || isLoaded) return;
     let isWanted = true;
     void readBackgroundBytes(key).then((bytes) => {
-      if (isWanted) setBackground((lastBackground = { key, image: bytes && decodePicture(Skia, bytes) }));
+      const image = bytes && decodePicture(Skia, bytes);
+      if (isWanted) setBackground((lastBackground = { key, image: image && new PageBackground(Skia, image) }));
     });
     return () => void (isWanted = false);
   }, [key, isLoaded]);
