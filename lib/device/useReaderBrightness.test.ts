@@ -55,7 +55,7 @@ test('a drag never passes through the system value, and "system" afterwards rest
   expect(phone).toEqual({ system: 0.8, window: null });
 });
 
-test('lets go while another screen covers the Reader', async () => {
+test('lets go while no book is open', async () => {
   const reader = await openReader(0.3);
   await reader.change(0.3, false);
   expect(shown()).toBe(0.8);
