@@ -6,6 +6,7 @@ import type { Page } from '@/engine/layout/page';
 import { usePagePainter } from '@/lib/reading/usePagePainter';
 import { useReadingFonts } from '@/lib/reading/useReadingFonts';
 import type { Settings } from '@/lib/settings/schema';
+import { usePageColors } from '@/lib/settings/usePageColors';
 import { PageCanvas } from './PageCanvas';
 
 interface Props {
@@ -20,6 +21,7 @@ export function PagePreview({ settings, text, height }: Props) {
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState<Page | null>(null);
   const fonts = useReadingFonts(settings.fontId);
+  const { bgColor } = usePageColors(settings);
   const painter = usePagePainter(fonts, settings);
 
   useEffect(() => {
@@ -34,7 +36,7 @@ export function PagePreview({ settings, text, height }: Props) {
 
   return (
     <View
-      style={{ height, backgroundColor: settings.bgColor, overflow: 'hidden' }}
+      style={{ height, backgroundColor: bgColor, overflow: 'hidden' }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       {painter && page && <PageCanvas painter={painter} page={page} width={width} height={height} />}

@@ -4,6 +4,7 @@ import type { Region } from '@/engine/layout/geometry';
 import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
+import { usePageColors } from '@/lib/settings/usePageColors';
 import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 
@@ -11,7 +12,7 @@ const UNKNOWN = '…';
 
 interface Props {
   title: string;
-  state: ReadingState;
+  state: Pick<ReadingState, 'pageNumber' | 'totalPages'>;
   settings: Settings;
   header: Region;
   footer: Region;
@@ -25,12 +26,14 @@ export function RunningLines({ title, state: { pageNumber, totalPages }, setting
     clock: settings.showClock,
     battery: settings.showBattery,
   });
+  // A background picture is veiled for the text's full colour, and no further.
+  const ink = { color: usePageColors(settings).textColor, opacity: settings.bgImageUri ? 1 : 0.75 };
   // Their sizes are settings, and the page was laid out round them, so the system's text size has no say.
   const line = (size: number, style?: TextStyle) => ({
     kind: 'book' as const,
     allowFontScaling: false,
     numberOfLines: 1,
-    style: [styles.text, { color: settings.textColor, fontSize: size, lineHeight: size * 1.5 }, style],
+    style: [styles.text, ink, { fontSize: size, lineHeight: size * 1.5 }, style],
   });
   const [page, total] = [pageNumber ?? UNKNOWN, totalPages ?? UNKNOWN];
   return (
@@ -78,6 +81,6 @@ const styles = StyleSheet.create({
   },
   header: { alignItems: 'flex-end' },
   corner: { flex: 1 },
-  text: { opacity: 0.75, flexShrink: 1, fontVariant: ['tabular-nums'] },
+  text: { flexShrink: 1, fontVariant: ['tabular-nums'] },
   battery: { textAlign: 'right' },
 });

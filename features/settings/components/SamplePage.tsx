@@ -1,6 +1,5 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
-import type { ReadingState } from '@/engine/book/reading';
 import { divideScreen } from '@/engine/layout/chrome';
 import { RunningLines } from '@/shared/page/RunningLines';
 import { t } from '@/lib/i18n/strings';
@@ -15,7 +14,7 @@ const TEXT = [
   '　灯台守《とうだいもり》の娘は、石段をひとつずつ数えながら下りていった。' +
     '沖のほうで汽笛が低く二度鳴り、かもめがいっせいに防波堤《ぼうはてい》を離れた。今日もきっと、よく晴れるだろう。',
 ].join('\n');
-const FIRST_PAGE: ReadingState = { place: 0, pageNumber: 1, totalPages: 480, indexed: 1, headings: [] };
+const FIRST_PAGE = { pageNumber: 1, totalPages: 480 };
 
 /** The Reader in small: its own page, header and footer under the given settings. */
 export function SamplePage({ settings, height }: { settings: Settings; height: number }) {
