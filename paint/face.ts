@@ -1,4 +1,6 @@
 import type { SkFont, SkPaint, SkParagraphBuilder, SkPicture, SkTypeface } from '@shopify/react-native-skia';
+import { Refusal } from '../engine/refusal';
+import { refuseUnlessWholeFont } from '../engine/source/fontFile';
 import { dataOf, NO_HINTING, type SkiaApi } from './skia';
 
 /** Glyphs are measured and shaped at this size and scaled, so nothing is rounded to a pixel of the page. */
@@ -8,6 +10,19 @@ export const ASCENT = 0.88;
 const PROBE_PIXELS = 24;
 const UNASSIGNED = '\u{10fffd}';
 const LONGEST_CLUSTER = 1000 * REFERENCE_SIZE;
+/** Every Unicode block starts at a multiple of this. */
+const BLOCK_ALIGNMENT = 16;
+
+/** False for spaces, and for characters that only join or direct others. */
+export const hasInk = (character: string): boolean => !/[\p{Zs}\p{Cf}]/u.test(character);
+
+/** Throws a `Refusal` that says why the bytes are no usable font. */
+export function typefaceOf(skia: SkiaApi, bytes: Uint8Array): SkTypeface {
+  refuseUnlessWholeFont(bytes);
+  const typeface = skia.Typeface.MakeFreeTypeFaceFromData(dataOf(skia, bytes));
+  if (!typeface) throw new Refusal('notFont', 'damagedFile');
+  return typeface;
+}
 
 /** A cluster at the reference size, starting at the origin with its baseline there. */
 export interface Shaped {
@@ -21,23 +36,21 @@ export class Face {
   private readonly sized = new Map<number, SkFont>();
   private readonly glyphs = new Map<string, { id: number; width: number }>();
   private readonly builder: SkParagraphBuilder;
-  private missingInk: string | undefined;
+  private readonly outlined = new Map<string, boolean>();
+  private readonly inks = new Map<string, string>();
+  private readonly typeface: SkTypeface;
   private verticalForms: boolean | undefined;
 
-  private constructor(
+  /** Throws a `Refusal` if the bytes are no usable font. */
+  constructor(
     private readonly skia: SkiaApi,
-    private readonly typeface: SkTypeface,
+    bytes: Uint8Array,
   ) {
+    this.typeface = typefaceOf(skia, bytes);
     this.reference = this.font(REFERENCE_SIZE);
     const provider = skia.TypefaceFontProvider.Make();
-    provider.registerFont(typeface, 'page');
+    provider.registerFont(this.typeface, 'page');
     this.builder = skia.ParagraphBuilder.Make({}, provider);
-  }
-
-  /** Null if the bytes are no font. */
-  static from(skia: SkiaApi, bytes: Uint8Array): Face | null {
-    const typeface = skia.Typeface.MakeFreeTypeFaceFromData(dataOf(skia, bytes));
-    return typeface && new Face(skia, typeface);
   }
 
   font(size: number): SkFont {
@@ -55,6 +68,23 @@ export class Face {
   glyph(character: string): { id: number; width: number } {
     if (!this.glyphs.has(character)) this.lookUp([character]);
     return this.glyphs.get(character)!;
+  }
+
+  has(character: string): boolean {
+    return this.glyph(character).id !== 0;
+  }
+
+  /** Slower than `has`, but some fonts list every kanji and give the rarer ones an empty outline. */
+  draws(character: string): boolean {
+    let isDrawn = this.outlined.get(character);
+    if (isDrawn === undefined) {
+      const { id } = this.glyph(character);
+      const reach = 2 * REFERENCE_SIZE;
+      const hasOutline = (): boolean =>
+        this.reference.getGlyphIntercepts([id], [{ x: 0, y: 0 }], -reach, reach).length > 0;
+      this.outlined.set(character, (isDrawn = id !== 0 && (!hasInk(character) || hasOutline())));
+    }
+    return isDrawn;
   }
 
   /** Finds many code points' glyphs in two native calls. */
@@ -106,9 +136,23 @@ export class Face {
     return (this.verticalForms ??= this.inkOf('「', true) !== this.inkOf('「', false));
   }
 
-  /** Skia does not say whether a fallback font was found, so the ink is compared with that of no character. */
+  /**
+   * Skia does not say whether the system had a font, so the ink is compared with that of no character. iOS
+   * draws one sign for all the missing characters of a block, so it is compared with its neighbours' too.
+   */
   systemDraws(character: string): boolean {
-    return this.inkOf(character, false) !== (this.missingInk ??= this.inkOf(UNASSIGNED, false));
+    const ink = this.rememberedInkOf(character);
+    if (ink === this.rememberedInkOf(UNASSIGNED)) return false;
+    for (let flipped = 1; flipped < BLOCK_ALIGNMENT; flipped++) {
+      if (ink === this.rememberedInkOf(String.fromCodePoint(character.codePointAt(0)! ^ flipped)))
+        return false;
+    }
+    return true;
+  }
+
+  private rememberedInkOf(character: string): string {
+    if (!this.inks.has(character)) this.inks.set(character, this.inkOf(character, false));
+    return this.inks.get(character)!;
   }
 
   private inkOf(text: string, isVertical: boolean): string {

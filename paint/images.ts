@@ -1,28 +1,43 @@
-import type { SkCanvas, SkImage } from '@shopify/react-native-skia';
+import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 import type { Region } from '../engine/layout/geometry';
+import { Refusal } from '../engine/refusal';
+import { MAX_PICTURE_PIXELS } from '../engine/source/limits';
+import type { PictureSize } from '../engine/source/textPart';
+import { isCutShort } from '../engine/source/wholePicture';
 import { dataOf, LINEAR_FILTER, LINEAR_MIPMAP, type SkiaApi } from './skia';
 
 /** More than a phone's screen shows. */
-const LONGEST_SIDE = 2560;
+export const LONGEST_SIDE = 2560;
 
-export function paintImage(
-  skia: SkiaApi,
-  canvas: SkCanvas,
-  image: SkImage,
-  { x, y, width, height }: Region,
-): void {
+export function paintImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, region: Region): void {
+  'worklet';
+  const { x, y, width, height } = region;
   const source = { x: 0, y: 0, width: image.width(), height: image.height() };
   const paint = skia.Paint();
   canvas.drawImageRectOptions(image, source, { x, y, width, height }, LINEAR_FILTER, LINEAR_MIPMAP, paint);
   paint.dispose();
 }
 
-/** Null if the bytes are no picture. Skia would decode at each drawing, so this decodes once, to screen size. */
-export function decodePicture(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+/** A picture's size, or why it can be neither imported nor drawn. No pixel is decoded. */
+export function inspectPicture(skia: SkiaApi, bytes: Uint8Array): PictureSize | Refusal {
+  if (isCutShort(bytes)) return new Refusal('notPicture', 'cutShort');
   const encoded = skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
-  if (!encoded) return null;
-  const scale = Math.min(1, LONGEST_SIDE / Math.max(encoded.width(), encoded.height()));
-  const [width, height] = [Math.ceil(encoded.width() * scale), Math.ceil(encoded.height() * scale)];
+  if (!encoded) return new Refusal('notPicture');
+  const [width, height] = [encoded.width(), encoded.height()];
+  encoded.dispose();
+  return width * height > MAX_PICTURE_PIXELS ? new Refusal('pictureTooLarge') : { width, height };
+}
+
+export function shrunkTo(longestSide: number, { width, height }: PictureSize): PictureSize {
+  const scale = Math.min(1, longestSide / Math.max(width, height));
+  return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
+}
+
+/** Decodes a picture that has passed inspection. Left encoded, Skia would decode it again at each drawing. */
+export function decodeAtSize(skia: SkiaApi, data: SkData, size: PictureSize): SkImage {
+  'worklet';
+  const { width, height } = size;
+  const encoded = skia.Image.MakeImageFromEncoded(data)!;
   const surface = skia.Surface.Make(width, height)!;
   surface.getCanvas().clear(skia.Color('transparent'));
   paintImage(skia, surface.getCanvas(), encoded, { x: 0, y: 0, width, height });
@@ -30,4 +45,12 @@ export function decodePicture(skia: SkiaApi, bytes: Uint8Array): SkImage | null 
   surface.dispose();
   encoded.dispose();
   return decoded;
+}
+
+/** Decodes on this thread. Null if the picture does not pass inspection. */
+export function decodePicture(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
+  const size = inspectPicture(skia, bytes);
+  return size instanceof Refusal
+    ? null
+    : decodeAtSize(skia, dataOf(skia, bytes), shrunkTo(LONGEST_SIDE, size));
 }

@@ -1,57 +1,58 @@
 import type { SkImage } from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
+import pLimit from 'p-limit';
 import type { Pacer } from '../engine/pacing';
 import type { PictureFile } from '../engine/source/textPart';
 import { decodePicture } from './images';
 import type { SkiaApi } from './skia';
 
-/** About 100 MB once decoded. The pictures of the page being painted are kept whatever their size. */
+/** About 100 MB. Pictures are decoded no larger than the screen, so those of several pages fit. */
 const PIXEL_BUDGET = 25_000_000;
-const MOST_PICTURES = 64;
+/** What a tiny or damaged picture counts as, so that their number is bounded too. */
+const LEAST_PIXELS = 4096;
 
-/** The decoded pictures near the page on screen. The one used longest ago goes first. */
+/** Resolves to null for a picture that cannot be drawn. */
+export type PictureDecoder = (bytes: Uint8Array) => Promise<SkImage | null>;
+
+/** The decoded pictures near the page on screen. */
 export class PictureCache {
-  private readonly images = new Map<string, SkImage | null>();
+  private readonly decoded = new LRUCache<string, { image: SkImage | null }>({
+    maxSize: PIXEL_BUDGET,
+    sizeCalculation: ({ image }) => Math.max(LEAST_PIXELS, image ? image.width() * image.height() : 0),
+    dispose: ({ image }) => image?.dispose(),
+  });
+  /** Decoding a photograph takes tens of megabytes. */
+  private readonly oneAtATime = pLimit(1);
 
   constructor(
-    private readonly skia: SkiaApi,
+    skia: SkiaApi,
     private readonly pacer: Pacer,
+    private readonly decode: PictureDecoder = async (bytes) => decodePicture(skia, bytes),
   ) {}
 
   /** Null for a picture that is damaged, and undefined for one that is not loaded. */
   get({ name }: PictureFile): SkImage | null | undefined {
-    const image = this.images.get(name);
-    if (image !== undefined && this.images.delete(name)) this.images.set(name, image);
-    return image;
+    return this.decoded.get(name)?.image;
   }
 
   /** Loads a page's pictures. Null if they are all here. */
   prepare(files: PictureFile[]): Promise<void> | null {
-    return files.every((file) => this.get(file) !== undefined) ? null : this.load(files);
+    const missing = files.filter((file) => this.get(file) === undefined);
+    if (missing.length === 0) return null;
+    return this.oneAtATime.map(missing, (file) => this.load(file)).then(() => undefined);
   }
 
+  /** Frees the pictures, those that are still loading too. */
   dispose(): void {
-    for (const image of this.images.values()) image?.dispose();
-    this.images.clear();
+    void this.oneAtATime(() => this.decoded.clear());
   }
 
-  private async load(files: PictureFile[]): Promise<void> {
-    const wanted = new Map(files.map((file) => [file.name, file]));
-    const read = new Map<string, Uint8Array | null>();
-    // Another page may load meanwhile and push one of these out, so look again until all are in hand.
-    for (let file; (file = files.find(({ name }) => !this.images.has(name) && !read.has(name)));) {
-      read.set(file.name, await file.read(this.pacer).catch(() => null));
-    }
-    for (const [name, bytes] of read) {
-      if (!this.images.has(name)) this.images.set(name, bytes && decodePicture(this.skia, bytes));
-    }
-    const pixelsOf = (image: SkImage | null): number => (image ? image.width() * image.height() : 0);
-    let pixels = [...this.images.values()].reduce((sum, image) => sum + pixelsOf(image), 0);
-    for (const [name, image] of this.images) {
-      if (pixels <= PIXEL_BUDGET && this.images.size <= MOST_PICTURES) break;
-      if (wanted.has(name)) continue;
-      pixels -= pixelsOf(image);
-      image?.dispose();
-      this.images.delete(name);
-    }
+  private async load(file: PictureFile): Promise<void> {
+    if (this.decoded.has(file.name)) return;
+    const image = await file
+      .read(this.pacer)
+      .then(this.decode)
+      .catch(() => null);
+    this.decoded.set(file.name, { image });
   }
 }

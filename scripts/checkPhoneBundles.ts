@@ -7,7 +7,13 @@ import { join } from 'node:path';
 
 const PLATFORMS = ['android', 'ios'];
 /** Importing a font package by its root brings every weight along, at 7 MB each. */
-const FONTS = ['BIZUDMincho_400Regular.ttf', 'Feather.ttf', 'NotoSerifJP_400Regular.ttf'];
+const FONTS = [
+  'BIZUDMincho_400Regular.ttf',
+  'Feather.ttf',
+  'NotoEmoji_400Regular.ttf',
+  'NotoSansJP_400Regular.ttf',
+  'NotoSerifJP_400Regular.ttf',
+];
 
 function exportTo(folder: string): void {
   const platforms = PLATFORMS.flatMap((platform) => ['--platform', platform]);

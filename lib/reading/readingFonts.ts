@@ -1,12 +1,14 @@
 import { BIZUDMincho_400Regular } from '@expo-google-fonts/biz-udmincho/400Regular';
+import { NotoEmoji_400Regular } from '@expo-google-fonts/noto-emoji/400Regular';
+import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regular';
 import { NotoSerifJP_400Regular } from '@expo-google-fonts/noto-serif-jp/400Regular';
 import { Skia } from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
 import { readFontBytes } from '@/lib/fonts/store';
-import { notify } from '@/lib/notices';
-import { BUILTIN_FONT_ID } from '@/lib/settings/schema';
+import { BUILTIN_FONT_ID, GOTHIC_FONT_ID } from '@/lib/settings/schema';
 import { Face } from '@/paint/face';
-import { Typefaces } from '@/paint/typefaces';
-import { assetReader } from './assetReader';
+import { Typefaces, type FallbackLoaders } from '@/paint/typefaces';
+import { keepForOffline, readAsset } from './assetReader';
 
 export interface ReadingFonts {
   /** The setting that these were loaded for. */
@@ -16,44 +18,61 @@ export interface ReadingFonts {
   typefaces: Typefaces;
 }
 
-/** Loads a bundled font once. A failure is not remembered, so the next page tries again. */
-function bundledFace(asset: number): () => Promise<Face> {
-  const read = assetReader(asset);
-  let face: Promise<Face> | null = null;
-  const load = async (): Promise<Face> => {
-    const loaded = Face.from(Skia, await read());
-    if (!loaded) throw new Error('A bundled font is damaged');
-    return loaded;
-  };
-  return () =>
-    (face ??= load().catch((error) => {
-      face = null;
-      throw error;
-    }));
+interface InstalledFonts {
+  read(fontId: string): Promise<Uint8Array | null>;
 }
 
-const builtInFace = bundledFace(NotoSerifJP_400Regular);
-const spareFace = bundledFace(BIZUDMincho_400Regular);
+const BUNDLED = {
+  mincho: NotoSerifJP_400Regular,
+  gothic: NotoSansJP_400Regular,
+  spare: BIZUDMincho_400Regular,
+  emoji: NotoEmoji_400Regular,
+};
 
-async function chosenFace(fontId: string): Promise<Face | null> {
+/** A failure is not kept, here or in `loaded`, so a font is tried again when it is next wanted. */
+const bundledFaces = new LRUCache<keyof typeof BUNDLED, Face>({
+  max: Object.keys(BUNDLED).length,
+  fetchMethod: async (name) => new Face(Skia, await readAsset(BUNDLED[name])),
+});
+
+const FALLBACKS: FallbackLoaders = {
+  spare: () => bundledFaces.forceFetch('spare'),
+  emoji: () => bundledFaces.forceFetch('emoji'),
+};
+
+/** An installed font's id comes from its bytes, so an id always means the same font. */
+const loaded = new LRUCache<string, ReadingFonts>({ max: 3 });
+
+/** The fonts for a setting, if they were loaded lately. */
+export const loadedFonts = (fontId: string): ReadingFonts | null => loaded.get(fontId) ?? null;
+
+async function chosenFace(fontId: string, installed: InstalledFonts): Promise<Face | null> {
   if (fontId === BUILTIN_FONT_ID) return null;
-  const bytes = await readFontBytes(fontId);
-  const face = bytes && Face.from(Skia, bytes);
-  if (!face) notify({ key: 'fontFailed' });
-  return face;
+  if (fontId === GOTHIC_FONT_ID) return bundledFaces.forceFetch('gothic');
+  const bytes = await installed.read(fontId);
+  return bytes && new Face(Skia, bytes);
 }
 
-let latest: ReadingFonts | null = null;
-
-/** The fonts for a setting, if they were the last to be loaded. */
-export const loadedFonts = (fontId: string): ReadingFonts | null =>
-  latest?.fontId === fontId ? latest : null;
-
-export async function loadFonts(fontId: string): Promise<ReadingFonts> {
+/** Rejects only if the built-in font cannot be loaded. */
+export async function loadFonts(
+  fontId: string,
+  installed: InstalledFonts = { read: readFontBytes },
+): Promise<ReadingFonts> {
+  const known = loadedFonts(fontId);
+  if (known) return known;
   const [builtIn, chosen] = await Promise.all([
-    builtInFace(),
-    loadedFonts(fontId) ? null : chosenFace(fontId),
+    bundledFaces.forceFetch('mincho'),
+    chosenFace(fontId, installed).catch(() => null),
   ]);
-  const typefaces = new Typefaces(builtIn, chosen, () => spareFace().catch(() => null));
-  return (latest = loadedFonts(fontId) ?? { fontId, fontKey: chosen ? fontId : BUILTIN_FONT_ID, typefaces });
+  Object.values(BUNDLED).forEach(keepForOffline);
+  if (!chosen && fontId !== BUILTIN_FONT_ID)
+    return { ...(await loadFonts(BUILTIN_FONT_ID, installed)), fontId };
+  // Another screen may have asked for the same font meanwhile.
+  const fonts = loadedFonts(fontId) ?? {
+    fontId,
+    fontKey: fontId,
+    typefaces: new Typefaces(builtIn, chosen, FALLBACKS),
+  };
+  loaded.set(fontId, fonts);
+  return fonts;
 }

@@ -1,4 +1,5 @@
 import { useEffect, useState } from 'react';
+import { notify } from '@/lib/notices';
 import { loadedFonts, loadFonts, type ReadingFonts } from './readingFonts';
 
 /** The fonts last loaded, so that a page stays on screen while another font loads. Throws if none can be. */
@@ -10,7 +11,11 @@ export function useReadingFonts(fontId: string): ReadingFonts | null {
       throw error;
     };
     loadFonts(fontId).then(
-      (loaded) => isWanted && setFonts(loaded),
+      (loaded) => {
+        if (!isWanted) return;
+        if (loaded.fontKey !== fontId) notify({ key: 'fontFailed' });
+        setFonts(loaded);
+      },
       (error) => isWanted && setFonts(rethrow(error)),
     );
     return () => void (isWanted = false);

@@ -12,7 +12,10 @@ const load = createRequire(join(process.cwd(), 'package.json'));
 export const BUILT_IN_FONT = load.resolve(
   '@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf',
 );
-const SPARE_FONT = load.resolve('@expo-google-fonts/biz-udmincho/400Regular/BIZUDMincho_400Regular.ttf');
+export const EMOJI_FONT = load.resolve('@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');
+export const SPARE_FONT = load.resolve(
+  '@expo-google-fonts/biz-udmincho/400Regular/BIZUDMincho_400Regular.ttf',
+);
 
 export interface Headless {
   skia: SkiaApi;
@@ -23,8 +26,9 @@ export interface Headless {
 export async function startHeadless(): Promise<Headless> {
   const canvasKit = await load('canvaskit-wasm/bin/full/canvaskit')();
   const skia: SkiaApi = load('@shopify/react-native-skia/lib/commonjs/skia/web').JsiSkApi(canvasKit);
-  const face = (path: string): Face | null => Face.from(skia, readFileSync(path));
-  return { skia, typefaces: new Typefaces(face(BUILT_IN_FONT)!, null, async () => face(SPARE_FONT)) };
+  const face = (path: string): Face => new Face(skia, readFileSync(path));
+  const fallbacks = { spare: async () => face(SPARE_FONT), emoji: async () => face(EMOJI_FONT) };
+  return { skia, typefaces: new Typefaces(face(BUILT_IN_FONT), null, fallbacks) };
 }
 
 export async function preparePage(painter: PagePainter, page: Page): Promise<void> {
