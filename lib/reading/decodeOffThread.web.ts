@@ -17,7 +17,7 @@ const WORKER = `onmessage = async ({ data: { bytes, width, height } }) => {
 /** Skia has one thread in a browser, so the browser's own decoder does the work in a worker. */
 export async function decodeOffThread(bytes: Uint8Array, size: PictureSize): Promise<SkImage | null> {
   const url = URL.createObjectURL(new Blob([WORKER], { type: 'text/javascript' }));
-  const worker = new Worker(url);
+  const worker = new window.Worker(url);
   try {
     const pixels = await new Promise<ArrayBuffer | null>((resolve, reject) => {
       worker.onmessage = ({ data }) => resolve(data);
