@@ -1,31 +1,29 @@
-import { readCommands, readTargetStyles, type Command, type Style } from './keywords';
+import { LRUCache } from 'lru-cache';
+import { ASIDE, type Effect } from './effects';
+import { readCommands, readTargetEffects, type Command } from './keywords';
 
-/** Styles for quoted text: `last` alone, or everything from `first` to `last`. Both are still markup. */
+/** Effects on quoted text: on `last` alone, or on everything from `first` to `last`. Both are still markup. */
 export interface Targeted {
   type: 'target';
   first: string | null;
   last: string;
-  styles: Style[];
+  effects: Effect[];
 }
 
-export type Directive = Command | Targeted | { type: 'picture'; path: string };
-
-const REMEMBERED = 2000;
+/** A picture with no path is one that only a web site has. */
+export type Directive = Command | Targeted | { type: 'picture'; path: string | null };
 
 /** A book repeats a few keywords thousands of times. */
-function remembering<T>(read: (text: string) => T): (text: string) => T {
-  const known = new Map<string, T>();
+function cached<Result extends object>(read: (text: string) => Result): (text: string) => Result {
+  const cache = new LRUCache<string, Result>({ max: 500 });
   return (text) => {
-    let result = known.get(text);
-    if (result === undefined) {
-      if (known.size >= REMEMBERED) known.clear();
-      known.set(text, (result = read(text)));
-    }
+    let result = cache.get(text);
+    if (!result) cache.set(text, (result = read(text)));
     return result;
   };
 }
-const commandsOf = remembering(readCommands);
-const stylesOf = remembering(readTargetStyles);
+const commandsOf = cached(readCommands);
+const effectsOf = cached(readTargetEffects);
 
 const QUOTE_END = /[」｣]([^「」｢｣]*)(?=$|[「｢])/g;
 const FROM_TO = /[」｣]\s*(?:[～〜~]|から)\s*[「｢]/;
@@ -37,20 +35,42 @@ function readTargets(text: string): Targeted[] {
   // A target may itself hold 「」, so it runs to the first 」 that a known keyword follows.
   for (let match; (match = QUOTE_END.exec(text));) {
     const isWhole = QUOTE_END.lastIndex === text.length || /[、，,]/.test(match[1]);
-    const styles = isWhole ? stylesOf(match[1]) : [];
-    if (styles.length === 0) continue;
+    const effects = isWhole ? effectsOf(match[1]) : [];
+    if (effects.length === 0) continue;
     const quoted = text.slice(quoteStart, match.index);
     const gap = FROM_TO.exec(quoted);
     const first = gap && quoted.slice(0, gap.index);
-    targets.push({
-      type: 'target',
-      first,
-      last: gap ? quoted.slice(gap.index + gap[0].length) : quoted,
-      styles,
-    });
+    const last = gap ? quoted.slice(gap.index + gap[0].length) : quoted;
+    targets.push({ type: 'target', first, last, effects });
     quoteStart = QUOTE_END.lastIndex + 1;
   }
   return targets;
+}
+
+const ASIDE_KEYWORD = /(?:[」｣]\s*[のと]?|の)(注記|傍記|ルビ)(?:\s*[、，,]([^「」]{0,40}))?$/;
+const BEFORE_QUOTED_ASIDE = /[」｣]\s*(?:の?([左右])側?)?に\s*[「｢]/;
+const BEFORE_BARE_ASIDE = /[」｣]\s*(?:の?([左右])側?)?に(?=[^「」]{1,10}$)/;
+
+/** 「X」に「Y」の注記 and its like. Some works leave the quotes off a short Y. */
+function readAside(text: string): Targeted[] | null {
+  const keyword = ASIDE_KEYWORD.exec(text);
+  if (!keyword) return null;
+  const body = text.slice(1, keyword.index);
+  const joint = (keyword[0].startsWith('の') ? BEFORE_BARE_ASIDE : BEFORE_QUOTED_ASIDE).exec(body);
+  if (!joint) return null;
+  const value = (joint[1] === '左' ? ASIDE.onLeft : 0) | (keyword[1] === '傍記' ? ASIDE.sideMark : 0);
+  const aside: Effect = { family: 'aside', value, text: body.slice(joint.index + joint[0].length) };
+  const effects = [aside, ...effectsOf(keyword[2] ?? '')];
+  return [{ type: 'target', first: null, last: body.slice(0, joint.index), effects }];
+}
+
+const ASIDE_CLOSER = /^(?:ここで)?(?:([左右])に)?\s*[「｢](.*)[」｣]\s*の(?:注記|ルビ)付き終わ?り$/;
+
+function readAsideCloser(text: string): Command[] | null {
+  const match = ASIDE_CLOSER.exec(text);
+  if (!match) return null;
+  const aside: Effect = { family: 'aside', value: match[1] === '左' ? ASIDE.onLeft : 0, text: match[2] };
+  return [{ type: 'close', effects: [aside], blocks: [] }];
 }
 
 function readPicturePath(text: string): string | null {
@@ -66,24 +86,19 @@ function readPicturePath(text: string): string | null {
   return match && inside.slice(0, match.index + match[0].length).trim();
 }
 
+const OKURIGANA = /^[（(](.+)[）)]$/;
+
 /** What the text inside ［＃…］ asks for. Nothing, if it is unknown. */
 export function readAnnotation(inside: string): readonly Directive[] {
   const text = inside.trim();
   const path = text.includes('.') ? readPicturePath(text) : null;
   if (path) return [{ type: 'picture', path }];
-  return text[0] === '「' || text[0] === '｢' ? readTargets(text) : commandsOf(text);
-}
-
-const IMAGE_TAG = /<img\s[^<>\r\n]*>/iy;
-const SOURCE_ATTRIBUTE = /\s([\w-]+)\s*=\s*(?:"([^"]*)"|'([^']*)'|([^\s>]+?)(?=\s|\/?>))/g;
-
-/** The XHTML form of a picture, if one stands at `at`. */
-export function readImageTag(source: string, at: number): { path: string; end: number } | null {
-  IMAGE_TAG.lastIndex = at;
-  const tag = IMAGE_TAG.exec(source)?.[0] ?? '';
-  for (const [, name, double, single, bare] of tag.matchAll(SOURCE_ATTRIBUTE)) {
-    if (name.toLowerCase() !== 'src') continue;
-    return { path: (double ?? single ?? bare).replaceAll('&amp;', '&'), end: at + tag.length };
+  const isQuoted = text[0] === '「' || text[0] === '｢';
+  if (text.includes('記') || text.includes('ルビ')) {
+    const aside = readAsideCloser(text) ?? (isQuoted ? readAside(text) : null);
+    if (aside) return aside;
   }
-  return null;
+  if (isQuoted) return readTargets(text);
+  const okurigana = OKURIGANA.exec(text);
+  return okurigana ? [{ type: 'okurigana', text: okurigana[1] }] : commandsOf(text);
 }

@@ -1,38 +1,54 @@
 import {
   CLASS_BITS,
-  HALF_CLOSER,
-  IN_RUBY,
+  CLASS_OF,
+  CLOSER,
   INLINE_PICTURE,
   isControl,
+  JAPANESE,
   JOINED,
-  RUBY_REST,
+  KANA,
+  OPENER,
   RUBY_START,
-  SPACE,
-  TATE_CHU_YOKO,
+  TRAILING_KANA,
   UPRIGHT,
-  WORD,
 } from './charClasses';
-import { textOf, type SectionContent } from './section';
+import type { UnitRange } from './section';
+import { CONTROL, textOf, type DisplayedText } from './textBuffer';
+
+// The classes that depend on a character's neighbours.
 
 const ZERO_WIDTH_JOINER = 0x200d;
 const EMOJI_LEAD = 0xd83c;
-const AUTOMATIC_GROUP = /^(?:[0-9A-Za-z]{1,2}|![?!])$/;
+const SOUND_MARKS = [0x309b, 0x309c];
+const OPENING_QUOTE = 0x201c;
+const CLOSING_QUOTE = 0x201d;
 
-/** Calls `visit` at each place that holds `value`. The search is native, so absent values cost little. */
-function eachIndexOf(array: Uint8Array | Uint16Array, value: number, visit: (index: number) => number): void {
-  for (let i = array.indexOf(value); i >= 0; i = array.indexOf(value, visit(i) + 1));
+/**
+ * Calls `visit` at each place that holds `value`, going on after the index that it returns, if any. The search
+ * is native, so an absent value costs little.
+ */
+export function eachIndexOf(
+  array: Uint8Array | Uint16Array,
+  value: number,
+  visit: (index: number) => number | void,
+): void {
+  for (let i = array.indexOf(value); i >= 0; i = array.indexOf(value, (visit(i) ?? i) + 1));
 }
 
-/** Joins emoji sequences into one cell, and gives a mark with nothing to sit on a cell of its own. */
-export function settleClusters({ units, classes }: SectionContent): void {
+/** Changes a unit's class and keeps its flags. */
+export function reclassify(classes: Uint8Array, unit: number, kind: number): void {
+  classes[unit] = (classes[unit] & ~CLASS_BITS) | kind;
+}
+
+/** Makes one cell of an emoji sequence, and of a kana and its ゛. A mark with nothing to sit on gets its own. */
+export function settleClusters({ units, classes }: DisplayedText): void {
   const join = (i: number): void => {
-    if (i > 0 && !isControl(classes[i] & CLASS_BITS) && !(classes[i] & RUBY_START)) {
-      classes[i] = (classes[i] & ~CLASS_BITS) | JOINED;
-    }
+    if (i > 0 && !isControl(classes[i] & CLASS_BITS) && !(classes[i] & RUBY_START))
+      reclassify(classes, i, JOINED);
   };
   eachIndexOf(units, ZERO_WIDTH_JOINER, (i) => {
-    if (i + 1 < units.length && (units[i + 1] >= 0xd83c || (units[i + 1] & 0xfe00) === 0x2600)) join(i + 1);
-    return i;
+    if (i + 1 < units.length && (units[i + 1] >= EMOJI_LEAD || (units[i + 1] & 0xfe00) === 0x2600))
+      join(i + 1);
   });
   const isFlagHalf = (i: number): boolean =>
     units[i] === EMOJI_LEAD && units[i + 1] >= 0xdde6 && units[i + 1] <= 0xddff;
@@ -43,54 +59,66 @@ export function settleClusters({ units, classes }: SectionContent): void {
     join(i + 2);
     return i + 2;
   });
-  eachIndexOf(classes, JOINED | RUBY_START, (i) => {
-    classes[i] = UPRIGHT | RUBY_START;
-    return i;
-  });
+  for (const mark of SOUND_MARKS) {
+    eachIndexOf(units, mark, (i) => {
+      const before = CLASS_OF[units[i - 1]];
+      if (before === KANA || before === TRAILING_KANA) join(i);
+    });
+  }
+  eachIndexOf(classes, JOINED | RUBY_START, (i) => reclassify(classes, i, UPRIGHT));
   eachIndexOf(classes, JOINED, (i) => {
     const before = classes[i - 1] & CLASS_BITS;
     if (i === 0 || isControl(before) || before === INLINE_PICTURE) classes[i] = UPRIGHT;
-    return i;
   });
 }
 
-/** Makes one cell of a range. A picture, a paragraph end or the edge of a ruby base starts another. */
-export function setTateChuYoko({ classes }: SectionContent, start: number, end: number): void {
-  let isInGroup = false;
-  for (let i = start; i < end; i++) {
-    const kind = classes[i] & CLASS_BITS;
-    const flags = classes[i] & ~CLASS_BITS;
-    if (isControl(kind) || kind === INLINE_PICTURE) isInGroup = false;
-    else if (kind !== JOINED) {
-      const leavesBase = flags === 0 && (classes[i - 1] & IN_RUBY) !== 0;
-      classes[i] = flags | (isInGroup && flags !== RUBY_START && !leavesBase ? JOINED : TATE_CHU_YOKO);
-      isInGroup = true;
-    }
-  }
+/** Makes full-width brackets of “ ” round Japanese. One with no partner in its paragraph reaches to that end. */
+export function settleQuotes({ units, classes }: DisplayedText): void {
+  const isEdge = (i: number): boolean =>
+    i < 0 || units[i] === CONTROL || units[i] === OPENING_QUOTE || units[i] === CLOSING_QUOTE;
+  eachIndexOf(units, OPENING_QUOTE, (quote) => {
+    let end = quote + 1;
+    while (!isEdge(end)) end++;
+    if (JAPANESE.test(textOf(units, quote, end))) reclassify(classes, quote, OPENER);
+  });
+  eachIndexOf(units, CLOSING_QUOTE, (quote) => {
+    let start = quote;
+    while (!isEdge(start - 1)) start--;
+    if (JAPANESE.test(textOf(units, start, quote))) reclassify(classes, quote, CLOSER);
+  });
 }
 
-/** Stands up each stretch of half-width text that is just one or two letters or digits, or `!?`. */
-export function setAutomaticTateChuYoko(section: SectionContent): void {
-  const { units, classes } = section;
-  const isHalfWidth = (i: number): boolean => {
-    const kind = classes[i] & CLASS_BITS;
-    return kind >= SPACE && kind <= HALF_CLOSER && units[i] < 0x2000;
-  };
-  const visit = (found: number): number => {
-    let start = found;
-    let end = found + 1;
-    while (isHalfWidth(start - 1)) start--;
-    while (isHalfWidth(end)) end++;
-    const stretchEnd = end;
-    while (units[start] === 0x20) start++;
-    while (units[end - 1] === 0x20) end--;
-    const hasMark =
-      (classes[end] & CLASS_BITS) === JOINED || (classes[start - 1] === JOINED && isHalfWidth(start - 2));
-    if (end - start <= 2 && !hasMark && AUTOMATIC_GROUP.test(textOf(units, start, end))) {
-      setTateChuYoko(section, start, end);
-    }
-    return stretchEnd;
-  };
-  for (const value of [WORD, WORD | RUBY_START, WORD | RUBY_REST, HALF_CLOSER])
-    eachIndexOf(classes, value, visit);
+/** Finds the cell that a unit is in. Each is walked once, however long it is and however often it is asked for. */
+export class Cells {
+  private readonly clusters = new Map<number, UnitRange>();
+
+  constructor(private readonly classes: Uint8Array) {}
+
+  holding(unit: number): UnitRange {
+    const known = this.clusters.get(unit);
+    if (known) return known;
+    const { classes } = this;
+    const cell = { start: unit, end: unit + 1 };
+    while ((classes[cell.start] & CLASS_BITS) === JOINED) cell.start--;
+    while ((classes[cell.end] & CLASS_BITS) === JOINED) cell.end++;
+    if (cell.end - cell.start > 1) for (let i = cell.start; i < cell.end; i++) this.clusters.set(i, cell);
+    return cell;
+  }
+
+  /** The cells that a range touches. */
+  touching({ start, end }: UnitRange): UnitRange[] {
+    const cells = [this.holding(start)];
+    for (let next; (next = cells[cells.length - 1].end) < end;) cells.push(this.holding(next));
+    return cells;
+  }
+
+  /** The cells that start within a range, as one range. */
+  startingIn<Range extends UnitRange>(range: Range): Range {
+    return { ...range, start: this.edgeFrom(range.start), end: this.edgeFrom(range.end) };
+  }
+
+  /** The first start of a cell at or after a unit. */
+  edgeFrom(unit: number): number {
+    return (this.classes[unit] & CLASS_BITS) === JOINED ? this.holding(unit).end : unit;
+  }
 }

@@ -21,7 +21,7 @@ export const WORD = 16;
 export const HYPHEN = 17;
 export const HALF_OPENER = 18;
 export const HALF_CLOSER = 19;
-const SIDEWAYS_SYMBOL = 20;
+export const SIDEWAYS_SYMBOL = 20;
 export const PARAGRAPH_END = 21;
 export const PICTURE = 22;
 /** A dividing rule, which takes one line. */
@@ -35,7 +35,7 @@ export const CLASS_BITS = 31;
 export const RUBY_START = 32;
 export const RUBY_REST = 64;
 export const IN_RUBY = RUBY_START | RUBY_REST;
-/** Its class does not tell its length: it is not of body size, or has kanbun marks or ruby on its left. */
+/** Its class does not tell its length: it is resized or boxed, or has kanbun marks or ruby on its left. */
 export const IRREGULAR = 128;
 
 export const isSideways = (kind: number): boolean => kind >= SPACE && kind <= SIDEWAYS_SYMBOL;
@@ -43,12 +43,15 @@ export const isControl = (kind: number): boolean => kind >= PARAGRAPH_END;
 export const isSpace = (kind: number): boolean => kind === SPACE || kind === WIDE_SPACE;
 export const isPunctuation = (kind: number): boolean => kind >= OPENER && kind <= STOP;
 
+/** A kana or a kanji. */
+export const JAPANESE = /[ぁ-ゖァ-ヺｦ-ﾝ々〆\u3400-\u9fff\uf900-\ufaff\ud840-\ud8bf]/;
+
 const HALF_WIDTH_PUNCTUATION = /[()[\]{},.‘“”«»｢｣｡､]/;
 
 /** Stops, commas, brackets and spaces get no emphasis dot. */
 export function takesDot(code: number, kind: number): boolean {
   if (kind === HALF_OPENER || kind === HALF_CLOSER)
-    return !HALF_WIDTH_PUNCTUATION.test(String.fromCharCode(code));
+    return !isPunctuation(CLASS_OF[code]) && !HALF_WIDTH_PUNCTUATION.test(String.fromCharCode(code));
   return !isPunctuation(kind) && !isSpace(kind) && !isControl(kind) && kind !== JOINED;
 }
 

@@ -1,19 +1,26 @@
-import { plainTextOf } from './parser';
+import { JAPANESE, PARAGRAPH_END } from './charClasses';
+import { parseLines } from './parser';
 import type { NotationContext } from './section';
+import { PICTURE_PLACEHOLDER } from './sectionWriter';
 
 const HEAD_LINES = 6;
-const TITLE_LENGTH = 60;
-/** A legend is still hidden under an opening too long to be a head. */
-const OPENING_LINES = 16;
+const TITLE_LENGTH = 100;
+/** A legend is still hidden under a run of lines too long to be a head. */
+const LINES_ABOVE_LEGEND = 16;
 const RULE = /^\s*[-－]{5,}\s*$/;
 const LEGEND_WORDS = /記号について|表記について|：ルビ|［＃］/;
-const NOT_THE_AUTHOR = /(?:訳|編|編集|校訂|監修)$/;
-const JAPANESE = /[ぁ-ヿ一-鿿]/;
+const MAY_SHOW_NOTHING = /^\s*[［[<※]/;
+const SYNOPSIS = /^\P{L}*あらすじ(?!\p{L})/u;
+const PROSE = /^\s|[。」]\s*$/;
+const ROLE = /(?:訳|編|編集|編纂|校訂|校注|監修)$/;
 
-export interface FrontMatter {
+export interface Head {
   title: string | null;
   subtitle: string | null;
   author: string | null;
+}
+
+export interface FrontMatter extends Head {
   /** The offsets between which the legend stands, rules included. */
   legend: { start: number; end: number } | null;
   /** False if more of the file could change the answer. */
@@ -32,7 +39,8 @@ function* linesOf(text: string): Generator<SourceLine, undefined> {
   }
 }
 
-function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title' | 'subtitle' | 'author'> {
+/** What a line displays, cut at each break or dividing rule in it. */
+function partsOf(line: string, hasLegend: boolean): string[] {
   const context: NotationContext = {
     hasLegend,
     autoTcy: false,
@@ -40,18 +48,48 @@ function readHead(lines: string[], hasLegend: boolean): Pick<FrontMatter, 'title
     pictureSize: () => ({ width: 1, height: 1 }),
     canDraw: () => true,
   };
-  const [title = '', ...rest] =
-    lines.length > HEAD_LINES ? [] : lines.map((line) => plainTextOf(line, context).trim());
-  if ([...title].length > TITLE_LENGTH || title.endsWith('。'))
-    return { title: null, subtitle: null, author: null };
-  const names = rest.filter((line) => line && !NOT_THE_AUTHOR.test(line));
-  const author = names.pop() ?? null;
-  return { title: title || null, subtitle: names.find((line) => JAPANESE.test(line)) ?? null, author };
+  const section = parseLines(line, context);
+  const parts = [''];
+  for (let start = 0, end; start < section.length; start = end + 1) {
+    end = section.paragraphEnd(start);
+    parts[parts.length - 1] += section.text(start, end).replaceAll(PICTURE_PLACEHOLDER, '');
+    if (section.kindAt(end) !== PARAGRAPH_END) parts.push('');
+  }
+  return parts;
 }
 
-/** Reads the head and finds the legend in the opening of a file. */
-export function readFrontMatter(opening: string): FrontMatter {
-  const lines = linesOf(opening);
+const isEmpty = (text: string): boolean => text.trim() === '';
+const showsNothing = (line: string): boolean =>
+  isEmpty(line) || (MAY_SHOW_NOTHING.test(line) && partsOf(line, false).every(isEmpty));
+
+/** The displayed lines of the head, out of those from the first with text to an empty one. None if it is too long. */
+function headLinesOf(lines: string[], hasLegend: boolean): string[] {
+  const head: string[] = [];
+  for (const line of lines) {
+    const parts = partsOf(line, hasLegend);
+    const isFirst = head.length === 0;
+    const [text = '', ...afterBreak] = isFirst
+      ? parts.slice(parts.findIndex((part) => !isEmpty(part)))
+      : parts;
+    if (isEmpty(text) || SYNOPSIS.test(text) || (!isFirst && !hasLegend && PROSE.test(text))) break;
+    if (head.push(text.trim()) > HEAD_LINES) return [];
+    if (afterBreak.length > 0) break;
+  }
+  return head;
+}
+
+function readHead([title = '', ...rest]: string[]): Head {
+  const authorAt = rest.map((line) => ROLE.test(line)).lastIndexOf(false);
+  const isSentence = title.endsWith('。') && authorAt < 0;
+  if (!title || isSentence || [...title].length > TITLE_LENGTH)
+    return { title: null, subtitle: null, author: null };
+  const subtitle = rest.find((line, i) => i < authorAt && JAPANESE.test(line)) ?? null;
+  return { title, subtitle, author: rest[authorAt] ?? null };
+}
+
+/** Reads the head and finds the legend in the start of a file. */
+export function readFrontMatter(fileStart: string): FrontMatter {
+  const lines = linesOf(fileStart);
   let line = lines.next().value;
   const skipWhile = (test: (text: string) => boolean, limit = Infinity): string[] => {
     const passed = [];
@@ -59,11 +97,10 @@ export function readFrontMatter(opening: string): FrontMatter {
       passed.push(line.text);
     return passed;
   };
-  const isEmpty = (text: string): boolean => text.trim() === '';
 
-  skipWhile(isEmpty);
-  const head = skipWhile((text) => !isEmpty(text) && !RULE.test(text), OPENING_LINES);
-  skipWhile(isEmpty);
+  skipWhile(showsNothing);
+  const topLines = skipWhile((text) => !isEmpty(text) && !RULE.test(text), LINES_ABOVE_LEGEND);
+  skipWhile(showsNothing);
   let legend = null;
   if (line && RULE.test(line.text)) {
     const { start } = line;
@@ -72,8 +109,8 @@ export function readFrontMatter(opening: string): FrontMatter {
     if (line && isLegend) legend = { start, end: line.end };
   }
   return {
-    ...readHead(head, legend !== null),
+    ...readHead(headLinesOf(topLines, legend !== null)),
     legend,
-    isComplete: line !== undefined && line.end < opening.length,
+    isComplete: line !== undefined && line.end < fileStart.length,
   };
 }

@@ -1,4 +1,6 @@
+import type { Directive } from './annotation';
 import rowsByCode from './jisx0213.json';
+import { STYLE_KINDS } from './styleKinds';
 
 const ROWS: Record<string, string | undefined> = rowsByCode;
 
@@ -53,8 +55,46 @@ function characterOf(codes: string[], canDraw: (character: string) => boolean): 
   return !NOT_A_CHARACTER.test(character) && canDraw(character) ? character : null;
 }
 
+/** The symbols that web-novel tools give by name alone, most of them because they would otherwise be markup. */
+const NAMED_SYMBOLS: ReadonlyMap<string, string> = new Map([
+  ...Object.entries({
+    二重山括弧: '《》',
+    山括弧: '〈〉',
+    角括弧: '［］',
+    きっこう括弧: '〔〕',
+    'きっこう(亀甲)括弧': '〔〕',
+    亀甲括弧: '〔〕',
+    二重括弧: '｟｠',
+  }).flatMap(([name, [opener, closer]]) => [
+    [`始め${name}`, opener] as const,
+    [`終わり${name}`, closer] as const,
+  ]),
+  ...Object.entries({
+    縦線: '｜',
+    米印: '※',
+    井げた: '＃',
+    二の字点: '〻',
+    濁点: '゛',
+    半濁点: '゜',
+    歌記号: '〽',
+    ます記号: '〼',
+  }),
+]);
+
+const EXCLAMATIONS = /(感嘆|疑問)符(?:([一二三])つ)?/g;
+
+/** The half-width marks that a name like 疑問符一つ感嘆符二つ stands for. */
+function exclamationsNamed(name: string): string | null {
+  const marks = name.replace(EXCLAMATIONS, (_, kind: string, count: string = '一') =>
+    (kind === '感嘆' ? '!' : '?').repeat('一二三'.indexOf(count) + 1),
+  );
+  return /^[!?]{1,3}$/.test(marks) ? marks : null;
+}
+
 export interface Gaiji {
   character: string | null;
+  /** `character` is several marks that share one cell. */
+  isCondensed: boolean;
   /** Still markup, since it may hold another gaiji. */
   description: string;
 }
@@ -64,12 +104,26 @@ export function readGaiji(inside: string, canDraw: (character: string) => boolea
   const fields = fieldsOf(inside);
   const codes = fields.map(codePart);
   const described = fields.filter((_, i) => i === 0 || !REFERENCE.test(codes[i])).join('、');
-  return {
-    character: characterOf(codes, canDraw),
-    description: described.replace(/^「※」は、?/, '').replace(/^「([^「」]*)」$/, '$1'),
-  };
+  const description = described.replace(/^「※」は、?/, '').replace(/^「([^「」]*)」$/, '$1');
+  const character = characterOf(codes, canDraw) ?? NAMED_SYMBOLS.get(description.normalize('NFKC'));
+  const marks = character ? null : exclamationsNamed(description);
+  return { character: character ?? marks, isCondensed: marks !== null, description };
 }
 
-/** Whether the annotation after a ※ is a remark on a real ※, and so no gaiji. */
-export const remarksOnMark = (inside: string): boolean =>
-  /^\s*(?:「[^「」]*※」は、?(?:底本|ママ)|底本)/.test(inside);
+const REMARK_ON_MARK = /^\s*(?:「[^「」]*※」は、?(?:底本|ママ)|底本|$)/;
+
+/**
+ * Whether a ※ and the annotation after it are a gaiji, and not a real ※ that is annotated. A description may
+ * read like a directive, as 「ヰ」の小書き does.
+ */
+export function isGaiji(inside: string, [directive]: readonly Directive[]): boolean {
+  if (!directive) return !REMARK_ON_MARK.test(inside);
+  if (directive.type === 'okurigana') return true;
+  if (directive.type === 'target' && directive.last.includes('※')) return false;
+  if (directive.type === 'target' && directive.effects.every(({ family }) => family in STYLE_KINDS))
+    return true;
+  return (
+    directive.type === 'voicing' ||
+    fieldsOf(inside).some((field, i) => i > 0 && REFERENCE.test(codePart(field)))
+  );
+}

@@ -1,52 +1,37 @@
-import { DOT_KIND_LIST, DOT_KINDS } from './dotKinds';
-import { LINE_KIND_LIST, LINE_KINDS } from './lineKinds';
-import type { Indentation, Layer } from './section';
+import type { BlockKind, Indentation } from './blocks';
+import { amountOf, effectNamed, NUMBER, type Effect } from './effects';
 
 /** The app has no columns and no spreads, so their breaks are page breaks. */
 const BREAKS = { 改ページ: 'page', 改頁: 'page', 改段: 'page', 改見開き: 'page', 改丁: 'sheet' } as const;
 export type BreakKind = (typeof BREAKS)[keyof typeof BREAKS];
 
-/** What is done to a range of text. `value` is what its layer stores. */
-export interface Style {
-  layer: Layer | 'tateChuYoko' | 'inlineNote';
-  value: number;
-}
-
 export type Command =
   | { type: 'break'; kind: BreakKind }
-  | { type: 'centre' }
+  | { type: 'centre' | 'divider' | 'rowBreak' | 'voicing' }
   | { type: 'indent'; amounts: Partial<Indentation>; isBlock: boolean }
-  | { type: 'endIndent' }
-  | { type: 'open'; style: Style; isBlock: boolean }
-  | { type: 'close'; style: Style };
+  | { type: 'open'; effect: Effect; isBlock: boolean }
+  | { type: 'close'; effects: Effect[]; blocks: BlockKind[] }
+  | { type: 'kaeriten' | 'okurigana'; text: string };
 
-const valuesByName = (kinds: { names: readonly string[] }[]): Map<string, number> =>
-  new Map(kinds.flatMap(({ names }, i) => names.map((name) => [name, i + 1] as const)));
-const DOT_VALUES = valuesByName(DOT_KIND_LIST.map((kind) => DOT_KINDS[kind]));
-const LINE_VALUES = valuesByName(LINE_KIND_LIST.map((kind) => LINE_KINDS[kind]));
-export const SESAME: Style = { layer: 'rightDots', value: DOT_KIND_LIST.indexOf('sesame') + 1 };
+/** The keywords that mean something only as a whole annotation. */
+const LONE_KEYWORDS: ReadonlyMap<string, Command> = new Map([
+  ['区切り線', { type: 'divider' }],
+  ['水平線', { type: 'divider' }],
+  ['改行', { type: 'rowBreak' }],
+  ['濁点', { type: 'voicing' }],
+]);
 
-const NUMBER = '([0-9〇一二三四五六七八九十百]+)';
+const KAERITEN = /^(?:レ|[一二三四五六七八九十上中下甲乙丙丁天地人]レ?|[上中下][一二三])$/;
 const BREAK = new RegExp(`^(?:ここで)?(${Object.keys(BREAKS).join('|')})(?:[右左(].*)?$`);
+const CENTRE = /^(?:ページの?|頁の?)?左右中央に?$/;
 const INDENT = new RegExp(`^(?:天から|天より|改行)?${NUMBER}字(?:下げ|さげ)[てで]?$`);
 const WRAPPED_INDENT = new RegExp(`^折り?返して?${NUMBER}字(?:下げ|さげ)$`);
 const RAISE = new RegExp(`^地(?:から|より)${NUMBER}字(?:上げ|上がり|あげ|あき|アキ|空き)[てで]?$`);
-const OTHER_DOTS = /^[^はにでのを]{0,6}傍点(?:\(.*\)|[^ぁ-ん一-鿿])?$/;
+const FOOT = new RegExp(`^${NUMBER}字上げ$`);
 const CLOSING = /(?:終わり|終り|おわり|終了|終|ここまで)$/;
 /** The と of 傍点と傍線. */
 const PAIRED_MARKS =
   /(傍点|[傍鎖破波]線)(?:と|および|及び)(?=[^、,はにでを]{0,6}(?:傍点|[傍鎖破波]線)(?:$|[、,]))/g;
-
-function numberOf(numeral: string): number {
-  let total = 0;
-  let digits = 0;
-  for (const character of numeral) {
-    const unit = character === '十' ? 10 : character === '百' ? 100 : 0;
-    if (unit) total += (digits || 1) * unit;
-    digits = unit ? 0 : digits * 10 + ('0123456789〇一二三四五六七八九'.indexOf(character) % 10);
-  }
-  return Math.min(total + digits, 1000);
-}
 
 /** The comma-separated keywords, with widths and spaces evened out. */
 function keywordsOf(text: string): string[] {
@@ -58,74 +43,84 @@ function keywordsOf(text: string): string[] {
     .filter(Boolean);
 }
 
-function styleOf(keyword: string): Style | null {
-  const isLeft = keyword.startsWith('左');
-  const name = keyword.replace(/^[左右]側?に?/, '');
-  const dots = DOT_VALUES.get(name) ?? (OTHER_DOTS.test(name) ? SESAME.value : 0);
-  if (dots) return { layer: isLeft ? 'leftDots' : 'rightDots', value: dots };
-  const line = LINE_VALUES.get(name);
-  if (line) return { layer: isLeft ? 'leftLine' : 'rightLine', value: line };
-  if (/^[大中小]見出し?$/.test(keyword)) return { layer: 'heading', value: '大中小'.indexOf(keyword[0]) + 1 };
-  if (keyword === '縦中横') return { layer: 'tateChuYoko', value: 1 };
-  return /^割り?注$/.test(keyword) ? { layer: 'inlineNote', value: 1 } : null;
-}
+/** A keyword without the words that open or close a range. */
+const nameOf = (keyword: string): string =>
+  keyword.replace(/^(?:ここから|ここより|ここで|ここまで)/, '').replace(CLOSING, '');
 
-function amountsOf(keyword: string): Partial<Indentation> | null {
-  if (/^(?:改行)?天(?:付き?|つき)$/.test(keyword)) return { first: 0 };
-  if (/^地(?:付き?|つき)で?$/.test(keyword)) return { raise: 0 };
+function amountsOf(name: string, isBlock: boolean): Partial<Indentation> | null {
+  if (/^(?:改行)?天(?:付き?|つき)$/.test(name)) return { first: 0 };
+  if (/^地(?:付き?|つき)で?$/.test(name)) return { raise: 0 };
   let match;
-  if ((match = INDENT.exec(keyword))) return { first: numberOf(match[1]) };
-  if ((match = WRAPPED_INDENT.exec(keyword))) return { wrapped: numberOf(match[1]) };
-  return (match = RAISE.exec(keyword)) ? { raise: numberOf(match[1]) } : null;
+  if ((match = INDENT.exec(name))) return { first: amountOf(match[1]) };
+  if ((match = WRAPPED_INDENT.exec(name))) return { wrapped: amountOf(match[1]) };
+  if ((match = RAISE.exec(name))) return { raise: amountOf(match[1]) };
+  return isBlock && (match = FOOT.exec(name)) ? { foot: amountOf(match[1]) } : null;
 }
 
-function commandOf(keyword: string, isBlock: boolean, isClosing: boolean): Command | null {
-  const pageBreak = BREAK.exec(keyword);
-  if (pageBreak) return { type: 'break', kind: BREAKS[pageBreak[1] as keyof typeof BREAKS] };
-  const name = keyword.replace(/^(?:ここから|ここより|ここで|ここまで)/, '').replace(CLOSING, '');
-  const style = styleOf(name);
-  if (isClosing) {
-    if (style) return { type: 'close', style };
-    return /(?:字下げ|字上げ|[天地]付き?)$/.test(name) ? { type: 'endIndent' } : null;
-  }
-  if (style) return { type: 'open', style, isBlock };
-  if (/^(?:ページの?|頁の?)?左右中央に?$/.test(name)) return { type: 'centre' };
-  const amounts = amountsOf(name);
-  return amounts && { type: 'indent', amounts, isBlock };
+function breakOf(keyword: string): Command | null {
+  const name = BREAK.exec(keyword)?.[1] as keyof typeof BREAKS | undefined;
+  return name ? { type: 'break', kind: BREAKS[name] } : null;
+}
+
+function commandOf(keyword: string, isBlock: boolean): Command | null {
+  const name = nameOf(keyword);
+  const effect = effectNamed(name);
+  if (effect) return { type: 'open', effect, isBlock };
+  if (CENTRE.test(name)) return { type: 'centre' };
+  const amounts = amountsOf(name, isBlock);
+  return amounts ? { type: 'indent', amounts, isBlock } : breakOf(keyword);
+}
+
+function closerOf(keyword: string): Command | null {
+  const name = nameOf(keyword);
+  const effect = effectNamed(name);
+  if (effect) return { type: 'close', effects: [effect], blocks: [] };
+  if (/(?:字下げ|天付き?)$/.test(name)) return { type: 'close', effects: [], blocks: ['indent'] };
+  if (/(?:字上げ|地付き?)$/.test(name)) return { type: 'close', effects: [], blocks: ['raise'] };
+  return breakOf(keyword);
+}
+
+/** The amounts that one annotation gives act as one, and so do its closers. */
+function merged(commands: Command[]): Command[] {
+  const indent = commands.find((command) => command.type === 'indent');
+  const close = commands.find((command) => command.type === 'close');
+  return commands.filter((command) => {
+    if (command === indent || command === close) return true;
+    if (command.type === 'indent') Object.assign(indent!.amounts, command.amounts);
+    else if (command.type === 'close') {
+      close!.effects.push(...command.effects);
+      close!.blocks.push(...command.blocks);
+    } else return true;
+    return false;
+  });
 }
 
 /** What an annotation with no quoted target asks for. */
 export function readCommands(text: string): Command[] {
   const keywords = keywordsOf(text);
   const first = keywords[0] ?? '';
+  if (keywords.length === 1) {
+    const command = LONE_KEYWORDS.get(first);
+    if (command) return [command];
+    if (KAERITEN.test(first)) return [{ type: 'kaeriten', text: first }];
+  }
   if (first.includes('底本')) return [];
   const isBlock = /^ここ(?:から|より)/.test(first);
   const isClosing = first.startsWith('ここまで') || keywords.some((keyword) => CLOSING.test(keyword));
-  const read = keywords.map((keyword) => commandOf(keyword, isBlock, isClosing));
-  // What follows an unknown opening is prose about the text, whatever it mentions.
+  const read = keywords.map((keyword) => (isClosing ? closerOf(keyword) : commandOf(keyword, isBlock)));
+  // After an unknown first keyword, the rest is prose about the text, whatever it mentions.
   if (!read[0] && !/^(?:ここ|下げて$)/.test(first)) return [];
-
-  const commands: Command[] = [];
-  let indent: Partial<Indentation> | undefined;
-  for (const command of read) {
-    if (command?.type === 'indent' && indent) Object.assign(indent, command.amounts);
-    else if (command) {
-      commands.push(command);
-      if (command.type === 'indent') indent = command.amounts;
-    }
-  }
-  return commands;
+  return merged(read.filter((command) => command !== null));
 }
 
-/** The styles that the words after a quoted target ask for. */
-export function readTargetStyles(text: string): Style[] {
+/** These make sense only between an opener and a closer. */
+const NEVER_TARGETED: Effect['family'][] = ['aside', 'foreword', 'afterword', 'runningHead'];
+
+/** The effects that the words after a quoted target ask for. */
+export function readTargetEffects(text: string): Effect[] {
   const keywords = keywordsOf(text);
-  if (
-    keywords.some((keyword, i) => i < 2 && /^[はの]?底本/.test(keyword) && (i === 0 || keywords[0] === 'は'))
-  ) {
-    return [];
-  }
+  if (/^[はの]?底本/.test(keywords[keywords[0] === 'は' ? 1 : 0] ?? '')) return [];
   return keywords
-    .map((keyword) => styleOf(keyword.replace(/^(?:まで)?[にはの]?/, '')))
-    .filter((style): style is Style => style !== null && style.layer !== 'inlineNote');
+    .map((keyword) => effectNamed(keyword.replace(/^(?:まで)?[にはの]?/, '')))
+    .filter((effect): effect is Effect => effect !== null && !NEVER_TARGETED.includes(effect.family));
 }

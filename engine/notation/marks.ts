@@ -1,105 +1,97 @@
 import { offsetOfUnit } from './anchors';
-import { JOINED } from './charClasses';
-import type { Style } from './keywords';
+import type { Effect } from './effects';
 import { nearestMatches } from './nearestMatches';
 import type { TextBuffer } from './textBuffer';
 
 const BLOCK_LINES = 200;
-/** More open ranges than this in one layer are a slip, and would make the work grow with their square. */
+/** More open ranges than this in one family are a slip, and would make the work grow with their square. */
 const MOST_OPEN = 8;
 
-/** A styled range, in source offsets, which stay true when empty lines are dropped from the buffer. */
+/** An effect on a range. It is in source offsets, which stay true when empty lines are dropped from the text. */
 export interface Mark {
-  style: Style;
+  effect: Effect;
+  form: 'target' | 'range' | 'block';
+  /** For a range or a block, the offsets of its opener, and of its closer or the end of its line. */
   start: number;
   end: number;
+  isClosed: boolean;
 }
 
 interface OpenMark extends Mark {
-  isOpen: boolean;
   /** The last line on which a closer still counts. */
   lastLine: number;
-  /** For an inline note: whether it added a （, and the unit of the ） that ends it unless a closer comes. */
-  isBracketed: boolean;
-  standInCloser: number;
 }
 
 interface PendingTarget {
   first: string | null;
   last: string;
+  /** The unit at which its annotation stands. */
   before: number;
   marks: Mark[];
 }
 
-/** Collects styled ranges in the order of their annotations, in which a later one wins. */
+/** Pairs openers with closers, and finds quoted targets. */
 export class Marks {
+  /** In the order of their annotations. */
   readonly all: Mark[] = [];
   private line = 0;
   private targets: PendingTarget[] = [];
-  private openedOnLine: OpenMark[] = [];
-  /** The marks that may still be open, by layer, oldest first. */
-  private readonly stacks = new Map<Style['layer'], OpenMark[]>();
-  private lastBlockLine = -1;
+  /** The marks that a closer may still end, oldest first. */
+  private opened: OpenMark[] = [];
 
   constructor(private readonly buffer: TextBuffer) {}
 
   /** Whether a block may yet find its closer. */
   get isWaiting(): boolean {
-    if (this.line > this.lastBlockLine) return false;
-    return [...this.stacks.values()].some((stack) => this.dropExpired(stack).length > 0);
+    return this.opened.length > 0;
   }
 
-  open(style: Style, offset: number, isBlock: boolean, followedByBracket = false): void {
-    const { buffer } = this;
-    const afterBracket = '（('.includes(String.fromCharCode(buffer.units[buffer.length - 1]));
-    const isBracketed = style.layer === 'inlineNote' && !afterBracket && !followedByBracket;
-    if (isBracketed) buffer.write('（', offset);
-    const lastLine = this.line + (isBlock ? BLOCK_LINES : 0);
-    const mark = {
-      style,
+  /** Marks a range whose ends are both known. */
+  add(effect: Effect, start: number, end: number): Mark {
+    const mark: Mark = { effect, form: 'target', start, end, isClosed: true };
+    this.all.push(mark);
+    return mark;
+  }
+
+  open(effect: Effect, offset: number, isBlock: boolean): void {
+    const kin = this.openedLike(effect);
+    if (kin.length >= MOST_OPEN) {
+      const [oldest] = kin;
+      if (oldest.end === oldest.start) oldest.end = offset;
+      this.opened.splice(this.opened.indexOf(oldest), 1);
+    }
+    const mark: OpenMark = {
+      effect,
+      form: isBlock ? 'block' : 'range',
       start: offset,
       end: offset,
-      isOpen: true,
-      lastLine,
-      isBracketed,
-      standInCloser: -1,
+      isClosed: false,
+      lastLine: this.line + (isBlock ? BLOCK_LINES : 0),
     };
-    if (isBlock) this.lastBlockLine = lastLine;
     this.all.push(mark);
-    this.openedOnLine.push(mark);
-    const stack = this.stacks.get(style.layer) ?? [];
-    this.stacks.set(style.layer, stack);
-    if (stack.push(mark) <= MOST_OPEN) return;
-    const oldest = stack.shift()!;
-    if (oldest.end === oldest.start && !oldest.isBracketed)
-      Object.assign(oldest, { end: offset, isOpen: false });
+    this.opened.push(mark);
   }
 
-  close(style: Style, offset: number): void {
-    const stack = this.dropExpired(this.stacks.get(style.layer) ?? []);
-    // Ranges of two kinds may cross, so the closer looks for its own kind before it takes the innermost.
-    let index = stack.length - 1;
-    for (let i = index; i >= 0; i--) {
-      if (stack[i].style.value !== style.value || stack[i].lastLine < this.line) continue;
-      index = i;
-      break;
-    }
-    if (index < 0) return;
-    const [mark] = stack.splice(index, 1);
-    mark.end = offset;
-    mark.isOpen = false;
-    if (!mark.isBracketed) return;
-    if (mark.standInCloser >= 0) {
-      this.buffer.units[mark.standInCloser] = 0;
-      this.buffer.classes[mark.standInCloser] = JOINED;
-    }
-    this.buffer.write('）', offset);
+  /** The mark that a closer means. Ranges of two kinds may cross, so its own kind comes before the innermost. */
+  findOpen(closer: Effect): Mark | undefined {
+    const kin = this.openedLike(closer).reverse();
+    return kin.find(({ effect }) => effect.value === closer.value) ?? kin[0];
   }
 
-  target(first: string | null, last: string, styles: Style[]): void {
+  /** Ends at `offset` all that the annotation at `opener` began. */
+  close(opener: number, offset: number): void {
+    if (this.opened.length === 0) return;
+    for (const mark of this.opened) {
+      if (mark.start !== opener) continue;
+      mark.end = offset;
+      mark.isClosed = true;
+    }
+    this.opened = this.opened.filter(({ isClosed }) => !isClosed);
+  }
+
+  target(first: string | null, last: string, effects: Effect[]): void {
     if (first === '' || last === '') return;
-    const marks = styles.map((style) => ({ style, start: 0, end: 0 }));
-    this.all.push(...marks);
+    const marks = effects.map((effect) => this.add(effect, 0, 0));
     this.targets.push({ first, last, before: this.buffer.length, marks });
   }
 
@@ -128,24 +120,15 @@ export class Marks {
     });
   }
 
-  /** Ends what is still open with the line. A block is lengthened later if its closer comes in time. */
+  /** Ends with the line what it left open. A block is lengthened later if its closer comes in time. */
   endLine(offset: number): void {
     this.line++;
-    if (this.openedOnLine.length === 0) return;
-    let isClosed = false;
-    for (const mark of this.openedOnLine) {
-      if (!mark.isOpen) continue;
-      mark.end = offset;
-      if (!mark.isBracketed || isClosed) continue;
-      isClosed = true;
-      mark.standInCloser = this.buffer.length;
-      this.buffer.write('）', offset);
-    }
-    this.openedOnLine = [];
+    if (this.opened.length === 0) return;
+    for (const mark of this.opened) if (mark.end === mark.start) mark.end = offset;
+    this.opened = this.opened.filter(({ lastLine }) => lastLine >= this.line);
   }
 
-  private dropExpired(stack: OpenMark[]): OpenMark[] {
-    while (stack.length > 0 && stack[stack.length - 1].lastLine < this.line) stack.pop();
-    return stack;
+  private openedLike({ family }: Effect): OpenMark[] {
+    return this.opened.filter(({ effect }) => effect.family === family);
   }
 }

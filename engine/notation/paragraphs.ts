@@ -1,16 +1,20 @@
-import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, PICTURE, SHEET_BREAK } from './charClasses';
+import { FLUSH, indentationOf, type Blocks, type Indentation } from './blocks';
+import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, SHEET_BREAK } from './charClasses';
 import type { BreakKind } from './keywords';
-import { FLUSH, type Indentation, type ParagraphFormat } from './section';
-import type { TextBuffer } from './textBuffer';
-
-/** The code of every control unit. Its class says which it is. */
-const CONTROL = 10;
+import type { ParagraphFormat } from './section';
+import { CONTROL, type TextBuffer } from './textBuffer';
 
 /** Cuts the text into paragraphs, gives each its format, and decides which empty lines and breaks count. */
 export class Paragraphs {
-  readonly formats: ParagraphFormat[] = [];
   /** The first unit of the paragraph being written. */
   start = 0;
+  /** Whether the section should take in the next line with text, which may be a picture's caption. */
+  wantsNextLine = false;
+  private lineKeepsWithNext = false;
+  private readonly formats: ParagraphFormat[] = [
+    { ...FLUSH, at: 0, start: 0, end: 0, raiseFrom: 0, centred: false, longest: null },
+  ];
+  /** How far the paragraph is known to hold only spaces. */
   private spacesEnd = 0;
   /** The end of the last paragraph with something in it. After it come only breaks, then empty lines. */
   private contentEnd = 0;
@@ -18,16 +22,18 @@ export class Paragraphs {
   private emptyLines = 0;
   private emptyLineOffset = 0;
   private lineHasAnnotation = false;
+  /** What the blocks in force ask for, and that with the line's own annotations on top. */
+  private block: Indentation;
   private indentation: Indentation;
   private raiseFrom = 0;
   private centred = false;
 
   constructor(
     private readonly buffer: TextBuffer,
-    public block: Indentation,
+    public blocks: Blocks,
     private readonly opensFile: boolean,
   ) {
-    this.indentation = block;
+    this.indentation = this.block = indentationOf(blocks);
   }
 
   /** Whether nothing that follows can change what has been written. */
@@ -54,8 +60,13 @@ export class Paragraphs {
     this.centred = true;
   }
 
-  openBlock(amounts: Partial<Indentation>): void {
-    this.block = { ...FLUSH, wrapped: amounts.first ?? 0, ...amounts };
+  keepWithNextLine(): void {
+    this.wantsNextLine = this.lineKeepsWithNext = true;
+  }
+
+  setBlocks(blocks: Blocks): void {
+    this.blocks = blocks;
+    this.block = indentationOf(blocks);
     if (this.isBlank) this.indentation = this.block;
   }
 
@@ -73,17 +84,16 @@ export class Paragraphs {
       this.buffer.put(CONTROL, PARAGRAPH_END, offset);
       this.begin();
     }
-    this.lineHasAnnotation = false;
+    this.lineHasAnnotation = this.lineKeepsWithNext = false;
     this.indentation = this.block;
   }
 
-  /** Returns the picture's unit. */
-  addPicture(offset: number): number {
+  /** Adds a picture or a divider, which stands between paragraphs. */
+  addRow(kind: number, offset: number): void {
     this.endParagraph(offset);
     this.recordFormat();
-    this.buffer.put(CONTROL, PICTURE, offset + 1);
+    this.buffer.put(CONTROL, kind, offset + 1);
     this.endContent();
-    return this.buffer.length - 1;
   }
 
   addBreak(kind: BreakKind, offset: number): void {
@@ -110,6 +120,13 @@ export class Paragraphs {
     buffer.truncate(contentEnd + (hasSheetBreak ? 1 : 0));
   }
 
+  /** Formats that cover the whole text. */
+  finishFormats(): ParagraphFormat[] {
+    const { formats } = this;
+    formats[formats.length - 1].end = this.buffer.length;
+    return formats;
+  }
+
   /** Ends the paragraph being written, or drops it if it holds only spaces. */
   private endParagraph(offset: number): void {
     if (this.isBlank) {
@@ -118,24 +135,38 @@ export class Paragraphs {
       return;
     }
     this.recordFormat();
-    this.buffer.put(CONTROL, PARAGRAPH_END, Math.max(offset, this.buffer.nextOffset));
+    this.buffer.put(CONTROL, PARAGRAPH_END, offset);
     this.endContent();
   }
 
   private recordFormat(): void {
     const { start, raiseFrom, centred } = this;
-    const { first, wrapped } = this.indentation;
+    const { first, wrapped, foot } = this.indentation;
     const raise =
       raiseFrom > 0 && raiseFrom >= this.buffer.length ? this.block.raise : this.indentation.raise;
-    const last = this.formats[this.formats.length - 1] ?? { ...FLUSH, raiseFrom: 0, centred: false };
-    const isSame = last.first === first && last.wrapped === wrapped && last.raise === raise;
+    const last = this.formats[this.formats.length - 1];
+    const isSame =
+      last.first === first && last.wrapped === wrapped && last.raise === raise && last.foot === foot;
     if (isSame && !centred && !last.centred && raiseFrom === 0 && last.raiseFrom === 0) return;
     const tail = raiseFrom < this.buffer.length ? raiseFrom : 0;
-    this.formats.push({ at: start, first, wrapped, raise, raiseFrom: tail, centred });
+    last.end = start;
+    this.formats.push({
+      first,
+      wrapped,
+      raise,
+      foot,
+      at: start,
+      start,
+      end: start,
+      raiseFrom: tail,
+      centred,
+      longest: null,
+    });
   }
 
   private endContent(): void {
     this.contentEnd = this.breaksEnd = this.buffer.length;
+    this.wantsNextLine = this.lineKeepsWithNext;
     this.emptyLines = 0;
     this.centred = false;
     this.begin();

@@ -6,7 +6,9 @@ type Script = 'kanji' | 'hiragana' | 'katakana' | 'letter' | 'symbol';
 const OTHER_KANJI = /[々〆〇ヶ仝〻\u3400-\u4dbf\ud800-\udbff\uf900-\ufaff]/;
 const KATAKANA = /[ァ-ヺー-ヾㇰ-ㇿｦ-ﾟ]/;
 const LETTER = /[0-9A-Za-z０-９Ａ-Ｚａ-ｚÀ-ÖØ-öø-ʯΑ-ϿЀ-ӿḀ-ῼ]/;
-const KANA_READING = /^[ぁ-ヿㇰ-ㇿ〳-〵ｦ-ﾟ\s]+$/;
+/** What an all-kana reading is made of, as the inside of a character class. */
+export const KANA_OF_READINGS = 'ぁ-ヿㇰ-ㇿ〳-〵ｦ-ﾟ \u3000';
+const KANA_READING = new RegExp(`^[${KANA_OF_READINGS}]+$`);
 
 function scriptOf(code: number): Script {
   if (code >= 0x4e00 && code <= 0x9fff) return 'kanji';

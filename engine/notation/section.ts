@@ -1,6 +1,7 @@
 import { lastAtMost } from '../binarySearch';
 import type { PictureSize } from '../source/textPart';
 import { offsetOfUnit, unitAtOffset } from './anchors';
+import type { Indentation } from './blocks';
 import {
   BLANK_PAGE,
   CLASS_BITS,
@@ -12,7 +13,16 @@ import {
 } from './charClasses';
 import { DOT_KIND_LIST, type DotKind } from './dotKinds';
 import { LINE_KIND_LIST, type LineKind } from './lineKinds';
+import { rangeAt } from './ranges';
+import type { RubyTable } from './rubyTable';
 import type { StyleKind } from './styleKinds';
+import { textOf, type DisplayedText } from './textBuffer';
+
+type OldIndentation = Omit<Indentation, 'foot'>;
+export type { OldIndentation as Indentation };
+export const FLUSH = { first: 0, wrapped: 0, raise: null, foot: 0, start: 0, end: 0, longest: null };
+export { textOf };
+export type RangeFormat = ParagraphFormat;
 
 export type HeadingLevel = 1 | 2 | 3;
 export type Side = 'right' | 'left';
@@ -23,32 +33,6 @@ export interface UnitRange {
   end: number;
 }
 
-/** Amounts in cells, before the half-line cap. */
-export interface Indentation {
-  first: number;
-  wrapped: number;
-  /** Null unless the text is set from the bottom. */
-  raise: number | null;
-}
-
-export const FLUSH: Indentation = { first: 0, wrapped: 0, raise: null };
-
-/** How the paragraphs in a range of units are set. */
-export interface ParagraphFormat extends Indentation {
-  at: number;
-  /** The unit from which `raise` applies. */
-  raiseFrom: number;
-  /** The lines from here to the next break are centred on the page. */
-  centred: boolean;
-}
-
-export interface RangeFormat extends ParagraphFormat, UnitRange {
-  /** The cells left empty at the foot of every line. */
-  foot: number;
-  /** The most cells that a line may take below its indent. */
-  longest: number | null;
-}
-
 /** Small text beside a base. */
 export interface Ruby extends UnitRange {
   text: string;
@@ -56,6 +40,17 @@ export interface Ruby extends UnitRange {
   isAside: boolean;
   /** The base holds a gaiji's description or a placeholder, so a line may end inside it. */
   wraps: boolean;
+}
+
+/** How the paragraphs in a range of units are set. Amounts are in cells, before any cap. */
+export interface ParagraphFormat extends Indentation, UnitRange {
+  at: number;
+  /** The unit from which `raise` applies. */
+  raiseFrom: number;
+  /** The lines from here to the next break are centred on the page. */
+  centred: boolean;
+  /** The most cells that a line may take below its indent. */
+  longest: number | null;
 }
 
 /** The marks below a character of kanbun. One that is absent is empty. */
@@ -70,20 +65,14 @@ export interface Warichu extends UnitRange {
   divide: number | null;
 }
 
-export interface Box extends UnitRange {
-  /** One frame round whole paragraphs, not one round the characters in each line. */
-  isBlock: boolean;
-}
-
-export interface TextStyle {
+export interface StyleRun extends UnitRange {
   kinds: readonly StyleKind[];
   scale: number;
 }
 
-export const PLAIN: TextStyle = { kinds: [], scale: 1 };
-
-/** Each layer holds one byte a unit: 0, or 1 plus the index of the kind. */
-export type Layer = 'rightDots' | 'leftDots' | 'rightLine' | 'leftLine' | 'heading';
+/** Each layer holds one byte a unit: 0, or the value of the effect on it. */
+export const LAYERS = ['rightDots', 'leftDots', 'rightLine', 'leftLine', 'heading'] as const;
+export type Layer = (typeof LAYERS)[number];
 
 /** Set in a dot layer where the range holds only punctuation, which then gets dots too. */
 export const DOT_ON_PUNCTUATION = 0x80;
@@ -99,25 +88,27 @@ export interface SectionHeading {
   offset: number;
 }
 
-/** What the parser hands to a section. */
+/** What the parser must be told about the world outside the text. */
+export interface NotationContext {
+  /** A file with a legend follows the library's notation, so its 《》 are always readings. */
+  hasLegend: boolean;
+  autoTcy: boolean;
+  /** Null gives the placeholder. */
+  pictureSize(path: string): PictureSize | null;
+  /** Asked of `U+` gaiji, which may lie outside every font. */
+  canDraw(character: string): boolean;
+}
+
+/** What the parser hands to a section. Each list of ranges is in order, without overlaps. */
 export interface SectionContent {
-  /** The displayed text as UTF-16, with one more unit for each paragraph end, break and picture. */
-  units: Uint16Array;
-  /** Each unit's class and flags. */
-  classes: Uint8Array;
-  /** Pairs of unit and source offset, wherever the two stop running in step. */
-  anchors: Int32Array;
-  /** Pairs of source offsets: the start and end of each piece of markup that displays something. */
-  markups: Int32Array;
-  /** Triples of the base's first unit, its end, and the reading's end in `readings`. */
-  rubies: Int32Array;
-  readings: string;
+  text: DisplayedText;
+  rubies: RubyTable;
   leftRubies: Ruby[];
   layers: Partial<Record<Layer, Uint8Array>>;
-  /** In order, and apart from each other. */
-  styles: (UnitRange & TextStyle)[];
+  styles: StyleRun[];
   warichus: Warichu[];
-  boxes: Box[];
+  inlineBoxes: UnitRange[];
+  blockBoxes: UnitRange[];
   kanbun: Map<number, Kanbun>;
   formats: ParagraphFormat[];
   pictures: Map<number, PictureRef>;
@@ -136,12 +127,7 @@ export interface Gauge {
 
 const ARGUMENTS_AT_ONCE = 4096;
 
-/** The one of some ordered, separate ranges that holds a unit. */
-function rangeAt<Range extends UnitRange>(ranges: Range[], unit: number): Range | null {
-  if (ranges.length === 0) return null;
-  const index = lastAtMost(ranges.length, (i) => ranges[i].start, unit);
-  return index >= 0 && unit < ranges[index].end ? ranges[index] : null;
-}
+const UNSTYLED: readonly StyleKind[] = [];
 
 /**
  * A run of whole paragraphs, parsed. A unit is one UTF-16 code unit of the displayed text, or one control: a
@@ -152,23 +138,21 @@ export class Section {
   readonly headings: SectionHeading[];
   readonly units: Uint16Array;
   readonly classes: Uint8Array;
-  readonly anchors: Int32Array;
+  readonly anchors: ArrayLike<number>;
   readonly rubies: Int32Array;
   readonly readings: string;
   readonly layers: SectionContent['layers'];
   readonly formats: ParagraphFormat[];
   readonly pictures: Map<number, PictureRef>;
-  private recentIndex = -1;
-  private recentRuby: Ruby | null = null;
 
   constructor(private readonly content: SectionContent) {
-    this.length = content.units.length;
+    this.length = content.text.length;
     this.headings = content.headings;
-    this.units = content.units;
-    this.classes = content.classes;
-    this.anchors = content.anchors;
-    this.rubies = content.rubies;
-    this.readings = content.readings;
+    this.units = content.text.units;
+    this.classes = content.text.classes;
+    this.anchors = content.text.anchors;
+    this.rubies = content.rubies.bounds;
+    this.readings = content.rubies.texts;
     this.layers = content.layers;
     this.formats = content.formats;
     this.pictures = content.pictures;
@@ -246,56 +230,44 @@ export class Section {
 
   /** A unit's own offset in the source, at which a page may start. */
   offsetOf(unit: number): number {
-    return offsetOfUnit(this.anchors, unit);
+    return offsetOfUnit(this.content.text.anchors, unit);
   }
 
   /** The first unit at or after a source offset, or `length` if there is none. */
   unitAt(offset: number): number {
-    return unitAtOffset(this.anchors, this.length, offset);
+    return unitAtOffset(this.content.text.anchors, this.length, offset);
   }
 
   /** Where the source that a unit stands for starts. For a gaiji that is its whole annotation. */
   sourceStart(unit: number): number {
     const offset = this.offsetOf(unit);
-    return this.content.markups[this.markupHolding(offset)] ?? offset;
+    const pair = this.substitutionAt(offset);
+    return pair < 0 ? offset : this.content.text.substitutions[pair];
   }
 
   sourceEnd(unit: number): number {
     const offset = this.offsetOf(unit);
-    return this.content.markups[this.markupHolding(offset) + 1] ?? offset + 1;
+    const pair = this.substitutionAt(offset);
+    return pair < 0 ? offset + 1 : this.content.text.substitutions[pair + 1];
   }
 
-  formatAt(unit: number): RangeFormat {
-    const { formats } = this;
-    const index = lastAtMost(formats.length, (i) => formats[i].at, unit);
-    const format = formats[index] ?? { ...FLUSH, at: 0, raiseFrom: 0, centred: false };
-    return {
-      ...format,
-      start: format.at,
-      end: formats[index + 1]?.at ?? this.length,
-      foot: 0,
-      longest: null,
-    };
+  formatAt(unit: number): ParagraphFormat {
+    const { formats } = this.content;
+    return rangeAt(formats, unit) ?? formats[formats.length - 1];
   }
 
   /** The picture at a unit whose class is `PICTURE` or `INLINE_PICTURE`. */
   pictureAt(unit: number): PictureRef {
-    return this.pictures.get(unit)!;
+    return this.content.pictures.get(unit)!;
   }
 
   isHeading(unit: number): boolean {
-    return Boolean(this.layers.heading?.[unit]);
+    return Boolean(this.content.layers.heading?.[unit]);
   }
 
+  /** The reading or the aside on a unit's right. */
   rubyAt(unit: number): Ruby | null {
-    if (!(this.classes[unit] & IN_RUBY)) return null;
-    const { rubies, recentRuby } = this;
-    if (recentRuby && unit >= recentRuby.start && unit < recentRuby.end) return recentRuby;
-    let at = 3 * ++this.recentIndex;
-    if (!(unit >= rubies[at] && unit < rubies[at + 1]))
-      at = 3 * (this.recentIndex = lastAtMost(rubies.length / 3, (i) => rubies[3 * i], unit));
-    const text = this.readings.slice(at === 0 ? 0 : rubies[at - 1], rubies[at + 2]);
-    return (this.recentRuby = { start: rubies[at], end: rubies[at + 1], text, isAside: false, wraps: false });
+    return this.classes[unit] & IN_RUBY ? this.content.rubies.holding(unit) : null;
   }
 
   /** The rubies on the right whose bases touch a range. */
@@ -315,19 +287,19 @@ export class Section {
 
   /** The emphasis dot that a unit really gets. */
   dotAt(unit: number, side: Side): DotKind | null {
-    const value = (side === 'right' ? this.layers.rightDots : this.layers.leftDots)?.[unit];
+    const value = (side === 'right' ? this.content.layers.rightDots : this.content.layers.leftDots)?.[unit];
     if (!value || !(value & DOT_ON_PUNCTUATION || takesDot(this.units[unit], this.kindAt(unit)))) return null;
     return DOT_KIND_LIST[(value & ~DOT_ON_PUNCTUATION) - 1];
   }
 
   sideLineAt(unit: number, side: Side): LineKind | null {
-    const value = (side === 'right' ? this.layers.rightLine : this.layers.leftLine)?.[unit];
+    const value = (side === 'right' ? this.content.layers.rightLine : this.content.layers.leftLine)?.[unit];
     return value ? LINE_KIND_LIST[value - 1] : null;
   }
 
   /** The styles that take effect on a unit. */
   stylesAt(unit: number): readonly StyleKind[] {
-    return (rangeAt(this.content.styles, unit) ?? PLAIN).kinds;
+    return rangeAt(this.content.styles, unit)?.kinds ?? UNSTYLED;
   }
 
   hasStyle(unit: number, kind: StyleKind): boolean {
@@ -336,7 +308,7 @@ export class Section {
 
   /** A unit's size, as a share of the body size. */
   scaleAt(unit: number): number {
-    return (rangeAt(this.content.styles, unit) ?? PLAIN).scale;
+    return rangeAt(this.content.styles, unit)?.scale ?? 1;
   }
 
   /** The marks that follow the cell which starts at `unit`. */
@@ -348,33 +320,27 @@ export class Section {
     return rangeAt(this.content.warichus, unit);
   }
 
-  /** The whole of each box that touches a range. */
-  boxesIn(from: number, to: number): Box[] {
-    return this.content.boxes.filter(({ start, end }) => start < to && end > from);
+  /** The whole of the box that frames a unit within its line. */
+  inlineBoxAt(unit: number): UnitRange | null {
+    return rangeAt(this.content.inlineBoxes, unit);
   }
 
-  /** Where in `markups` the pair that holds an offset starts, or -2. */
-  private markupHolding(offset: number): number {
-    const { markups } = this.content;
-    const pair = 2 * lastAtMost(markups.length / 2, (i) => markups[2 * i], offset);
-    return offset < markups[pair + 1] ? pair : -2;
+  /** The whole of the box that frames a unit's paragraph, with the paragraphs' ends. */
+  blockBoxAt(unit: number): UnitRange | null {
+    return rangeAt(this.content.blockBoxes, unit);
   }
-}
 
-/** What the parser must be told about the world outside the text. */
-export interface NotationContext {
-  /** A file with a legend follows the library's notation, so its 《》 are always readings. */
-  hasLegend: boolean;
-  autoTcy: boolean;
-  /** Null gives the placeholder. */
-  pictureSize(path: string): PictureSize | null;
-  /** Asked of `U+` gaiji, which may lie outside every font. */
-  canDraw(character: string): boolean;
-}
+  boxesIn(from: number, to: number): (UnitRange & { isBlock: boolean })[] {
+    const { blockBoxes, inlineBoxes } = this.content;
+    return [...blockBoxes, ...inlineBoxes]
+      .map((box, i) => Object.assign(box, { isBlock: i < blockBoxes.length }))
+      .filter(({ start, end }) => start <= to && end > from);
+  }
 
-/** The text of units `from` to `to`, without the controls. */
-export function textOf(units: Uint16Array, from: number, to: number): string {
-  let text = '';
-  for (let i = from; i < to; i++) if (units[i] >= 0x20) text += String.fromCharCode(units[i]);
-  return text;
+  /** Where in `substitutions` the pair that holds an offset starts, or -1. */
+  private substitutionAt(offset: number): number {
+    const { substitutions } = this.content.text;
+    const pair = 2 * lastAtMost(substitutions.length / 2, (i) => substitutions[2 * i], offset);
+    return pair >= 0 && offset < substitutions[pair + 1] ? pair : -1;
+  }
 }

@@ -1,110 +1,78 @@
 import type { Directive } from './annotation';
-import { applyMarks } from './applyMarks';
-import { setAutomaticTateChuYoko, settleClusters } from './cells';
-import { INLINE_PICTURE, RUBY_REST, RUBY_START } from './charClasses';
+import { blocksOpening, type BlockKind, type Blocks, type Indentation } from './blocks';
+import { buildSection, type SectionDraft } from './buildSection';
+import { DIVIDER, INLINE_PICTURE, PICTURE } from './charClasses';
+import type { Effect } from './effects';
 import { Marks } from './marks';
 import { Paragraphs } from './paragraphs';
 import { findRubyBase } from './rubyBase';
-import {
-  Section,
-  type Indentation,
-  type NotationContext,
-  type PictureRef,
-  type SectionContent,
-} from './section';
-import { TextBuffer } from './textBuffer';
+import type { Kanbun, NotationContext, PictureRef, Ruby, Section, UnitRange } from './section';
+import { flagRubyBase, TextBuffer } from './textBuffer';
 
 export const PICTURE_PLACEHOLDER = '[image]';
 const INLINE_PICTURE_PIXELS = 64;
+const INLINE_PICTURE_CODE = 1;
+/** Anything longer in round brackets is somebody's remark. */
+const LONGEST_OKURIGANA = 10;
 
-/** Builds a section from what the scanner finds. Offsets are those of the source. */
+/** Builds a section from what the parser finds. Offsets are those of the source. */
 export class SectionWriter {
   readonly buffer = new TextBuffer();
   readonly marks = new Marks(this.buffer);
   readonly paragraphs: Paragraphs;
-  private readonly rubies: number[] = [];
-  private readonly readings: string[] = [];
-  private readingsLength = 0;
+  private readonly rubies: Ruby[] = [];
   private lastBaseEnd = 0;
+  /** Where kanbun marks and the edges of warichu stand. A base with no bar does not reach back over one. */
+  private readonly baseStops: number[] = [];
   /** The end and start of each gaiji in the paragraph. */
   private readonly gaiji = new Map<number, number>();
+  private readonly spelledOut: UnitRange[] = [];
+  private spelledOutEnd = 0;
+  private readonly kanbun: SectionDraft['kanbun'] = [];
+  private readonly rowBreaks: number[] = [];
   private readonly pictures = new Map<number, PictureRef>();
 
   constructor(
     private readonly context: NotationContext,
-    block: Indentation,
+    blocks: Blocks,
     opensFile: boolean,
-    /** Resolves the markup inside a quoted target. */
+    /** Resolves the markup that an annotation quotes. */
     private readonly plainText: (markup: string) => string,
   ) {
-    this.paragraphs = new Paragraphs(this.buffer, block, opensFile);
+    this.paragraphs = new Paragraphs(this.buffer, blocks, opensFile);
   }
 
-  addGaiji(text: string, offset: number): void {
+  addGaiji(text: string, start: number, end: number): void {
     this.gaiji.set(this.buffer.length + text.length, this.buffer.length);
-    this.buffer.write(text, offset);
+    this.buffer.substitute(text, start, end);
   }
 
-  /** Attaches a reading to the text from `barAt`, or with no bar to the run before it. False if there is none. */
-  addRuby(reading: string, barAt: number): boolean {
+  /** Writes words in place of a character or picture that cannot be shown. */
+  spellOut(text: string, start: number, end: number): void {
+    this.addGaiji(text, start, end);
+    this.spelledOutEnd = this.buffer.length;
+    this.spelledOut.push({ start: this.spelledOutEnd - text.length, end: this.spelledOutEnd });
+  }
+
+  /** Attaches a reading to the text from unit `from`, or, if that is -1, to the run before it. False if there is none. */
+  addRuby(text: string, from: number): boolean {
     const { buffer } = this;
     const floor = Math.max(this.lastBaseEnd, this.paragraphs.start);
     const end = buffer.length;
-    const start =
-      barAt >= 0
-        ? Math.max(barAt, floor)
-        : findRubyBase(buffer, floor, this.gaiji, reading, this.context.hasLegend);
+    const start = from >= 0 ? Math.max(from, floor) : this.findBase(text, floor);
     if (start >= end) return false;
-    const { classes } = buffer;
-    classes[start] |= RUBY_START;
-    for (let i = start + 1; i < end; i++) classes[i] |= RUBY_REST;
+    flagRubyBase(buffer.classes, start, end);
     this.paragraphs.keepFrom(start);
-    this.readings.push(reading);
-    this.rubies.push(start, end, (this.readingsLength += reading.length));
+    this.rubies.push({ start, end, text, isAside: false, wraps: start < this.spelledOutEnd });
     this.lastBaseEnd = end;
     return true;
   }
 
-  addPicture(path: string, offset: number): void {
-    const { buffer, paragraphs } = this;
-    const size = this.context.pictureSize(path);
-    paragraphs.noteAnnotation();
-    if (!size) this.addGaiji(PICTURE_PLACEHOLDER, offset);
-    else if (Math.max(size.width, size.height) <= INLINE_PICTURE_PIXELS) {
-      this.pictures.set(buffer.length, { path, ...size });
-      buffer.put(1, INLINE_PICTURE, offset);
-    } else {
-      this.leaveParagraph();
-      this.pictures.set(paragraphs.addPicture(offset), { path, ...size });
-    }
-  }
-
-  /** `next` is the source character after the annotation. */
-  obey(directive: Directive, offset: number, next: string): void {
-    const { marks, paragraphs } = this;
-    switch (directive.type) {
-      case 'target': {
-        const { first, last, styles } = directive;
-        return marks.target(first === null ? null : this.plainText(first), this.plainText(last), styles);
-      }
-      case 'open':
-        return marks.open(directive.style, offset, directive.isBlock, next === '（');
-      case 'close':
-        return marks.close(directive.style, offset);
-      case 'indent':
-        return directive.isBlock
-          ? paragraphs.openBlock(directive.amounts)
-          : paragraphs.indentLine(directive.amounts);
-      case 'endIndent':
-        return paragraphs.openBlock({});
-      case 'centre':
-        return paragraphs.centre();
-      case 'picture':
-        return this.addPicture(directive.path, offset);
-      case 'break':
-        this.leaveParagraph();
-        return paragraphs.addBreak(directive.kind, offset);
-    }
+  /** Does what the annotation or tag between two offsets asks for. */
+  obey(directives: readonly Directive[], start: number, end: number): void {
+    this.paragraphs.noteAnnotation();
+    // Each directive gets two offsets of its own, since it may end a paragraph and then add a control.
+    for (let i = 0; i < directives.length; i++) this.obeyOne(directives[i], start, end, start + 2 * i);
   }
 
   endLine(offset: number): void {
@@ -114,28 +82,135 @@ export class SectionWriter {
   }
 
   finish(): Section {
-    const { units, classes, anchors, length } = this.buffer;
-    const section: SectionContent = {
-      units: units.slice(0, length),
-      classes: classes.slice(0, length),
-      anchors: new Int32Array(anchors),
-      rubies: new Int32Array(this.rubies),
-      readings: this.readings.join(''),
-      markups: new Int32Array(this.buffer.markups),
-      leftRubies: [],
-      styles: [],
-      warichus: [],
-      boxes: [],
-      kanbun: new Map(),
-      layers: {},
-      formats: this.paragraphs.formats,
-      pictures: this.pictures,
-      headings: [],
-    };
-    settleClusters(section);
-    applyMarks(section, this.marks.all);
-    if (this.context.autoTcy) setAutomaticTateChuYoko(section);
-    return new Section(section);
+    const { rubies, spelledOut, kanbun, rowBreaks, pictures } = this;
+    const [text, marks, formats] = [this.buffer.finish(), this.marks.all, this.paragraphs.finishFormats()];
+    const draft = { text, marks, formats, rubies, spelledOut, kanbun, rowBreaks, pictures };
+    return buildSection(draft, this.context.autoTcy);
+  }
+
+  private obeyOne(directive: Directive, start: number, end: number, offset: number): void {
+    const { paragraphs } = this;
+    switch (directive.type) {
+      case 'target': {
+        const { first, last } = directive;
+        const effects = directive.effects.map((effect) => this.prepare(effect));
+        return this.marks.target(
+          first === null ? null : this.plainText(first),
+          this.plainText(last),
+          effects,
+        );
+      }
+      case 'indent':
+        return directive.isBlock
+          ? this.openBlocks(directive.amounts, start)
+          : paragraphs.indentLine(directive.amounts);
+      case 'open':
+        if (directive.effect.family === 'afterword') this.addRow(DIVIDER, offset);
+        return this.marks.open(this.prepare(directive.effect), start, directive.isBlock);
+      case 'close':
+        return this.close(directive.effects, directive.blocks, start, offset);
+      case 'kaeriten':
+      case 'okurigana':
+        return this.addKanbun(directive.type, this.plainText(directive.text).trim(), start);
+      case 'rowBreak':
+        return void this.rowBreaks.push(start);
+      case 'centre':
+        return paragraphs.centre();
+      case 'picture':
+        return this.addPicture(directive.path, start, end);
+      case 'divider':
+        return this.addRow(DIVIDER, offset);
+      case 'break':
+        this.leaveParagraph();
+        return paragraphs.addBreak(directive.kind, offset);
+    }
+  }
+
+  /** Does what an effect needs at each annotation that names it, and resolves the markup in its text. */
+  private prepare(effect: Effect): Effect {
+    const { family, text } = effect;
+    if (family === 'warichu') this.stopBases();
+    // A running head is taken out later, so it cannot be what a section ends on.
+    if (family === 'caption' || family === 'runningHead') this.paragraphs.keepWithNextLine();
+    return text ? { ...effect, text: this.plainText(text) } : effect;
+  }
+
+  /** A block ends the one of its kind before it, and the styles that were opened with that one. */
+  private openBlocks(amounts: Partial<Indentation>, offset: number): void {
+    const { blocks } = this.paragraphs;
+    const opened = blocksOpening(amounts, offset);
+    if (opened.indent && blocks.indent) this.marks.close(blocks.indent.opener, offset);
+    if (opened.raise && blocks.raise) this.marks.close(blocks.raise.opener, offset);
+    this.paragraphs.setBlocks({
+      indent: opened.indent ?? blocks.indent,
+      raise: opened.raise ?? blocks.raise,
+    });
+  }
+
+  /** A closer ends all that its opener began. */
+  private close(effects: Effect[], kinds: BlockKind[], start: number, offset: number): void {
+    let { indent, raise } = this.paragraphs.blocks;
+    // Some works close a raise with 字下げ終わり.
+    const openers = kinds.map((kind) => (kind === 'indent' ? (indent ?? raise) : raise)?.opener);
+    let endsForeword = false;
+    for (const closer of effects) {
+      const { text } = this.prepare(closer);
+      const mark = this.marks.findOpen(closer);
+      if (!mark) continue;
+      if (text) mark.effect = { ...mark.effect, text };
+      endsForeword ||= closer.family === 'foreword';
+      openers.push(mark.start);
+    }
+    for (const opener of openers) {
+      if (opener === undefined) continue;
+      this.marks.close(opener, start);
+      if (indent?.opener !== opener && raise?.opener !== opener) continue;
+      if (indent?.opener === opener) indent = undefined;
+      if (raise?.opener === opener) raise = undefined;
+      this.paragraphs.setBlocks({ indent, raise });
+    }
+    if (endsForeword) this.addRow(DIVIDER, offset);
+  }
+
+  private addKanbun(type: keyof Kanbun, text: string, offset: number): void {
+    if (text === '' || text.length > LONGEST_OKURIGANA) return;
+    this.kanbun.push({ type, text, offset });
+    this.stopBases();
+  }
+
+  private stopBases(): void {
+    if (this.baseStops.at(-1) !== this.buffer.length) this.baseStops.push(this.buffer.length);
+  }
+
+  private findBase(reading: string, floor: number): number {
+    const { buffer, baseStops } = this;
+    // A stop straight before the reading belongs to the base's own last character.
+    const stop =
+      baseStops.length === 0 ? 0 : (baseStops.at(baseStops.at(-1)! < buffer.length ? -1 : -2) ?? 0);
+    return findRubyBase(
+      buffer,
+      stop > floor && stop < buffer.length ? stop : floor,
+      this.gaiji,
+      reading,
+      this.context.hasLegend,
+    );
+  }
+
+  private addPicture(path: string | null, start: number, end: number): void {
+    const { buffer } = this;
+    const size = path === null ? null : this.context.pictureSize(path);
+    // A caption may follow. This holds for a placeholder too, so that sections end alike under every setting.
+    this.paragraphs.keepWithNextLine();
+    if (path === null || !size) return this.spellOut(PICTURE_PLACEHOLDER, start, end);
+    if (Math.max(size.width, size.height) > INLINE_PICTURE_PIXELS) this.addRow(PICTURE, start);
+    else buffer.put(INLINE_PICTURE_CODE, INLINE_PICTURE, start);
+    buffer.noteSubstitution(start, end);
+    this.pictures.set(buffer.length - 1, { path, ...size });
+  }
+
+  private addRow(kind: typeof PICTURE | typeof DIVIDER, offset: number): void {
+    this.leaveParagraph();
+    this.paragraphs.addRow(kind, offset);
   }
 
   private leaveParagraph(): void {

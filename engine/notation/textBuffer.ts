@@ -1,24 +1,50 @@
-import { CLASS_OF } from './charClasses';
+import { CLASS_OF, RUBY_REST, RUBY_START } from './charClasses';
 
-const MARKUP = 255;
-const SCAN_CLASS = CLASS_OF.slice().fill(MARKUP, 0, 0x20).fill(MARKUP, 0x7f, 0xa0);
-for (const character of '《》｜|［[※／〔<\ufeff\u200b\u200c\u200e\u200f\u2028\u2029\u2060\u00ad') {
-  SCAN_CLASS[character.charCodeAt(0)] = MARKUP;
+/** The code of every control unit. Its class says which control it is. */
+export const CONTROL = 10;
+
+const MARKUP = 254;
+const INVISIBLE = 255;
+const SCAN_CLASS = CLASS_OF.slice().fill(INVISIBLE, 0, 0x20).fill(INVISIBLE, 0x7f, 0xa0);
+for (const character of '《》｜|［[※／〔<&') SCAN_CLASS[character.charCodeAt(0)] = MARKUP;
+for (const character of '\ufeff\u200b\u200c\u200e\u200f\u2028\u2029\u2060\u00ad')
+  SCAN_CLASS[character.charCodeAt(0)] = INVISIBLE;
+
+/** Control and zero-width format characters, which are never displayed. */
+export const isInvisible = (code: number): boolean => SCAN_CLASS[code] === INVISIBLE;
+
+export interface DisplayedText {
+  readonly length: number;
+  /** UTF-16, with one more unit for each paragraph end, picture, divider and break. */
+  readonly units: Uint16Array;
+  /** Each unit's class and flags. */
+  readonly classes: Uint8Array;
+  readonly anchors: ArrayLike<number>;
+  /** Pairs of source offsets: the start and end of each piece of markup that is displayed as something else. */
+  readonly substitutions: ArrayLike<number>;
+}
+
+/** The text of units `from` to `to`, without the controls. */
+export function textOf(units: Uint16Array, from: number, to: number): string {
+  let text = '';
+  for (let i = from; i < to; i++) if (units[i] >= 0x20) text += String.fromCharCode(units[i]);
+  return text;
+}
+
+export function flagRubyBase(classes: Uint8Array, start: number, end: number): void {
+  classes[start] |= RUBY_START;
+  for (let i = start + 1; i < end; i++) classes[i] |= RUBY_REST;
 }
 
 /** The displayed text as it grows, and where each unit came from. */
-export class TextBuffer {
+export class TextBuffer implements DisplayedText {
   units = new Uint16Array(0);
   classes = new Uint8Array(0);
   readonly anchors: number[] = [];
-  readonly markups: number[] = [];
+  readonly substitutions: number[] = [];
   length = 0;
   /** Source offset minus unit, at the end of the buffer. */
   private lead = -Infinity;
-
-  get nextOffset(): number {
-    return this.length + this.lead;
-  }
 
   reserve(count: number): void {
     if (this.length + count <= this.units.length) return;
@@ -35,12 +61,13 @@ export class TextBuffer {
   copyPlain(source: string, from: number, to: number, base: number): number {
     const { units, classes } = this;
     const table = SCAN_CLASS;
+    const markup = MARKUP;
     const shift = this.length - from;
     let at = from;
     for (; at < to; at++) {
       const code = source.charCodeAt(at);
       const kind = table[code];
-      if (kind === MARKUP) break;
+      if (kind >= markup) break;
       units[at + shift] = code;
       classes[at + shift] = kind;
     }
@@ -58,16 +85,16 @@ export class TextBuffer {
     this.classes[this.length++] = kind;
   }
 
-  /** Appends text that stands for the markup at `offset`, which is never shorter than it. */
-  write(text: string, offset: number): void {
-    for (let i = 0; i < text.length; i++)
-      this.put(text.charCodeAt(i), CLASS_OF[text.charCodeAt(i)], offset + i);
+  /** Notes that the units written at these source offsets each stand for the whole of that markup. */
+  noteSubstitution(start: number, end: number): void {
+    this.substitutions.push(start, end);
   }
 
-  /** Appends text that stands for the whole of the markup from `offset` to `end`. */
-  substitute(text: string, offset: number, end: number): void {
-    this.markups.push(offset, end);
-    this.write(text, offset);
+  /** Appends the text that stands for the markup between two source offsets. */
+  substitute(text: string, start: number, end: number): void {
+    this.noteSubstitution(start, end);
+    for (let i = 0; i < text.length; i++)
+      this.put(text.charCodeAt(i), CLASS_OF[text.charCodeAt(i)], Math.min(start + i, end - 1));
   }
 
   truncate(length: number): void {
@@ -75,6 +102,18 @@ export class TextBuffer {
     while (anchors.length > 0 && anchors[anchors.length - 2] >= length) anchors.length -= 2;
     this.length = length;
     this.lead = anchors.length > 0 ? anchors[anchors.length - 1] - anchors[anchors.length - 2] : -Infinity;
+  }
+
+  /** A copy with no spare room. */
+  finish(): DisplayedText {
+    const { length } = this;
+    return {
+      length,
+      units: this.units.slice(0, length),
+      classes: this.classes.slice(0, length),
+      anchors: new Int32Array(this.anchors),
+      substitutions: new Int32Array(this.substitutions),
+    };
   }
 
   private anchor(offset: number): void {

@@ -1,0 +1,140 @@
+import { unitAtOffset } from './anchors';
+import { placeAsides } from './asides';
+import { Cells, settleClusters, settleQuotes } from './cells';
+import { CLASS_BITS, IRREGULAR, takesDot } from './charClasses';
+import { overParagraphs, withMarkedFormats } from './formats';
+import { listHeadings } from './headings';
+import { markedRanges, ofFamily, type MarkedRange } from './markedRanges';
+import type { Mark } from './marks';
+import { setAutomaticTateChuYoko, setSideways, setTateChuYoko } from './orientation';
+import { byStart, rangeAt, withoutOverlaps } from './ranges';
+import { RubyTable } from './rubyTable';
+import {
+  DOT_ON_PUNCTUATION,
+  LAYERS,
+  Section,
+  type Kanbun,
+  type Layer,
+  type ParagraphFormat,
+  type PictureRef,
+  type Ruby,
+  type SectionContent,
+  type StyleRun,
+  type UnitRange,
+} from './section';
+import { CONTROL, flagRubyBase, type DisplayedText } from './textBuffer';
+import { styleRuns } from './styleRuns';
+import { findWarichus } from './warichu';
+
+/** What the writer has collected by the end of a section. */
+export interface SectionDraft {
+  text: DisplayedText;
+  marks: Mark[];
+  formats: ParagraphFormat[];
+  rubies: Ruby[];
+  /** The descriptions of gaiji and the placeholders of pictures. */
+  spelledOut: UnitRange[];
+  /** Each with the source offset of its annotation. */
+  kanbun: { type: keyof Kanbun; text: string; offset: number }[];
+  /** The source offset of each ［＃改行］. */
+  rowBreaks: number[];
+  pictures: Map<number, PictureRef>;
+}
+
+function holdsOnlyPunctuation({ units, classes }: DisplayedText, { start, end }: UnitRange): boolean {
+  for (let i = start; i < end; i++) if (takesDot(units[i], classes[i] & CLASS_BITS)) return false;
+  return true;
+}
+
+function layersOf(text: DisplayedText, ranges: MarkedRange[]): SectionContent['layers'] {
+  const layers: SectionContent['layers'] = {};
+  for (const range of ranges) {
+    const layer = range.effect.family as Layer;
+    if (!LAYERS.includes(layer)) continue;
+    const isDots = layer === 'rightDots' || layer === 'leftDots';
+    const flag = isDots && holdsOnlyPunctuation(text, range) ? DOT_ON_PUNCTUATION : 0;
+    (layers[layer] ??= new Uint8Array(text.length)).fill(range.effect.value | flag, range.start, range.end);
+  }
+  return layers;
+}
+
+/** Kanbun marks by the first unit of the cell that they follow. Those that follow no character are dropped. */
+function kanbunByCell({ text, kanbun }: SectionDraft, cells: Cells): Map<number, Kanbun> {
+  const byCell = new Map<number, Kanbun>();
+  for (const mark of kanbun) {
+    const unit = unitAtOffset(text.anchors, text.length, mark.offset) - 1;
+    if (unit < 0 || text.units[unit] === CONTROL) continue;
+    const { start } = cells.holding(unit);
+    if (!byCell.has(start)) byCell.set(start, { okurigana: '', kaeriten: '' });
+    byCell.get(start)![mark.type] += mark.text;
+  }
+  return byCell;
+}
+
+/** One cell has one style, so 22 with its second 2 raised has to stay two. */
+function hasOneUprightStyle(styles: StyleRun[], { start, end }: UnitRange): boolean {
+  const style = rangeAt(styles, start);
+  for (let unit = start + 1; unit < end; unit++) if (rangeAt(styles, unit) !== style) return false;
+  return !style?.kinds.includes('horizontal');
+}
+
+function flagIrregular({ units, classes }: DisplayedText, { start, end }: UnitRange): void {
+  for (let i = start; i < end; i++) if (units[i] !== CONTROL) classes[i] |= IRREGULAR;
+}
+
+/** A block that opens and closes amid other text of one paragraph frames only its own characters. */
+function framesParagraphs({ units }: DisplayedText, { start, end, form }: MarkedRange): boolean {
+  const isWhole = (start === 0 || units[start - 1] === CONTROL) && units[end] === CONTROL;
+  return form === 'block' && (isWhole || units.subarray(start, end).includes(CONTROL));
+}
+
+/** Applies the marks to the text. Styles need the cells, and decide which further cells are joined. */
+export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
+  const { text, marks } = draft;
+  const ranges = markedRanges(text, marks);
+  settleClusters(text);
+  settleQuotes(text);
+  for (const range of withoutOverlaps(ofFamily(ranges, 'tateChuYoko'))) setTateChuYoko(text, range);
+
+  let cells = new Cells(text.classes);
+  const rowBreaks = draft.rowBreaks.map((offset) => unitAtOffset(text.anchors, text.length, offset));
+  const warichus = findWarichus(text, cells, marks, rowBreaks);
+  const styles = styleRuns(text, cells, ranges, warichus);
+  for (const run of styles) if (run.kinds.includes('horizontal')) setSideways(text, run);
+  if (autoTcy) setAutomaticTateChuYoko(text, (stretch) => hasOneUprightStyle(styles, stretch));
+
+  cells = new Cells(text.classes);
+  const kanbun = kanbunByCell(draft, cells);
+  const asides = placeAsides(text, cells, ofFamily(ranges, 'aside'), draft.spelledOut);
+  const boxes = ofFamily(ranges, 'boxed').map((range) => cells.startingIn(range));
+  const inlineBoxes = withoutOverlaps(
+    boxes.filter((box) => box.start < box.end && !framesParagraphs(text, box)),
+  );
+  const headings = listHeadings(text, ofFamily(ranges, 'heading'));
+
+  for (const format of draft.formats) format.raiseFrom &&= cells.holding(format.raiseFrom).start;
+  for (const { start, end } of asides.right) flagRubyBase(text.classes, start, end);
+  for (const start of kanbun.keys()) text.classes[start] |= IRREGULAR;
+  for (const range of [...styles.filter(({ scale }) => scale !== 1), ...asides.left, ...inlineBoxes])
+    flagIrregular(text, range);
+
+  return new Section({
+    text,
+    rubies: new RubyTable(
+      asides.right.length > 0 ? [...draft.rubies, ...asides.right].sort(byStart) : draft.rubies,
+    ),
+    leftRubies: asides.left,
+    layers: layersOf(text, ranges),
+    styles,
+    warichus: warichus.inTwoRows,
+    inlineBoxes,
+    blockBoxes: overParagraphs(
+      text,
+      boxes.filter((box) => framesParagraphs(text, box)),
+    ),
+    kanbun,
+    formats: withMarkedFormats(text, draft.formats, ranges),
+    pictures: draft.pictures,
+    headings,
+  });
+}

@@ -1,0 +1,51 @@
+import { lastAtMost } from '../binarySearch';
+import type { Ruby } from './section';
+
+const ASIDE = 1;
+const WRAPS = 2;
+
+/** A section's rubies, packed. As objects, those of a fully glossed work would outweigh its text. */
+export class RubyTable {
+  /** Triples of the base's start, its end, and the end of its text in `texts`. */
+  readonly bounds: Int32Array;
+  private readonly flags: Uint8Array;
+  readonly texts: string;
+  /** Lines are mostly measured in order, so the ruby wanted is usually this one or the next. */
+  private recent: Ruby | null = null;
+  private recentIndex = -1;
+
+  constructor(rubies: Ruby[]) {
+    const bounds = (this.bounds = new Int32Array(3 * rubies.length));
+    const flags = (this.flags = new Uint8Array(rubies.length));
+    const texts = new Array<string>(rubies.length);
+    for (let i = 0, textEnd = 0; i < rubies.length; i++) {
+      const { start, end, text, isAside, wraps } = rubies[i];
+      bounds[3 * i] = start;
+      bounds[3 * i + 1] = end;
+      bounds[3 * i + 2] = textEnd += text.length;
+      if (isAside || wraps) flags[i] = (isAside ? ASIDE : 0) | (wraps ? WRAPS : 0);
+      texts[i] = text;
+    }
+    this.texts = texts.join('');
+  }
+
+  /** The ruby of a unit that is known to be in a base. */
+  holding(unit: number): Ruby {
+    const { bounds, recent } = this;
+    if (recent && unit >= recent.start && unit < recent.end) return recent;
+    let at = 3 * ++this.recentIndex;
+    if (!(unit >= bounds[at] && unit < bounds[at + 1])) at = 3 * (this.recentIndex = this.search(unit));
+    const flags = this.flags[this.recentIndex];
+    return (this.recent = {
+      start: bounds[at],
+      end: bounds[at + 1],
+      text: this.texts.slice(at === 0 ? 0 : bounds[at - 1], bounds[at + 2]),
+      isAside: (flags & ASIDE) !== 0,
+      wraps: (flags & WRAPS) !== 0,
+    });
+  }
+
+  private search(unit: number): number {
+    return lastAtMost(this.flags.length, (i) => this.bounds[3 * i], unit);
+  }
+}

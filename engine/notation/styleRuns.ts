@@ -1,0 +1,69 @@
+import type { Cells } from './cells';
+import { JAPANESE } from './charClasses';
+import { ofFamily, type MarkedRange } from './markedRanges';
+import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
+import type { StyleRun, UnitRange } from './section';
+import { STYLE_KINDS, type StyleKind, type StyleRow } from './styleKinds';
+import { textOf, type DisplayedText } from './textBuffer';
+import type { Warichus } from './warichu';
+
+const TWO_ROW_SCALE = 0.5;
+const ONE_ROW_SCALE = 0.75;
+
+interface StyledRange extends UnitRange {
+  kind: StyleKind;
+  scale: number;
+  group: string;
+}
+
+function styleOf({ start, end, effect }: MarkedRange): StyledRange | null {
+  const isRemark = effect.family === 'foreword' || effect.family === 'afterword';
+  const kind = (isRemark ? 'smaller' : effect.family) as StyleKind;
+  if (!(kind in STYLE_KINDS)) return null;
+  const { scales = [1], group }: StyleRow = STYLE_KINDS[kind];
+  const steps = Math.min(Math.max(1, effect.value), scales.length);
+  return { start, end, kind, scale: scales[steps - 1], group: group ?? kind };
+}
+
+/** The ranges of each group of styles, without overlaps. */
+function rangesByGroup(text: DisplayedText, cells: Cells, ranges: MarkedRange[]): StyledRange[][] {
+  const groups = new Map<string, StyledRange[]>();
+  for (const range of ranges) {
+    const style = styleOf(range);
+    if (!style) continue;
+    if (!groups.has(style.group)) groups.set(style.group, []);
+    groups.get(style.group)!.push(cells.startingIn(style));
+  }
+  const takesEffect = ({ kind, start, end }: StyledRange): boolean =>
+    start < end && (kind !== 'horizontal' || !JAPANESE.test(textOf(text.units, start, end)));
+  return [...groups.values()].map((group) => withoutOverlaps(group).filter(takesEffect));
+}
+
+/** Shrinking twice over would soon be unreadable, so only the smallest and the largest scale count. */
+const combined = (scales: number[]): number => Math.min(1, ...scales) * Math.max(1, ...scales);
+
+/** Cuts styled text into runs, in each of which the same styles take effect. */
+export function styleRuns(
+  text: DisplayedText,
+  cells: Cells,
+  ranges: MarkedRange[],
+  { inTwoRows, inOneRow }: Warichus,
+): StyleRun[] {
+  const groups = rangesByGroup(text, cells, ranges);
+  if (groups.length + inTwoRows.length + inOneRow.length === 0) return [];
+  const headings = withoutOverlaps(ofFamily(ranges, 'heading').map((range) => cells.startingIn(range)));
+  const leftRows = inTwoRows.map(({ start, end, divide }) => ({ start: divide ?? start, end }));
+  return piecesBetweenEdges([...groups, headings, inTwoRows, leftRows, inOneRow].flat())
+    .map(({ start, end }) => {
+      const isInTwoRows = rangeAt(inTwoRows, start) !== null;
+      const keepsItsSize = isInTwoRows || rangeAt(headings, start) !== null;
+      const styles = groups
+        .flatMap((group) => rangeAt(group, start) ?? [])
+        .filter(({ group }) => group !== 'size' || !keepsItsSize);
+      const scales = styles.map(({ scale }) => scale);
+      if (rangeAt(inOneRow, start)) scales.push(ONE_ROW_SCALE);
+      const scale = isInTwoRows ? TWO_ROW_SCALE : combined(scales);
+      return { start, end, kinds: styles.map(({ kind }) => kind), scale };
+    })
+    .filter(({ kinds, scale }) => kinds.length > 0 || scale !== 1);
+}
