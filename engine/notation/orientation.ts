@@ -64,38 +64,62 @@ export function setTateChuYoko({ classes }: DisplayedText, { start, end }: UnitR
   }
 }
 
+function isHalfWidth({ units, classes }: DisplayedText, unit: number): boolean {
+  const kind = classes[unit] & CLASS_BITS;
+  return kind >= SPACE && kind <= HALF_CLOSER && units[unit] < 0x2000;
+}
+
+/** The stretches of half-width text in a range, without the spaces at their ends. */
+function stretchesIn(text: DisplayedText, from: number, to: number): UnitRange[] {
+  const stretches = [];
+  for (let at = from; at < to;) {
+    const start = at++;
+    if (text.units[start] === 0x20 || !isHalfWidth(text, start)) continue;
+    while (at < to && isHalfWidth(text, at)) at++;
+    let end = at;
+    while (text.units[end - 1] === 0x20) end--;
+    stretches.push({ start, end });
+  }
+  return stretches;
+}
+
+function isShort(text: DisplayedText, { start, end }: UnitRange): boolean {
+  if (end - start > LONGEST_GROUP) return false;
+  const { units, classes } = text;
+  const hasAccent =
+    (classes[end] & CLASS_BITS) === JOINED || (classes[start - 1] === JOINED && isHalfWidth(text, start - 2));
+  return !hasAccent && AUTOMATIC_GROUP.test(textOf(units, start, end));
+}
+
 /** Stands up each short stretch of half-width text that `mayStand` allows. */
 export function setAutomaticTateChuYoko(
   text: DisplayedText,
   mayStand: (stretch: UnitRange) => boolean,
 ): void {
-  const { units, classes } = text;
-  const isHalfWidth = (i: number): boolean => {
-    const kind = classes[i] & CLASS_BITS;
-    return kind >= SPACE && kind <= HALF_CLOSER && units[i] < 0x2000;
-  };
-  const isChained = (i: number): boolean => isHalfWidth(i) || TIES.has(units[i]);
-  const isGroup = (stretch: UnitRange): boolean => {
-    const { start, end } = stretch;
-    if (end - start > LONGEST_GROUP) return false;
-    const hasAccent =
-      (classes[end] & CLASS_BITS) === JOINED || (classes[start - 1] === JOINED && isHalfWidth(start - 2));
-    return !hasAccent && AUTOMATIC_GROUP.test(textOf(units, start, end)) && mayStand(stretch);
-  };
+  const isChained = (unit: number): boolean => isHalfWidth(text, unit) || TIES.has(text.units[unit]);
   const visitChain = (found: number): number => {
-    let at = found;
-    while (isChained(at - 1)) at--;
-    const stretches: UnitRange[] = [];
-    while (isChained(at)) {
-      const start = at++;
-      if (units[start] === 0x20 || !isHalfWidth(start)) continue;
-      while (isHalfWidth(at)) at++;
-      let end = at;
-      while (units[end - 1] === 0x20) end--;
-      stretches.push({ start, end });
-    }
-    if (stretches.every(isGroup)) for (const stretch of stretches) setTateChuYoko(text, stretch);
-    return Math.max(at, found);
+    let start = found;
+    let end = found + 1;
+    while (isChained(start - 1)) start--;
+    while (isChained(end)) end++;
+    const stretches = stretchesIn(text, start, end);
+    if (stretches.every((stretch) => isShort(text, stretch) && mayStand(stretch)))
+      for (const stretch of stretches) setTateChuYoko(text, stretch);
+    return end;
   };
-  for (const traits of GROUP_TRAITS) eachIndexOf(classes, traits, visitChain);
+  for (const traits of GROUP_TRAITS)
+    eachIndexOf(text.classes, traits, (unit) => (isHalfWidth(text, unit) ? visitChain(unit) : unit));
+}
+
+/**
+ * The parts of a range on which 横組み takes effect: none if it holds Japanese, and otherwise all but the long
+ * stretches of half-width text, which lie sideways without it.
+ */
+export function partsToTurn(text: DisplayedText, { start, end }: UnitRange): UnitRange[] {
+  if (JAPANESE.test(textOf(text.units, start, end))) return [];
+  const long = stretchesIn(text, start, end).filter((stretch) => !isShort(text, stretch));
+  return [...long, { start: end, end }].map((next, i) => ({
+    start: long[i - 1]?.end ?? start,
+    end: next.start,
+  }));
 }

@@ -1,10 +1,10 @@
 import type { Cells } from './cells';
-import { JAPANESE } from './charClasses';
 import { ofFamily, type MarkedRange } from './markedRanges';
+import { partsToTurn } from './orientation';
 import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
 import type { StyleRun, UnitRange } from './section';
 import { STYLE_KINDS, type StyleKind, type StyleRow } from './styleKinds';
-import { textOf, type DisplayedText } from './textBuffer';
+import type { DisplayedText } from './textBuffer';
 import type { Warichus } from './warichu';
 
 const TWO_ROW_SCALE = 0.5;
@@ -32,11 +32,15 @@ function rangesByGroup(text: DisplayedText, cells: Cells, ranges: MarkedRange[])
     const style = styleOf(range);
     if (!style) continue;
     if (!groups.has(style.group)) groups.set(style.group, []);
-    groups.get(style.group)!.push(cells.startingIn(style));
+    groups.get(style.group)!.push(style);
   }
-  const takesEffect = ({ kind, start, end }: StyledRange): boolean =>
-    start < end && (kind !== 'horizontal' || !JAPANESE.test(textOf(text.units, start, end)));
-  return [...groups.values()].map((group) => withoutOverlaps(group).filter(takesEffect));
+  const partsOf = (range: StyledRange): UnitRange[] =>
+    range.kind === 'horizontal' ? partsToTurn(text, range) : [range];
+  return [...groups.values()].map((group) =>
+    withoutOverlaps(group)
+      .flatMap((range) => partsOf(range).map((part) => cells.startingIn({ ...range, ...part })))
+      .filter(({ start, end }) => start < end),
+  );
 }
 
 /** Shrinking twice over would soon be unreadable, so only the smallest and the largest scale count. */
