@@ -7,6 +7,7 @@ import {
   IN_RUBY,
   INLINE_PICTURE,
   isControl,
+  JAPANESE,
   JOINED,
   MIDDLE_DOT,
   NON_STARTER,
