@@ -1,7 +1,5 @@
 import { Book } from '../engine/book/book';
-import { PageFinder } from '../engine/book/pageFinder';
-import { PageIndex } from '../engine/book/pageIndex';
-import { Paginator } from '../engine/book/paginator';
+import { Pagination } from '../engine/book/pagination';
 import { areaFor, pageGeometry } from '../engine/layout/geometry';
 import { lineText } from '../engine/layout/page';
 import { Pacer } from '../engine/pacing';
@@ -27,13 +25,14 @@ export function partsOf(texts, pictures = PICTURES) {
       name: `${i + 1}.txt`,
       size,
       charStart,
-      reads: 0,
-      async read() {
-        part.reads++;
+      bytesRead: 0,
+      read: () => part.readRange(0, size),
+      async readRange(start, end) {
         if (!bytes) throw new Refusal('unreadable');
-        return bytes;
+        const range = bytes.slice(start, end);
+        part.bytesRead += range.length;
+        return range;
       },
-      readRange: bytes ? async (start, end) => bytes.slice(start, end) : undefined,
       findPicture: (name) =>
         Object.hasOwn(pictures, name)
           ? { name, measure: async () => pictures[name], read: async () => pictures[name].bytes }
@@ -61,11 +60,11 @@ export const pageText = (page) => page.lines.map(lineText).join('');
 /** Lays out a whole work, a text or a list of them, each page from its indexed start. */
 export async function typeset(texts, { pictures, ...options } = {}) {
   const { book, notes } = bookOf(partsOf([texts].flat(), pictures), options);
-  const { area, geometry, measure } = shapeOf(options);
-  const paginator = new Paginator(book, geometry, measure);
-  const index = new PageIndex();
-  await index.build(paginator);
-  const finder = new PageFinder(paginator, index);
+  const shape = shapeOf(options);
+  const { area, geometry } = shape;
+  const pagination = new Pagination(book, shape);
+  await pagination.count();
+  const { finder, index, headings } = pagination;
   const pages = [];
   for (const start of index.starts) pages.push((await finder.holding(start)).page);
   const lines = pages.flatMap((page) => page.lines);
@@ -73,7 +72,7 @@ export async function typeset(texts, { pictures, ...options } = {}) {
   return {
     area,
     geometry,
-    paginator,
+    book,
     index,
     notes,
     pages,
@@ -88,6 +87,11 @@ export async function typeset(texts, { pictures, ...options } = {}) {
     sideLines: all('sideLines'),
     rubies: all('rubies').map(({ base, reading }) => [base, reading]),
     tcy: all('glyphs').flatMap(({ form, text }) => (form === 'tateChuYoko' ? [text] : [])),
-    headings: index.headings.map(({ level, text, charOffset }) => [level, text, index.pageOf(charOffset)]),
+    headings: headings
+      .filter(({ isInferred }) => !isInferred)
+      .map(({ level, text, charOffset }) => [level, text, index.pageOf(charOffset)]),
+    chapters: headings
+      .filter(({ isInferred }) => isInferred)
+      .map(({ text, charOffset }) => [text, index.pageOf(charOffset)]),
   };
 }

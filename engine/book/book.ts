@@ -1,7 +1,7 @@
-import { offsetOfUnit, unitAtOffset } from '../notation/anchors';
+import { lastAtMost } from '../binarySearch';
 import type { Section } from '../notation/section';
 import type { Pacer } from '../pacing';
-import { lastAtMost } from '../binarySearch';
+import type { EncodingMode } from '../source/encoding';
 import type { TextPart } from '../source/textPart';
 import { PartReader, type BookOptions } from './partReader';
 
@@ -13,13 +13,17 @@ export interface Cursor {
   unit: number;
 }
 
+export const kindAt = ({ section, unit }: Cursor): number => section.kindAt(unit);
+
+export const opensPart = ({ index, unit }: Cursor): boolean => index === 0 && unit === 0;
+
 /** The files of one work as a single run of sections. Empty and unreadable ones are stepped over. */
 export class Book {
   readonly readers: PartReader[];
   readonly pacer: Pacer;
 
   constructor(
-    parts: TextPart[],
+    readonly parts: TextPart[],
     readonly options: BookOptions,
   ) {
     this.readers = parts.map((part) => new PartReader(part, options));
@@ -28,32 +32,37 @@ export class Book {
 
   /** The position after all others. */
   get end(): number {
-    const { charStart, size } = this.readers[this.readers.length - 1].part;
+    const { charStart, size } = this.parts[this.parts.length - 1];
     return charStart + size + 1;
   }
 
+  /** Only the parts that have been opened so far count. */
+  get hasUnreadablePart(): boolean {
+    return this.readers.some(({ failure }) => failure);
+  }
+
+  partAt(position: number): number {
+    const part = lastAtMost(this.parts.length, (i) => this.parts[i].charStart, position);
+    return Math.max(0, part);
+  }
+
   positionOf({ part, section, unit }: Cursor): number {
-    return this.readers[part].part.charStart + offsetOfUnit(section.anchors, unit);
+    return this.parts[part].charStart + section.offsetOf(unit);
   }
 
   /** How far through the work's bytes a cursor's section starts, from 0 to 1. */
   progressAt({ part, index }: Cursor): number {
-    const reader = this.readers[part];
-    return (reader.part.charStart + reader.starts[index].byte) / this.end;
+    return (this.parts[part].charStart + this.readers[part].starts[index].byte) / this.end;
   }
 
   /** The first unit at or after a position, or null if there is none. */
   async locate(position: number): Promise<Cursor | null> {
-    const { readers } = this;
-    const part = Math.max(
-      0,
-      lastAtMost(readers.length, (i) => readers[i].part.charStart, position),
-    );
-    const offset = position - readers[part].part.charStart;
-    const index = await readers[part].sectionAt(offset);
-    const section = index < 0 ? null : await readers[part].section(index);
-    const unit = section ? unitAtOffset(section.anchors, section.units.length, offset) : 0;
-    return section && unit < section.units.length
+    const part = this.partAt(position);
+    const offset = position - this.parts[part].charStart;
+    const index = await this.readers[part].sectionAt(offset);
+    const section = index < 0 ? null : await this.readers[part].section(index);
+    const unit = section?.unitAt(offset) ?? 0;
+    return section && unit < section.length
       ? { part, index, section, unit }
       : this.sectionAfter({ part, index });
   }
@@ -63,38 +72,35 @@ export class Book {
     let { part, index } = from;
     while (part < this.readers.length) {
       const section = await this.readers[part].section(++index);
-      if (section && section.units.length > 0) return { part, index, section, unit: 0 };
+      if (section && section.length > 0) return { part, index, section, unit: 0 };
       if (!section) [part, index] = [part + 1, -1];
     }
     return null;
   }
 
-  /** The last unit of the section before. */
-  async sectionBefore(from: Pick<Cursor, 'part' | 'index'>): Promise<Cursor | null> {
-    let { part, index } = from;
+  async unitAfter(cursor: Cursor): Promise<Cursor | null> {
+    const unit = cursor.unit + 1;
+    return unit < cursor.section.length ? { ...cursor, unit } : this.sectionAfter(cursor);
+  }
+
+  /** Null stands for the end of the work, and is returned at its start. */
+  async unitBefore(cursor: Cursor | null): Promise<Cursor | null> {
+    if (cursor && cursor.unit > 0) return { ...cursor, unit: cursor.unit - 1 };
+    let { part, index } = cursor ?? { part: this.readers.length, index: 0 };
     for (;;) {
       while (index <= 0) {
         if (--part < 0) return null;
         index = (await this.readers[part].sectionAt(Infinity)) + 1;
       }
       const section = await this.readers[part].section(--index);
-      if (section && section.units.length > 0)
-        return { part, index, section, unit: section.units.length - 1 };
+      if (section && section.length > 0) return { part, index, section, unit: section.length - 1 };
     }
-  }
-
-  async unitAfter(cursor: Cursor): Promise<Cursor | null> {
-    const unit = cursor.unit + 1;
-    return unit < cursor.section.units.length ? { ...cursor, unit } : this.sectionAfter(cursor);
-  }
-
-  async unitBefore(cursor: Cursor): Promise<Cursor | null> {
-    return cursor.unit > 0 ? { ...cursor, unit: cursor.unit - 1 } : this.sectionBefore(cursor);
-  }
-
-  lastUnit(): Promise<Cursor | null> {
-    return this.sectionBefore({ part: this.readers.length, index: 0 });
   }
 }
 
-export const classAt = ({ section, unit }: Cursor): number => section.classes[unit];
+/** Options under which a book asks for no font and no picture, and reports nothing. */
+export const TEXT_ONLY = { autoTcy: false, showImages: false, canDraw: async () => true, onNote() {} };
+
+/** A book that is read for its text alone. */
+export const unpagedBook = (parts: TextPart[], encodingMode: EncodingMode, pacer: Pacer): Book =>
+  new Book(parts, { ...TEXT_ONLY, encodingMode, pacer });

@@ -1,6 +1,8 @@
 import * as fc from 'fast-check';
-import { annotatedText, pageSize } from '../../test/annotatedText';
+import { annotatedText, pageSize, withoutSpaces } from '../../test/annotatedText';
+import { pageFlow } from '../../test/pageFlow';
 import { pageText, typeset } from '../../test/typeset';
+import { textIn } from './passages';
 
 const SMALL = { chars: 10, lines: 3 };
 const FULL = 'あ\nあ\nあ\n';
@@ -64,6 +66,36 @@ test('centred lines stand in the middle when they fit on one page', async () => 
   expect(long.lines[3].x).toBe(long.lines[0].x);
 });
 
+test.each([
+  ['あ\n［＃改段］\n\n@\nい', [0, 1, 0]],
+  ['あ\n［＃改丁］\n　\n@\nい', [0, 0, 1, 0]],
+  ['@\n\n\n@', [1, 1]],
+  [`あ${'\n'.repeat(20)}い`, [0, 0]],
+])('empty lines get no page of their own in %j', async (text, pictures) => {
+  const { pages } = await typeset(text.replaceAll('@', '［＃（huge.png）入る］'), SMALL);
+  expect(pages.map((page) => page.pictures.length)).toEqual(pictures);
+});
+
+test.each([
+  ['goes to the next page with its text', 'あ\nあ\n@\nい', ['ああ', '章い']],
+  ['does so across an empty line', 'あ\n　　@\n\nい', ['あ', '　　章い']],
+  ['takes the heading above it along', 'あ\n@\n@\nい', ['あ', '章章い']],
+  ['leaves the empty lines before it behind', 'あ［＃改段］\n\n\n@\nい', ['あ', '章い']],
+  ['stays when a line of its text fits', 'あ\n@\nい\nう', ['あ章い', 'う']],
+  ['stays before a break', 'あ\nあ\n@\n［＃改段］\nい', ['ああ章', 'い']],
+  ['stays at the head of a page', '@\n\n\nい', ['章', 'い']],
+  ['stays before a picture that fills a page', 'あ\nあ\n@\n［＃（huge.png）入る］', ['ああ章', '']],
+])('a heading %s', async (_, text, pages) => {
+  expect(await pagesOf(text.replaceAll('@', '章［＃「章」は中見出し］'))).toEqual(pages);
+});
+
+test('a heading stays with its text wherever the text is cut into sections', async () => {
+  for (let filler = 1340; filler < 1370; filler++) {
+    const text = `${'山'.repeat(filler)}\n章［＃「章」は中見出し］\n${'い'.repeat(90)}`;
+    expect((await typeset(text, { chars: 100, lines: 15 })).headings).toEqual([[2, '章', 2]]);
+  }
+});
+
 describe('for any text and page size', () => {
   const check = (arbitrary, assertion) =>
     fc.assert(fc.asyncProperty(arbitrary, pageSize, assertion), { seed: 11, numRuns: 120 });
@@ -98,20 +130,48 @@ describe('for any text and page size', () => {
     });
   });
 
-  test('an indexed page laid out alone is the page reached by turning', () =>
-    check(annotatedText, async ({ markup }, size) => {
-      const { pages, paginator } = await typeset(markup.repeat(4), size);
-      const turned = [];
-      for (let start = await paginator.pageStartFrom(await paginator.book.locate(0), false); start;) {
-        const { page, end } = await paginator.layOut(start);
-        start = await paginator.pageStartFrom(end, turned.push(page) % 2 === 1);
+  test('no page holds only empty lines, and 改丁 keeps its parity', () =>
+    fc.assert(
+      fc.asyncProperty(fc.array(pageFlow, { minLength: 1, maxLength: 3 }), pageSize, async (files, size) => {
+        const texts = files.map((lines) => `${lines.join('\n')}\n`);
+        const { pages, book, index } = await typeset(texts, size);
+        const showsSomething = (page) =>
+          pageText(page).trim() !== '' ||
+          page.pictures.length > 0 ||
+          page.lines.some(({ divider }) => divider);
+        expect(pages.filter((page) => page.lines.length > 0 && !showsSomething(page))).toEqual([]);
+
+        let [lastPage, breaks] = [0, []];
+        files.forEach((lines, part) => {
+          let position = book.parts[part].charStart;
+          for (const line of lines) {
+            if (line.includes('＃改')) breaks.push(line);
+            else if (line.trim() === '') breaks.push('');
+            else {
+              const number = index.pageOf(position + (line.startsWith('［') ? line.length - 1 : 0));
+              const between = breaks.join('/');
+              // An empty line between two breaks asks for a blank page, which is tested above.
+              if (lastPage > 0 && between.includes('改') && !between.includes('］//［')) {
+                expect(number).toBe(lastPage + (between.includes('改丁') && lastPage % 2 === 1 ? 2 : 1));
+              }
+              [lastPage, breaks] = [index.pageOf(position + line.length - 1), []];
+            }
+            position += line.length + 1;
+          }
+        });
+      }),
+      { seed: 12, numRuns: 400 },
+    ));
+
+  test('the pages tile the work, and each shows the text of its range', () =>
+    check(fc.array(annotatedText, { minLength: 1, maxLength: 3 }), async (texts, size) => {
+      const { pages, book } = await typeset(
+        texts.map(({ markup }) => `［＃謎］序${markup}`),
+        size,
+      );
+      expect([...pages.map(({ start }) => start), book.end]).toEqual([0, ...pages.map(({ end }) => end)]);
+      for (const page of pages) {
+        expect(withoutSpaces(await textIn(book, page))).toBe(withoutSpaces(pageText(page)));
       }
-      const summary = (page) => [
-        page.offset,
-        pageText(page),
-        page.lines.map(({ end }) => end),
-        page.pictures.length,
-      ];
-      expect(turned.map(summary)).toEqual(pages.map(summary));
     }));
 });

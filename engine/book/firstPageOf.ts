@@ -2,10 +2,8 @@ import type { PageGeometry } from '../layout/geometry';
 import type { MeasureSideways } from '../layout/metrics';
 import type { Page } from '../layout/page';
 import { Pacer } from '../pacing';
-import { Book } from './book';
-import { PageFinder } from './pageFinder';
-import { PageIndex } from './pageIndex';
-import { Paginator } from './paginator';
+import { Book, TEXT_ONLY } from './book';
+import { Pagination } from './pagination';
 
 /** Lays out the start of a short annotated text, as a book's first page would be. */
 export async function firstPageOf(
@@ -22,13 +20,6 @@ export async function firstPageOf(
     read: async () => bytes,
     findPicture: () => null,
   };
-  const book = new Book([part], {
-    encodingMode: 'utf8',
-    autoTcy,
-    showImages: false,
-    canDraw: async () => true,
-    onNote() {},
-    pacer: new Pacer(),
-  });
-  return (await new PageFinder(new Paginator(book, geometry, measure), new PageIndex()).holding(0)).page;
+  const book = new Book([part], { ...TEXT_ONLY, autoTcy, encodingMode: 'utf8', pacer: new Pacer() });
+  return (await new Pagination(book, { geometry, measure, fontKey: '' }).finder.holding(0)).page;
 }

@@ -1,66 +1,114 @@
 import type { Page } from '../layout/page';
-import type { Cursor } from './book';
-import { startEndingAt, startHolding } from './looseStarts';
+import type { Book } from './book';
+import { floatingCutBefore, floatingStart } from './floatingPages';
 import type { PageIndex } from './pageIndex';
-import type { Paginator } from './paginator';
+import type { PageCut, Paginator } from './paginator';
+import { textIn } from './passages';
+import type { Direction } from './reading';
+import { cursorOf } from './rows';
 
-export type Direction = 'next' | 'previous';
+export type { Direction };
 
-/** A laid-out page and its bounds in the book. */
-export interface Leaf {
+/** This far into a file, cutting all the pages before a position takes about two frames on a phone. */
+const NEAR_FILE_START = 100_000;
+
+/** A laid-out page, with what is needed to find its neighbours. */
+export interface FoundPage {
   page: Page;
-  start: Cursor | null;
-  end: Cursor | null;
+  /** Its displayed text. */
+  text: string;
+  /** Null for the one blank page of a work with nothing to show. */
+  cut: PageCut | null;
+  /** Whether the index had reached it. Until then, it is not known whether a sheet break adds a blank page. */
+  wasCounted: boolean;
 }
-
-const NO_TEXT: Leaf = {
-  page: { offset: 0, start: 0, end: 0, lines: [], pictures: [] },
-  start: null,
-  end: null,
-};
 
 /** Finds pages by the index where it reaches, and from the text itself where it does not yet. */
 export class PageFinder {
+  private readonly book: Book;
+
   constructor(
     readonly paginator: Paginator,
     readonly index: PageIndex,
-  ) {}
+    private readonly nearFileStart = NEAR_FILE_START,
+  ) {
+    this.book = paginator.book;
+  }
 
-  async holding(position: number): Promise<Leaf> {
-    const number = this.index.pageOf(position);
-    const indexed = number === null ? null : await this.numbered(number);
-    const leaf = indexed ?? (await this.leafFrom(await startHolding(this.paginator, position)));
-    if (leaf) return leaf;
-    const { readers } = this.paginator.book;
+  async holding(position: number): Promise<FoundPage> {
+    const cut = (await this.regularCut(position)) ?? (await this.floatingCut(position));
+    if (cut) return this.layOut(cut);
+    const { readers, end } = this.book;
     if (readers.every(({ failure }) => failure)) throw readers[0].failure;
-    return NO_TEXT;
+    const page = { offset: 0, start: 0, end, lines: [], pictures: [] };
+    return { page, text: '', cut, wasCounted: true };
   }
 
-  /**
-   * Beside a page that is not in the index, the indexed neighbour may repeat lines but never skips one.
-   * `ready` is the neighbour found earlier, which is kept if it is still the right one.
-   */
-  async beside(leaf: Leaf, direction: Direction, ready: Leaf | null): Promise<Leaf | null> {
-    const { index, paginator } = this;
-    const { start, end, page } = leaf;
-    if (!start) return null;
-    const number = index.pageOf(page.offset);
+  /** The page that meets `found` on one side. `known` is the one found earlier, which is kept while it is right. */
+  async beside(found: FoundPage, direction: Direction, known: FoundPage | null): Promise<FoundPage | null> {
+    if (known && (known.wasCounted || this.numberOf(known) === null)) return known;
+    if (!found.cut) return null;
+    const cut = await (direction === 'next' ? this.cutAfter(found.cut) : this.cutBefore(found.cut));
+    if (!cut) return null;
+    if (known && cut.rows.length > 0) return { ...known, wasCounted: true };
+    return this.layOut(cut, direction === 'next' ? undefined : found.page.start);
+  }
+
+  isLast({ page }: FoundPage): boolean {
+    return page.end === this.book.end;
+  }
+
+  /** A floating page takes the number of the page that it starts on, except that the last is always the total. */
+  numberOf(found: FoundPage): number | null {
+    return this.isLast(found) ? this.index.totalPages : this.index.pageOf(found.page.start);
+  }
+
+  /** The page that the index has, or will have, at a position. Null if that would take long to tell. */
+  private async regularCut(position: number): Promise<PageCut | null> {
+    const { book, index, paginator } = this;
+    const number = index.pageOf(position);
     if (number !== null) {
-      const isIndexed = index.starts[number - 1] >= page.offset;
-      const wanted = direction === 'next' ? number + 1 : isIndexed ? number - 1 : number;
-      return ready && ready.page.offset === index.starts[wanted - 1] ? ready : this.numbered(wanted);
+      return paginator.cutFrom(await book.locate(index.starts[number - 1] ?? 0), number % 2 === 0);
     }
-    if (ready) return ready;
-    if (direction === 'next') return this.leafFrom(await paginator.pageStartFrom(end, false));
-    return this.leafFrom(await startEndingAt(paginator, await paginator.book.unitBefore(start)));
+    const { charStart } = book.parts[book.partAt(position)];
+    if (position - charStart >= this.nearFileStart) return null;
+    return this.cutOnTo(position, await paginator.cutFrom(await book.locate(charStart)));
   }
 
-  private async numbered(number: number): Promise<Leaf | null> {
-    const position = this.index.starts[number - 1] as number | undefined;
-    return position === undefined ? null : this.leafFrom(await this.paginator.book.locate(position));
+  private async floatingCut(position: number): Promise<PageCut | null> {
+    const { book, paginator } = this;
+    const wanted = await book.locate(position);
+    const first = wanted && (await paginator.cutFrom(await floatingStart(paginator, wanted)));
+    return first ? this.cutOnTo(position, first) : floatingCutBefore(paginator, null);
   }
 
-  private async leafFrom(start: Cursor | null): Promise<Leaf | null> {
-    return start && { start, ...(await this.paginator.layOut(start)) };
+  /** Cuts page after page, up to the one that holds a position. */
+  private async cutOnTo(position: number, first: PageCut | null): Promise<PageCut | null> {
+    for (let cut = first; cut;) {
+      const next = await this.paginator.cutFrom(cut.end);
+      if (!next || next.position > position) return cut;
+      cut = next;
+      await this.book.pacer.breathe();
+    }
+    return null;
+  }
+
+  private cutAfter({ position, rows, end }: PageCut): Promise<PageCut | null> {
+    const lastRow = rows.at(-1);
+    const number = this.index.pageOf(lastRow ? this.book.positionOf(cursorOf(lastRow)) : position);
+    return this.paginator.cutFrom(end, number !== null && number % 2 === 1);
+  }
+
+  private async cutBefore({ position, start }: PageCut): Promise<PageCut | null> {
+    const regular = position > 0 ? await this.regularCut(position - 1) : null;
+    const meets = regular && (await this.cutAfter(regular))?.position === position;
+    return meets ? regular : floatingCutBefore(this.paginator, start);
+  }
+
+  private async layOut(cut: PageCut, knownEnd?: number): Promise<FoundPage> {
+    const { book, index, paginator } = this;
+    const wasCounted = index.pageOf(cut.position) !== null;
+    const page = paginator.compose(cut, knownEnd ?? (await this.cutAfter(cut))?.position ?? book.end);
+    return { page, text: await textIn(book, page), cut, wasCounted };
   }
 }

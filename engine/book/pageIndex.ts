@@ -1,15 +1,33 @@
 import { lastAtMost } from '../binarySearch';
 import type { Cursor } from './book';
 import type { Paginator } from './paginator';
-import type { Heading } from './reading';
 
-/** Where each page starts, and nothing more. It grows in slices while the reader is already reading. */
+/** Few enough to count well within a slice, even in one huge paragraph. */
+const PAGES_AT_ONCE = 4;
+
+/** Where each page starts, and nothing more. It grows in steps while the reader is already reading. */
 export class PageIndex {
-  starts: number[] = [];
-  headings: Heading[] = [];
-  isComplete = false;
-  progress = 0;
-  private isAbandoned = false;
+  readonly starts: number[];
+  /** How much of the work it covers, from 0 to 1. */
+  progress: number;
+  /** Where the next page is cut from: undefined before the first step, and null after the last. */
+  private frontier: Cursor | null | undefined;
+
+  /** `saved` are the starts of all the pages, from an earlier count. */
+  constructor(saved?: number[]) {
+    this.starts = saved ?? [];
+    this.progress = saved ? 1 : 0;
+    this.frontier = saved ? null : undefined;
+  }
+
+  get isComplete(): boolean {
+    return this.frontier === null;
+  }
+
+  /** A work with nothing to show still has one blank page. */
+  get totalPages(): number | null {
+    return this.isComplete ? Math.max(1, this.starts.length) : null;
+  }
 
   /** Null until the page after it is known too, since only then is its end certain. */
   pageOf(position: number): number | null {
@@ -18,43 +36,16 @@ export class PageIndex {
     return page < starts.length || this.isComplete ? page : null;
   }
 
-  /** A work with nothing to show still has one blank page. */
-  get totalPages(): number | null {
-    return this.isComplete ? Math.max(1, this.starts.length) : null;
-  }
-
-  complete(): void {
-    this.isComplete = true;
-    this.progress = 1;
-  }
-
-  abandon(): void {
-    this.isAbandoned = true;
-  }
-
-  /** `onSection` is called each time the index enters another section. */
-  async build(paginator: Paginator, onSection: () => void = () => {}): Promise<void> {
-    const { book } = paginator;
-    let listed: Cursor | null = await book.locate(0);
-    let cursor = await paginator.pageStartFrom(listed, false);
-    while (cursor || listed) {
-      if (cursor) {
-        this.starts.push(book.positionOf(cursor));
-        const { end } = await paginator.fill(cursor);
-        cursor = await paginator.pageStartFrom(end, this.starts.length % 2 === 1);
-      }
-      while (listed && listed.section !== cursor?.section) {
-        const { charStart } = book.readers[listed.part].part;
-        for (const { level, text, offset } of listed.section.headings) {
-          this.headings.push({ level, text, charOffset: charStart + offset });
-        }
-        this.progress = book.progressAt(listed);
-        listed = await book.sectionAfter(listed);
-        if (!this.isAbandoned) onSection();
-      }
-      await book.pacer.breathe();
-      if (this.isAbandoned) return;
+  /** Counts a few more pages. Returns how far it has come, which is null at the end. */
+  async extend(paginator: Paginator): Promise<Cursor | null> {
+    const { starts } = this;
+    let frontier = this.frontier === undefined ? await paginator.book.locate(0) : this.frontier;
+    for (let counted = 0; frontier && counted < PAGES_AT_ONCE; counted++) {
+      const cut = await paginator.cutFrom(frontier, starts.length % 2 === 1);
+      if (cut) starts.push(cut.position);
+      frontier = cut && cut.end;
     }
-    this.complete();
+    this.progress = frontier ? paginator.book.progressAt(frontier) : 1;
+    return (this.frontier = frontier);
   }
 }

@@ -1,25 +1,31 @@
-import { composePage, fitPicture, type PageRow } from '../layout/composePage';
+import { composePage } from '../layout/composePage';
+import { fitPicture } from '../layout/fitPicture';
 import type { PageGeometry } from '../layout/geometry';
 import { LineBreaker } from '../layout/lineBreaker';
 import { Metrics, type MeasureSideways } from '../layout/metrics';
 import type { Page } from '../layout/page';
-import { BLANK_PAGE, CLASS_BITS, PAGE_BREAK, PICTURE, SHEET_BREAK } from '../notation/charClasses';
-import type { Section } from '../notation/section';
-import { classAt, type Book, type Cursor } from './book';
+import { BLANK_PAGE, PICTURE, SHEET_BREAK } from '../notation/charClasses';
+import { kindAt, opensPart, type Book, type Cursor } from './book';
+import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type Row } from './rows';
 
-export const isBreakOrBlank = (byte: number): boolean => (byte & CLASS_BITS) >= PAGE_BREAK;
-
-interface Filled {
-  /** The first unit that is not on the page, or null at the end of the work. */
+/** What goes on a page, before any glyph is positioned. A blank page has no rows. */
+export interface PageCut {
+  /** The position at which the page starts. */
+  position: number;
+  start: Cursor;
+  /** Where the next page is cut from, or null at the end of the work. */
   end: Cursor | null;
-  columns: number;
+  rows: Row[];
+  /** Whether a break or the end of a file closes the page, rather than its being full. */
   isClosed: boolean;
 }
+
+type Filling = Pick<PageCut, 'end' | 'rows' | 'isClosed'>;
 
 /** Cuts a book into pages of one shape. Every page is made from its start alone. */
 export class Paginator {
   private readonly metrics: Metrics;
-  private readonly breakers = new WeakMap<Section, LineBreaker>();
+  private breaker: LineBreaker | null = null;
 
   constructor(
     readonly book: Book,
@@ -29,73 +35,85 @@ export class Paginator {
     this.metrics = new Metrics(geometry, measure);
   }
 
-  breakerFor(section: Section): LineBreaker {
-    let breaker = this.breakers.get(section);
-    if (!breaker) this.breakers.set(section, (breaker = new LineBreaker(section, this.metrics)));
-    return breaker;
-  }
-
-  /** How many of a page's lines the row that starts at a unit takes. */
-  columnsAt(section: Section, unit: number): number {
-    return section.classes[unit] === PICTURE
-      ? fitPicture(section.pictures.get(unit)!, this.geometry).lines
-      : 1;
+  /** The row that starts at a unit of a cursor's section. */
+  rowAt(within: Cursor, start: number, column: number): Row {
+    const { section } = within;
+    if (this.breaker?.section !== section) this.breaker = new LineBreaker(section, this.metrics);
+    const { breaker } = this;
+    const row = { breaker, within, start, next: breaker.nextLine(start), column, lines: 1, keptLines: 0 };
+    if (section.kindAt(start) !== PICTURE) return row;
+    const { lines, captionLines } = fitPicture(breaker, start);
+    return { ...row, lines, keptLines: captionLines };
   }
 
   /**
-   * Steps over breaks to where a page starts. A sheet break is itself the start of a blank page when that
-   * page is even and something follows it.
+   * The first page from a cursor on. Breaks are stepped over, and so are empty lines that would have a page to
+   * themselves. If the page is even and a sheet break was among them, the page is blank.
    */
-  async pageStartFrom(from: Cursor | null, isEven: boolean): Promise<Cursor | null> {
+  async cutFrom(from: Cursor | null, isEven = false): Promise<PageCut | null> {
+    if (!from) return null;
     let sheetBreak: Cursor | null = null;
-    let cursor = from;
-    while (cursor && isBreakOrBlank(classAt(cursor)) && classAt(cursor) !== BLANK_PAGE) {
-      if (classAt(cursor) === SHEET_BREAK) sheetBreak ??= cursor;
-      cursor = await this.book.unitAfter(cursor);
+    for (let start: Cursor | null = from; start;) {
+      const kind = kindAt(start);
+      if (kind === SHEET_BREAK) sheetBreak ??= start;
+      const { end, rows, isClosed }: Filling = await this.fill(start);
+      if (kind === BLANK_PAGE || rows.some(hasContent)) {
+        if (sheetBreak && isEven) return this.blankPageAt(sheetBreak);
+        // A file's first page starts with the file, so that the file's position leads to it.
+        const isFirst = opensPart(from) || start.part > from.part;
+        const position = isFirst ? this.book.parts[start.part].charStart : this.book.positionOf(start);
+        return { position, start, end, rows, isClosed };
+      }
+      start = end;
     }
-    return cursor && isEven && sheetBreak ? sheetBreak : cursor;
+    return null;
   }
 
-  /** Fills the page that starts at `start`. Counting passes no `rows`, and then keeps nothing for a line. */
-  async fill(start: Cursor, rows?: PageRow[]): Promise<Filled> {
-    if (isBreakOrBlank(classAt(start)))
-      return { end: await this.book.unitAfter(start), columns: 0, isClosed: true };
-    const { linesPerPage } = this.geometry;
-    let columns = 0;
+  /** `end` is the position at which the next page starts. */
+  compose({ position, start, rows, isClosed }: PageCut, end: number): Page {
+    const part = this.book.parts[start.part];
+    const columns = rows.reduce((sum, { lines }) => sum + lines, 0);
+    const content = { start: position, end, partStart: part.charStart, rows, columns, isClosed };
+    return composePage({ ...content, findPicture: (path) => part.findPicture(path) }, this.geometry);
+  }
+
+  /** Before a file's first page, a blank one takes the spare position that ends the file before. */
+  private blankPageAt(sheetBreak: Cursor): PageCut {
+    const { book } = this;
+    const position = opensPart(sheetBreak)
+      ? book.parts[sheetBreak.part].charStart - 1
+      : book.positionOf(sheetBreak);
+    return { position, start: sheetBreak, end: sheetBreak, rows: [], isClosed: true };
+  }
+
+  private async fill(start: Cursor): Promise<Filling> {
+    const { book, geometry } = this;
+    const rows: Row[] = [];
+    if (isBreakOrBlank(kindAt(start))) return { end: await book.unitAfter(start), rows, isClosed: true };
+    let column = 0;
     for (let cursor = start; ;) {
       const { section } = cursor;
-      const { classes } = section;
-      const breaker = this.breakerFor(section);
-      let { unit } = cursor;
-      while (unit < classes.length) {
-        const isClosed = isBreakOrBlank(classes[unit]);
-        const taken = this.columnsAt(section, unit);
-        if (isClosed || columns + taken > linesPerPage)
-          return { end: { ...cursor, unit }, columns, isClosed };
-        const next = classes[unit] === PICTURE ? unit + 1 : breaker.nextLine(unit);
-        rows?.push({ breaker, start: unit, next, column: columns });
-        columns += taken;
-        unit = next;
+      for (let { unit } = cursor; unit < section.length;) {
+        if (isBreakOrBlank(section.kindAt(unit))) return { end: { ...cursor, unit }, rows, isClosed: true };
+        const row = this.rowAt(cursor, unit, column);
+        column += row.lines;
+        if (column + row.keptLines > geometry.linesPerPage && rows.length > 0)
+          return this.endBefore(row, rows);
+        rows.push(row);
+        unit = row.next;
       }
-      const following = await this.book.sectionAfter(cursor);
-      if (following?.part !== cursor.part) return { end: following, columns, isClosed: true };
+      const following = await book.sectionAfter(cursor);
+      if (following?.part !== cursor.part) return { end: following, rows, isClosed: true };
       cursor = following;
     }
   }
 
-  async layOut(start: Cursor): Promise<{ page: Page; end: Cursor | null }> {
-    const rows: PageRow[] = [];
-    const { end, columns, isClosed } = await this.fill(start, rows);
-    const { part } = this.book.readers[start.part];
-    const following = await this.pageStartFrom(end, false);
-    const range = {
-      start: this.book.positionOf(start),
-      end: following ? this.book.positionOf(following) : this.book.end,
-    };
-    const content = { ...range, partStart: part.charStart, rows, columns, isClosed };
-    return {
-      page: composePage({ ...content, findPicture: (path) => part.findPicture(path) }, this.geometry),
-      end,
-    };
+  /** Ends a full page. Headings at its end go with the row that did not fit, if they can share a page. */
+  private endBefore(overflow: Row, rows: Row[]): Filling {
+    const count = closingHeadings(rows);
+    const moved = rows[count] ?? overflow;
+    const lines = overflow.column - moved.column + overflow.lines + overflow.keptLines;
+    if (lines > this.geometry.linesPerPage) return { end: cursorOf(overflow), rows, isClosed: false };
+    return { end: cursorOf(moved), rows: rows.slice(0, count), isClosed: false };
   }
 }

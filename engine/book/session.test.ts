@@ -1,8 +1,4 @@
-import CRC32 from 'crc-32';
-import * as fc from 'fast-check';
-import { annotatedText, pageSize } from '../../test/annotatedText';
 import { bookOf, pageText, partsOf, shapeOf, typeset } from '../../test/typeset';
-import { ENGINE_VERSION } from './outline';
 import { ReadingSession } from './session';
 
 const NUMBERED = Array.from(
@@ -12,17 +8,17 @@ const NUMBERED = Array.from(
 const tick = () => new Promise(setImmediate);
 
 /** With `held`, nothing runs in the background until `release` is called. */
-async function open(texts, { place = 0, savedOutline = null, held = false, pictures, ...layout } = {}) {
+async function open(texts, { place = 0, savedIndex = null, held = false, pictures, ...layout } = {}) {
   const parts = partsOf([texts].flat(), pictures);
   const { book, notes } = bookOf(parts);
   let release;
   const gate = held ? new Promise((resolve) => (release = resolve)) : null;
-  const outlines = [];
+  const saves = [];
   const session = new ReadingSession(book, {
     place,
-    savedOutline,
+    savedIndex,
     shape: shapeOf(layout),
-    saveOutline: (outline) => outlines.push(outline),
+    saveIndex: (saved) => saves.push(saved),
     afterDrawing: async () => gate,
   });
   await (held ? tick() : session.whenIdle());
@@ -31,7 +27,7 @@ async function open(texts, { place = 0, savedOutline = null, held = false, pictu
     book,
     parts,
     notes,
-    outlines,
+    saves,
     release,
     shown: () => pageText(session.getState().current),
   };
@@ -41,7 +37,7 @@ test('the first page is shown before the rest is decoded', async () => {
   const { session, book, shown, release } = await open(NUMBERED, { held: true });
   expect(shown()).toMatch(/^第0段/);
   expect(session.getState().totalPages).toBeNull();
-  expect(book.readers[0].starts).toHaveLength(2);
+  expect(book.readers[0].starts.length).toBeLessThan(4);
   release();
   await session.whenIdle();
   const { pages } = await typeset(NUMBERED);
@@ -53,18 +49,79 @@ test('the first page is shown before the rest is decoded', async () => {
   });
 });
 
-test('changing the size keeps the passage and the place, and changing back gives the same page', async () => {
-  const { session, shown } = await open(NUMBERED);
-  session.goToPage(300);
-  await session.whenIdle();
-  const [before, { place, moves }] = [shown(), session.getState()];
-  for (const chars of [13, 31, 20]) {
-    session.reshape(shapeOf({ chars }).geometry);
+describe.each([
+  ['near the start', 100],
+  ['far into a long work', 2900],
+])('changing the size %s', (_, paragraph) => {
+  const place = NUMBERED.indexOf(`第${paragraph}段`);
+
+  test('keeps the passage and the place, and changing back gives the same page', async () => {
+    const { session, shown } = await open(NUMBERED);
+    session.goToPosition(place);
     await session.whenIdle();
-    expect(shown()).toContain(before.slice(0, 1));
-    expect(session.getState()).toMatchObject({ place, moves, pageNumber: session.pageOf(place) });
-  }
-  expect([shown(), session.getState().pageNumber]).toEqual([before, 300]);
+    const [before, { moves, pageNumber }] = [shown(), session.getState()];
+    for (const chars of [13, 31, 20]) {
+      session.reshape(shapeOf({ chars }).geometry);
+      await session.whenIdle();
+      expect(shown()).toContain(`第${paragraph}段`);
+      expect(session.getState()).toMatchObject({ place, moves, pageNumber: session.pageOf(place) });
+    }
+    expect([shown(), session.getState().pageNumber]).toEqual([before, pageNumber]);
+  });
+
+  test('repeats no line on the turns after it, and the page numbers follow them', async () => {
+    const { session, shown } = await open(NUMBERED, { place });
+    session.reshape(shapeOf({ chars: 13 }).geometry);
+    await session.whenIdle();
+    for (let turns = 0; turns < 3; turns++) await session.turn('previous');
+    const { pageNumber } = session.getState();
+    let read = '';
+    for (let turns = 0; turns < 7; turns++) {
+      expect(session.getState().pageNumber).toBe(pageNumber + turns);
+      read += shown();
+      await session.turn('next');
+    }
+    expect(read).toContain(`第${paragraph}段`);
+    expect(NUMBERED.replace(/《みなと》|\n/g, '').includes(read)).toBe(true);
+  });
+});
+
+test('the last page is known before the count, and is then numbered as the total', async () => {
+  const { session, release } = await open(NUMBERED, { place: NUMBERED.indexOf('第2993段'), held: true });
+  expect(session.getState().isLastPage).toBe(false);
+  while (await session.turn('next'));
+  expect(session.getState()).toMatchObject({ isLastPage: true, pageNumber: null });
+  release();
+  await session.whenIdle();
+  expect(session.getState().pageNumber).toBe(session.getState().totalPages);
+});
+
+describe('the current chapter', () => {
+  const heading = (name) => `${name}［＃「${name}」は中見出し］\n`;
+  const lines = (count) => 'あ\n'.repeat(count);
+  const text = `${lines(10)}\n${heading('一')}あ\n${heading('二')}${lines(36)}${heading('三')}${lines(15)}`;
+
+  test.each([
+    ['before the first heading', 0, undefined, 0],
+    ['at the top of a page with two headings', 20, '一', 0],
+    ['at the first of them', text.indexOf('一'), '一', 0],
+    ['at the second', text.indexOf('二'), '二', 3],
+    ['in the last chapter', text.indexOf('三'), '三', 1],
+  ])('%s', async (_, place, name, pagesLeft) => {
+    const { chapter, pagesLeftInChapter } = (await open(text, { place })).session.getState();
+    expect([chapter?.text, pagesLeftInChapter]).toEqual([name, pagesLeft]);
+  });
+
+  test('is known for any page', async () => {
+    const { session } = await open(text);
+    const names = [1, 2, 3, 6, 7, 8].map((page) => session.chapterOfPage(page)?.text);
+    expect(names).toEqual([undefined, '一', '二', '三', '三', undefined]);
+  });
+});
+
+test("a page's text is its paragraphs, without their readings", async () => {
+  const { session } = await open('\n港《みなと》へ［＃「へ」に傍点］\n行く［＃改段］次');
+  expect(session.getState().pageText).toBe('港へ\n行く');
 });
 
 test('quick turns and jumps land in order, and stop at the ends', async () => {
@@ -79,38 +136,6 @@ test('quick turns and jumps land in order, and stop at the ends', async () => {
   expect(session.getState().pageNumber).toBe(session.getState().totalPages);
 });
 
-test('before and after the index arrives, turning either way never skips a line', async () => {
-  const lineKeys = (page) =>
-    page.lines.map((line) => line.glyphs.map(({ text }) => text).join('') + line.end);
-  const property = fc.asyncProperty(
-    annotatedText,
-    pageSize,
-    fc.nat(),
-    fc.nat(3),
-    fc.boolean(),
-    async ({ markup }, size, at, early, forward) => {
-      const { session, release } = await open(markup, { ...size, place: at % markup.length, held: true });
-      const seen = [session.getState().current];
-      for (let turns = 0; ; turns++) {
-        if (turns === early) {
-          release();
-          await session.whenIdle();
-          if (seen.at(-1).lines.length > 0) expect(session.getState().current).toBe(seen.at(-1));
-        }
-        if (!(await session.turn(forward ? 'next' : 'previous'))) break;
-        seen.push(session.getState().current);
-      }
-      const { pages } = await typeset(markup, size);
-      const passed = pages.filter(({ offset }) =>
-        forward ? offset >= seen[0].offset : offset < seen[0].offset,
-      );
-      const read = new Set(seen.flatMap(lineKeys));
-      expect(passed.flatMap(lineKeys).filter((key) => !read.has(key))).toEqual([]);
-    },
-  );
-  await fc.assert(property, { seed: 2, numRuns: 150 });
-});
-
 test('a blank page is resumed while it exists, and only then', async () => {
   const text = `${'あ'.repeat(150)}［＃改丁］い`;
   const first = await open(text);
@@ -122,13 +147,13 @@ test('a blank page is resumed while it exists, and only then', async () => {
   expect([narrower.shown(), narrower.session.getState().totalPages]).toEqual(['あ'.repeat(50), 3]);
 });
 
-describe('a saved outline', () => {
+describe('a saved index', () => {
   const text = `［＃ここから２字下げ］\n${NUMBERED}［＃（medium.png）入る］`;
   const place = text.indexOf('第2700段');
 
   test('gives the page, its number and the total at once', async () => {
     const first = await open(text, { place });
-    const { session, shown } = await open(text, { place, held: true, savedOutline: first.outlines[0] });
+    const { session, shown } = await open(text, { place, held: true, savedIndex: first.saves[0] });
     const { pageNumber, totalPages } = first.session.getState();
     expect(session.getState()).toMatchObject({ pageNumber, totalPages });
     expect(shown()).toContain('第2700段');
@@ -137,48 +162,59 @@ describe('a saved outline', () => {
 
   test('serves again when the page comes back to its shape, as on going full screen', async () => {
     const first = await open(text, { place });
-    const { session } = await open(text, { place, held: true, chars: 19, savedOutline: first.outlines[0] });
+    const { session } = await open(text, { place, held: true, chars: 19, savedIndex: first.saves[0] });
     session.reshape(shapeOf().geometry);
     await tick();
     expect(session.getState().totalPages).toBe(first.session.getState().totalPages);
   });
 
-  test('lets a large file reopen, and be read on, from the ranges round the place', async () => {
+  test('lets a large file reopen, and be read on, from the bytes round the place', async () => {
     const large = NUMBERED.repeat(4);
-    const first = await open(large, { place: 400_000 });
-    const again = await open(large, { place: 400_000, savedOutline: first.outlines[0] });
-    expect(again.parts[0].reads).toBe(0);
+    const first = await open(large);
+    first.session.goToPosition(400_000);
+    const again = await open(large, { place: 400_000, savedIndex: first.saves[0] });
     for (let turns = 0; turns < 100; turns++) {
       await Promise.all([first.session.turn('next'), again.session.turn('next')]);
       expect(again.shown()).toBe(first.shown());
     }
-    expect(again.parts[0].reads).toBe(1);
+    expect(again.parts[0].bytesRead).toBeLessThan(again.parts[0].size / 2);
   });
 
   test.each([
-    ['another page shape', text, { chars: 21 }, (outline) => outline],
-    ['another text', `あ${text}`, {}, (outline) => outline],
-    ['a picture that has gone', text, { pictures: {} }, (outline) => outline],
-    ['damage', text, {}, (outline) => outline.slice(0, -9)],
+    ['another page shape', text, { chars: 21 }, (saved) => saved],
+    ['another text', `あ${text}`, {}, (saved) => saved],
+    ['a picture that has gone', text, { pictures: {} }, (saved) => saved],
+    ['damage', text, {}, (saved) => saved.slice(0, -9)],
   ])('is not trusted after %s', async (_, changed, options, alter) => {
-    const savedOutline = alter((await open(text)).outlines[0]);
-    const { session, shown } = await open(changed, { ...options, place, held: true, savedOutline });
+    const savedIndex = alter((await open(text)).saves[0]);
+    const { session, shown } = await open(changed, { ...options, place, held: true, savedIndex });
     expect(session.getState().totalPages).toBeNull();
     expect(shown()).toContain('第2700段');
-  });
-
-  test('is the same for as long as the engine version is', async () => {
-    const sample = fc.sample(annotatedText, { seed: 1, numRuns: 60 }).map(({ markup }) => markup);
-    const { outlines } = await open(sample.join('\n'));
-    // If this fails, pages have moved: raise ENGINE_VERSION, then update both numbers.
-    expect([ENGINE_VERSION, CRC32.str(outlines[0])]).toEqual([1, -2018716426]);
   });
 });
 
 describe('a sequence', () => {
   test('opens at a later part without reading the earlier ones', async () => {
     const { parts, shown } = await open(['あ', 'い', 'う'], { place: 8, held: true });
-    expect([shown(), parts.map(({ reads }) => reads)]).toEqual(['う', [0, 0, 1]]);
+    expect([shown(), parts.map(({ bytesRead }) => bytesRead > 0)]).toEqual(['う', [false, false, true]]);
+  });
+
+  test('leads from the start of a part to its first page, whatever it opens with', async () => {
+    const { session, parts, shown } = await open(['あ', '［＃３字下げ］い', 'う', '［＃改丁］え']);
+    for (const [part, text] of [
+      [1, 'い'],
+      [3, 'え'],
+    ]) {
+      session.goToPosition(parts[part].charStart);
+      await session.whenIdle();
+      expect(shown()).toBe(text);
+    }
+  });
+
+  test('is counted again when a part of its saved count has become unreadable', async () => {
+    const { saves } = await open(['あ', 'いろは!', 'う']);
+    const { session } = await open(['あ', null, 'う'], { savedIndex: saves[0] });
+    expect(session.getState().totalPages).toBe(2);
   });
 
   test('skips an unreadable part with a note', async () => {

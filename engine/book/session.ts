@@ -1,88 +1,56 @@
+import pLimit from 'p-limit';
 import type { PageGeometry } from '../layout/geometry';
-import type { MeasureSideways } from '../layout/metrics';
-import type { Page } from '../layout/page';
+import type { TextRange } from '../layout/page';
 import { Cancelled } from '../pacing';
 import type { Book } from './book';
-import { SavedOutline, writeOutline } from './outline';
-import { PageFinder, type Direction, type Leaf } from './pageFinder';
-import { PageIndex } from './pageIndex';
-import { Paginator } from './paginator';
-import type { Reading, ReadingState } from './reading';
-import { snippetAt } from './snippet';
+import { currentHeading, headingAt } from './headings';
+import { Pagination, type PageShape } from './pagination';
+import { snippetAt, textIn } from './passages';
+import type { Direction, Heading, Reading } from './reading';
+import { searchBook, type OnFound } from './search';
+import { excerptOf, type Excerpt } from './sentences';
+import { describePages, type PagesInView, type SessionState } from './sessionState';
+import { wordAt, type Word } from './words';
 
-/** A short work is counted before anyone could turn a page, so its neighbours wait until then. */
-const FIRST_REPORT_MS = 60;
-const REPORT_EVERY_MS = 250;
+export type { PageShape, SessionState };
 
-export interface PageShape {
-  geometry: PageGeometry;
-  measure: MeasureSideways;
-  /** Differs for any two fonts that could measure differently. */
-  fontKey: string;
-}
-
-export interface SessionState extends ReadingState {
-  /** The page on screen and its neighbours, and the geometry that they were laid out for. */
-  current: Page | null;
-  next: Page | null;
-  previous: Page | null;
-  geometry: PageGeometry;
-  /** How many moves the reader has made. Relayout is none. */
-  moves: number;
-  /** Pages turned forward less pages turned back, which tells a turn from a jump. */
-  turns: number;
-  error: unknown;
-}
+/** Each report redraws the screen, so the count makes one only when it has come this much further. */
+const REPORTED_PROGRESS = 0.05;
+const REPORTED_BYTES = 512 * 1024;
 
 export interface SessionOptions {
   place: number;
   shape: PageShape;
-  savedOutline: string | null;
-  saveOutline(outline: string): void;
+  savedIndex?: string | null;
+  saveIndex?(text: string): void;
+  savedOutline?: string | null;
+  saveOutline?(text: string): void;
   /** Resolves once the page just published has had its chance to be drawn. */
   afterDrawing(): Promise<void>;
 }
 
-const shapeKeyOf = ({ geometry, fontKey }: PageShape): string => {
-  const { bodySize, rubySize, charsPerLine, linesPerPage, cellPitch, linePitch } = geometry;
-  return JSON.stringify([fontKey, bodySize, rubySize, charsPerLine, linesPerPage, cellPitch, linePitch]);
-};
-
-/** One open work: the reader's place, the pages round it, and the index growing behind them. */
+/** One open work: the reader's place and the pages round it. Its pages are counted between the reader's moves. */
 export class ReadingSession implements Reading {
+  private readonly pagination: Pagination;
+  private pages: PagesInView = { current: null, next: null, previous: null };
   private state: SessionState;
-  private shape: PageShape;
-  private finder: PageFinder;
-  private leaves: Record<Direction | 'current', Leaf | null> = { current: null, next: null, previous: null };
   private readonly listeners = new Set<() => void>();
-  /** Moves run one after another, and a jump makes those queued before it pointless. */
-  private queue: Promise<unknown> = Promise.resolve();
+  /** Everything that changes the state runs here, one after another. */
+  private readonly queue = pLimit(1);
   private latestJump = 0;
-  private indexing: Promise<void> | null = null;
-  private readonly saved: SavedOutline;
-  private isRestored = false;
+  /** Settles once the latest page is drawn and its neighbours are laid out. The count waits for it. */
+  private showing: Promise<unknown> = Promise.resolve();
+  private counting: Promise<void> | null = null;
 
   constructor(
     private readonly book: Book,
     private readonly options: SessionOptions,
   ) {
-    const { shape, savedOutline, place } = options;
-    this.saved = new SavedOutline(book, savedOutline);
-    this.shape = shape;
-    this.finder = this.finderFor(this.savedOrNewIndex());
-    const pages = { current: null, next: null, previous: null, geometry: shape.geometry };
-    this.state = {
-      ...pages,
-      place,
-      pageNumber: null,
-      totalPages: null,
-      indexed: 0,
-      headings: [],
-      moves: 0,
-      turns: 0,
-      error: null,
-    };
-    this.jump(null);
+    const { shape, savedIndex, savedOutline, place } = options;
+    this.pagination = new Pagination(book, shape, savedIndex ?? savedOutline);
+    const described = describePages(this.pagination, this.pages, place);
+    this.state = { ...described, place, moves: 0, turns: 0, error: null };
+    void this.enqueue(() => this.showPlace());
   }
 
   subscribe = (listener: () => void): (() => void) => {
@@ -92,188 +60,142 @@ export class ReadingSession implements Reading {
 
   getState = (): SessionState => this.state;
 
-  pageOf(charOffset: number): number | null {
-    return this.finder.index.pageOf(charOffset);
+  pageOf = (position: number): number | null => this.pagination.index.pageOf(position);
+  snippetAt = (position: number): Promise<string> => snippetAt(this.book, position);
+  textIn = (range: TextRange): Promise<string> => textIn(this.book, range);
+  wordAt = (position: number): Promise<Word | null> => wordAt(this.book, position);
+  excerptOf = (range: TextRange): Promise<Excerpt> => excerptOf(this.book, range);
+  search = (query: string, onFound: OnFound, signal?: AbortSignal): Promise<void> =>
+    searchBook(this.book, query, onFound, signal);
+
+  chapterAt(position: number): Heading | null {
+    const { headings } = this.state;
+    return headings[headingAt(headings, position)] ?? null;
   }
 
-  snippetAt(charOffset: number): Promise<string> {
-    return snippetAt(this.book, charOffset);
+  chapterOfPage(pageNumber: number): Heading | null {
+    const { headings } = this.state;
+    const range = this.pagination.rangeOfPage(pageNumber);
+    return (range && headings[currentHeading(headings, range, range.start)]) ?? null;
   }
 
   goToPage(pageNumber: number): void {
-    const position = this.finder.index.starts[pageNumber - 1] as number | undefined;
-    if (position !== undefined) this.jump(position);
+    const range = this.pagination.rangeOfPage(pageNumber);
+    if (range) this.goToPosition(range.start);
   }
 
-  goToPosition(charOffset: number): void {
-    this.jump(charOffset);
+  goToPosition(place: number): void {
+    const jump = ++this.latestJump;
+    void this.enqueue(async () => {
+      if (jump === this.latestJump) await this.showPlace({ place, moves: this.state.moves + 1 });
+    });
   }
 
   /** Resolves to false at an end of the work. */
-  turn(direction: Direction): Promise<boolean> {
-    return this.enqueue(async () => {
-      const { current } = this.leaves;
-      const leaf = current && (await this.finder.beside(current, direction, this.leaves[direction]));
-      if (!leaf) return false;
-      const behind =
-        direction === 'next' ? { previous: current, next: null } : { next: current, previous: null };
-      const turns = this.state.turns + (direction === 'next' ? 1 : -1);
+  async turn(direction: Direction): Promise<boolean> {
+    const hasTurned = await this.enqueue(async () => {
+      const { current: left, [direction]: known } = this.pages;
+      const current = left && (await this.pagination.finder.beside(left, direction, known));
+      if (!current) return false;
+      const isForward = direction === 'next';
+      const { moves, turns } = this.state;
       this.show(
-        { current: leaf, ...behind },
-        { place: leaf.page.offset, moves: this.state.moves + 1, turns },
+        { current, next: isForward ? null : left, previous: isForward ? left : null },
+        { place: current.page.start, moves: moves + 1, turns: turns + (isForward ? 1 : -1) },
       );
       return true;
-    }).then((turned) => turned ?? false);
+    });
+    return hasTurned ?? false;
   }
 
   /** Lays the work out for another page shape. The place stays. */
   reshape(geometry: PageGeometry): void {
-    if (JSON.stringify(geometry) === JSON.stringify(this.shape.geometry)) return;
-    const shape = { ...this.shape, geometry };
-    const keepsPages = shapeKeyOf(shape) === shapeKeyOf(this.shape) && this.finder.index.isComplete;
-    this.shape = shape;
-    this.restart(keepsPages ? this.finder.index : this.savedOrNewIndex());
+    void this.enqueue(async () => {
+      if (this.pagination.reshape(geometry)) await this.showPlace();
+    });
   }
 
-  /** Resolves once the index is complete and the neighbours are laid out. */
+  /** Resolves once the pages are counted and the neighbours are laid out. */
   async whenIdle(): Promise<void> {
-    for (let seen; seen !== this.queue;) {
-      seen = this.queue;
-      await seen;
-      await this.options.afterDrawing();
-      await this.indexing;
+    for (let seen; seen !== this.state;) {
+      seen = this.state;
+      await this.enqueue(async () => {});
+      await this.showing;
+      await this.counting;
     }
   }
 
   close(): void {
     this.book.pacer.cancel();
     this.listeners.clear();
-    if (!this.finder.index.isComplete && this.state.current) this.saveOutline();
+    // Even an unfinished count has found section starts, which make the next opening quick.
+    if (!this.pagination.isComplete && this.state.current) this.saveIndex();
   }
 
-  private savedOrNewIndex(): PageIndex {
-    const restored = this.saved.indexFor(shapeKeyOf(this.shape));
-    this.isRestored = restored !== null;
-    return restored ?? new PageIndex();
+  private enqueue<T>(task: () => Promise<T>): Promise<T | void> {
+    return this.queue(task).catch(this.fail);
   }
 
-  private finderFor(index: PageIndex): PageFinder {
-    return new PageFinder(new Paginator(this.book, this.shape.geometry, this.shape.measure), index);
-  }
-
-  private restart(index: PageIndex): void {
-    if (index !== this.finder.index) this.finder.index.abandon();
-    this.indexing = null;
-    this.finder = this.finderFor(index);
-    this.jump(null);
-  }
-
-  private enqueue<T>(task: () => Promise<T>): Promise<T | undefined> {
-    const result = this.queue.then(task).catch((error) => this.fail(error));
-    this.queue = result;
-    return result;
-  }
-
-  private fail(error: unknown): undefined {
+  private fail = (error: unknown): void => {
     if (!(error instanceof Cancelled)) this.publish({ error });
+  };
+
+  private async showPlace(changes: Partial<SessionState> = {}): Promise<void> {
+    const current = await this.pagination.finder.holding(changes.place ?? this.state.place);
+    this.show({ current, next: null, previous: null }, changes);
   }
 
-  /** Moves to a position, or with null shows the place as it is by then, which is no move. */
-  private jump(position: number | null): void {
-    const isMove = position !== null;
-    const ticket = isMove ? ++this.latestJump : 0;
-    void this.enqueue(async () => {
-      if (isMove && ticket !== this.latestJump) return;
-      const place = position ?? this.state.place;
-      const { finder } = this;
-      const current = await finder.holding(place);
-      const changes = {
-        place,
-        geometry: finder.paginator.geometry,
-        moves: this.state.moves + (isMove ? 1 : 0),
-      };
-      this.show({ current, next: null, previous: null }, changes);
-    });
-  }
-
-  private show(leaves: ReadingSession['leaves'], changes: Partial<SessionState>): void {
-    this.leaves = leaves;
+  private show(pages: PagesInView, changes: Partial<SessionState>): void {
+    this.pages = pages;
     this.publish(changes);
-    // An index saved with every part readable no longer holds once one is not.
-    if (this.isRestored && this.book.readers.some(({ failure }) => failure)) {
-      this.isRestored = false;
-      return this.restart(new PageIndex());
+    this.showing = this.options.afterDrawing().then(async () => {
+      if (this.pages.current !== pages.current) return;
+      await this.enqueue(() => this.findNeighbours());
+      if (!this.pagination.isComplete) this.counting ??= this.count().catch(this.fail);
+    });
+  }
+
+  /** Also publishes how far the count has come. */
+  private async findNeighbours(): Promise<void> {
+    const { pagination, pages } = this;
+    const current = pages.current!;
+    const next = await pagination.finder.beside(current, 'next', pages.next);
+    const previous = await pagination.finder.beside(current, 'previous', pages.previous);
+    // Only the count can tell that the place is on a blank page which a sheet break adds.
+    const isOnBlankPage = next !== null && next.page.start <= this.state.place;
+    if (pagination.dropStaleCount() || isOnBlankPage) return this.showPlace();
+    this.pages = { current, next, previous };
+    this.publish();
+  }
+
+  private async count(): Promise<void> {
+    // A change of shape may come while the last report is being drawn.
+    while (!this.pagination.isComplete) {
+      await this.pagination.count(async () => {
+        await this.showing;
+        if (this.hasNews()) await this.enqueue(() => this.findNeighbours());
+      });
+      await this.options.afterDrawing();
     }
-    const { finder } = this;
-    void this.options.afterDrawing().then(() => {
-      if (finder !== this.finder) return;
-      if (!finder.index.isComplete && !this.indexing)
-        this.indexing = this.buildIndex().catch((error) => this.fail(error));
-      else if (this.leaves.current === leaves.current) this.findNeighbours();
-    });
+    this.counting = null;
+    this.saveIndex();
   }
 
-  private findNeighbours(): void {
-    void this.enqueue(async () => {
-      const { finder, leaves } = this;
-      const { current } = leaves;
-      if (!current || finder.paginator.geometry !== this.state.geometry) return;
-      const next = await finder.beside(current, 'next', leaves.next);
-      const previous = await finder.beside(current, 'previous', leaves.previous);
-      if (next === leaves.next && previous === leaves.previous) return;
-      this.leaves = { current, next, previous };
-      this.publish({});
-    });
+  private hasNews(): boolean {
+    const { finder, index, isComplete } = this.pagination;
+    const { pageNumber, indexed } = this.state;
+    const step = Math.max(REPORTED_PROGRESS, REPORTED_BYTES / this.book.end);
+    const hasReachedPage = pageNumber === null && finder.numberOf(this.pages.current!) !== null;
+    return isComplete || hasReachedPage || index.progress - indexed >= step;
   }
 
-  private async buildIndex(): Promise<void> {
-    const { finder } = this;
-    const { index } = finder;
-    let reportAt = performance.now() + FIRST_REPORT_MS;
-    const report = (): void => {
-      if (!index.isComplete && performance.now() < reportAt) return;
-      reportAt = performance.now() + REPORT_EVERY_MS;
-      this.publish({});
-      void this.options.afterDrawing().then(() => finder === this.finder && this.settleLoosePage());
-    };
-    await index.build(finder.paginator, report);
-    if (finder !== this.finder) return;
-    report();
-    await this.options.afterDrawing();
-    if (finder === this.finder) this.saveOutline();
+  private saveIndex(): void {
+    (this.options.saveIndex ?? this.options.saveOutline)?.(this.pagination.toSavedIndex());
   }
 
-  /** The page on screen stays when the index reaches it, unless it is a blank page that no longer exists. */
-  private settleLoosePage(): void {
-    const { index } = this.finder;
-    const page = this.state.current;
-    const isBlank = this.leaves.current?.start && page?.lines.length === 0 && page.pictures.length === 0;
-    const isGone = isBlank && index.pageOf(page.offset) !== null && !index.starts.includes(page.offset);
-    if (isGone) this.jump(null);
-    else this.findNeighbours();
-  }
-
-  private saveOutline(): void {
-    this.options.saveOutline(writeOutline(this.book, this.finder.index, shapeKeyOf(this.shape)));
-  }
-
-  private publish(changes: Partial<SessionState>): void {
-    const { index } = this.finder;
-    const { current, next, previous } = this.leaves;
-    const { place, headings } = { ...this.state, ...changes };
-    // Headings do not depend on the page shape, so a recount never shortens the list.
-    const found = index.headings.length > headings.length ? index.headings.slice() : headings;
-    this.state = {
-      ...this.state,
-      ...changes,
-      current: current?.page ?? null,
-      next: next?.page ?? null,
-      previous: previous?.page ?? null,
-      pageNumber: index.pageOf(place),
-      totalPages: index.totalPages,
-      indexed: index.progress,
-      headings: found,
-    };
+  private publish(changes: Partial<SessionState> = {}): void {
+    const state = { ...this.state, ...changes };
+    this.state = { ...state, ...describePages(this.pagination, this.pages, state.place) };
     for (const listener of this.listeners) listener();
   }
 }

@@ -3,16 +3,17 @@ import { once } from 'node:events';
 import { mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { Book } from '../../engine/book/book';
-import { describeText } from '../../engine/book/describeText';
-import { PageFinder } from '../../engine/book/pageFinder';
-import { PageIndex } from '../../engine/book/pageIndex';
-import { Paginator } from '../../engine/book/paginator';
+import { describePart, describeWork } from '../../engine/book/describeText';
+import { Pagination } from '../../engine/book/pagination';
 import { Pacer } from '../../engine/pacing';
 import { Refusal } from '../../engine/refusal';
+import { choicesIn } from '../../engine/source/fileSet';
+import { translate } from '../../lib/i18n/translate';
 import { PagePainter } from '../../paint/pagePainter';
 import { PictureCache } from '../../paint/pictureCache';
 import { paintPng, preparePage, startHeadless, type Headless } from './headless';
-import { largeFileMessage, noteMessage, refusalJson } from './messages';
+import { headingsJson, matchesJson } from './listsJson';
+import { noteMessage, refusalJson } from './messages';
 import { openFile } from './openFile';
 import { readOptions, USAGE, type DumpOptions } from './options';
 import { pageJson } from './pageJson';
@@ -25,7 +26,7 @@ async function print(text: string): Promise<void> {
 }
 
 async function printPages(
-  finder: PageFinder,
+  { finder }: Pagination,
   { skia, typefaces }: Headless,
   options: DumpOptions,
 ): Promise<void> {
@@ -45,15 +46,19 @@ async function printPages(
 }
 
 async function printFile(path: string, headless: Headless, options: DumpOptions): Promise<void> {
-  const { settings, geometry, entry } = options;
-  const { entries, parts, opened, large } = await openFile(path, {
-    entry,
-    sequenceMode: settings.sequenceMode,
-  });
-  if (!parts || !opened) return print(JSON.stringify({ entries }));
+  const { settings, geometry, entry, query } = options;
+  const opened = await openFile(path, { entry, sequenceMode: settings.sequenceMode });
+  const entries = opened.set.archive ? choicesIn(opened.set).map(({ name }) => name) : undefined;
+  if (opened.kind === 'contents') return print(JSON.stringify({ entries }));
+
+  const { parts, openedIndex, set, warning } = opened;
   const pacer = new Pacer();
-  const description = describeText(await opened.read(pacer), opened.name, settings.encodingMode);
-  const notes = large ? [largeFileMessage()] : [];
+  await opened.verify(pacer);
+  // A chapter that is empty or no text is refused when it is the one asked for, though its sequence would open.
+  await describePart(parts[openedIndex], settings.encodingMode, pacer);
+  const description = await describeWork(parts, set.name, settings.encodingMode, pacer);
+
+  const notes = warning ? [translate('en', `note.${warning}`)] : [];
   const { canDraw, measure } = headless.typefaces;
   const book = new Book(parts, {
     ...settings,
@@ -61,18 +66,19 @@ async function printFile(path: string, headless: Headless, options: DumpOptions)
     canDraw,
     onNote: (note) => notes.push(noteMessage(note)),
   });
-  const paginator = new Paginator(book, geometry, measure);
-  const index = new PageIndex();
-  await index.build(paginator);
-  const headings = index.headings.map(({ level, text, charOffset }) => ({
-    level,
-    text,
-    page: index.pageOf(charOffset),
-  }));
-  const { charsPerLine, linesPerPage } = geometry;
-  const summary = JSON.stringify({ entries, ...description, notes, charsPerLine, linesPerPage, headings });
+  const pagination = new Pagination(book, { geometry, measure, fontKey: settings.fontId });
+  await pagination.count();
+  const summary = JSON.stringify({
+    entries,
+    ...description,
+    notes,
+    charsPerLine: geometry.charsPerLine,
+    linesPerPage: geometry.linesPerPage,
+    ...headingsJson(pagination),
+    found: query === undefined ? undefined : await matchesJson(book, pagination, query),
+  });
   await print(`${summary.slice(0, -1)},"pages":[`);
-  await printPages(new PageFinder(paginator, index), headless, options);
+  await printPages(pagination, headless, options);
   await print(']}');
 }
 

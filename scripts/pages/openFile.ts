@@ -3,7 +3,7 @@ import { open } from 'node:fs/promises';
 import { basename, dirname, join, resolve } from 'node:path';
 import { Pacer } from '../../engine/pacing';
 import { Refusal } from '../../engine/refusal';
-import { choicesIn, looseEntry, type FileSet } from '../../engine/source/fileSet';
+import { choicesIn, fileEntry, type FileSet } from '../../engine/source/fileSet';
 import { LIMITS } from '../../engine/source/limits';
 import { openChoice, type Opened } from '../../engine/source/opening';
 import { tidyName } from '../../engine/source/paths';
@@ -12,14 +12,8 @@ import type { SequenceMode } from '../../engine/source/sequence';
 import type { SourceFile } from '../../engine/source/sourceFile';
 import type { TextPart } from '../../engine/source/textPart';
 
-export interface OpenedFile {
-  /** The texts of an archive. */
-  entries?: string[];
-  /** Absent when an archive holds several texts and none was named. */
-  parts?: TextPart[];
-  opened?: TextPart;
-  large: boolean;
-}
+/** It has no `parts` when an archive holds several texts and none was named. */
+type OpenedFile = Opened<SourceFile> & { parts?: TextPart[] };
 
 function orElse<T>(attempt: () => T, fallback: T): T {
   try {
@@ -63,7 +57,7 @@ function entriesIn(root: string, { deep }: { deep: boolean }) {
     }
     if (!deep || names.length + folders.length > LIMITS.entries) break;
   }
-  return names.map((name) => looseEntry(fileOnDisk(root, name)));
+  return names.map((name) => fileEntry(fileOnDisk(root, name)));
 }
 
 const folderSets = new Map<string, FileSet>();
@@ -71,18 +65,13 @@ const folderSets = new Map<string, FileSet>();
 /** Only one folder's texts ever join, so the folders below it are listed only to find a picture. */
 function folderSet(root: string): FileSet {
   const set = folderSets.get(root) ?? {
+    name: basename(root) || null,
     archive: null,
     entries: entriesIn(root, { deep: false }),
     findPicture: pictureFinder(() => entriesIn(root, { deep: true })),
   };
   folderSets.set(root, set);
   return set;
-}
-
-function summary(result: Opened<SourceFile>): OpenedFile {
-  const entries = result.set.archive ? choicesIn(result.set).map(({ name }) => name) : undefined;
-  if (result.kind === 'contents') return { entries, large: false };
-  return { entries, parts: result.parts, opened: result.parts[result.openedIndex], large: result.large };
 }
 
 /** Opens a file as the app opens it from a picked folder. Rejects with a `Refusal`. */
@@ -97,8 +86,10 @@ export async function openFile(
   if (!file) throw new Refusal('unreadable');
 
   const result = await openChoice(folder, file, options);
-  if (entry === undefined || !result.set.archive) return summary(result);
+  if (entry === undefined || !result.set.archive) return result;
   const chosen = choicesIn(result.set).find((choice) => choice.name === tidyName(entry));
   if (!chosen) throw new Refusal('noTextInArchive');
-  return summary(result.kind === 'text' ? result : await openChoice(result.set, chosen, options));
+  if (result.kind === 'text') return result;
+  const opened = await openChoice(result.set, chosen, options);
+  return { ...opened, warning: opened.warning ?? result.warning };
 }

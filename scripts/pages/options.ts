@@ -6,7 +6,7 @@ import { DEFAULT_SETTINGS, settingsSchema, type Settings } from '../../lib/setti
 const PHONE = { x: 0, y: 0, width: 390, height: 844 };
 
 export const USAGE =
-  'Usage: npm run -s pages -- [--chars N] [--lines N] [--set KEY=VALUE]... [--entry NAME] [--png DIR [--page N]] FILE...';
+  'Usage: npm run -s pages -- [--chars N] [--lines N] [--set KEY=VALUE]... [--entry NAME] [--find TEXT] [--png DIR [--page N]] FILE...';
 
 export interface DumpOptions {
   files: string[];
@@ -14,6 +14,7 @@ export interface DumpOptions {
   screen: { width: number; height: number };
   geometry: PageGeometry;
   entry?: string;
+  query?: string;
   pngFolder?: string;
   onlyPage?: number;
 }
@@ -54,6 +55,7 @@ export function readOptions(args: string[]): DumpOptions {
       chars: text,
       lines: text,
       entry: text,
+      find: text,
       png: text,
       page: text,
       set: { ...text, multiple: true },
@@ -76,6 +78,7 @@ export function readOptions(args: string[]): DumpOptions {
     screen,
     geometry,
     entry: values.entry,
+    query: values.find,
     pngFolder: values.png,
     onlyPage,
   };

@@ -1,0 +1,58 @@
+import type { PageGeometry } from '../layout/geometry';
+import type { Page } from '../layout/page';
+import { currentHeading } from './headings';
+import type { FoundPage } from './pageFinder';
+import type { Pagination } from './pagination';
+import type { Direction, ReadingState } from './reading';
+
+/** The page on screen and its neighbours. */
+export type PagesInView = Record<Direction | 'current', FoundPage | null>;
+
+/** What only the reader's own moves change. */
+export interface Moves {
+  place: number;
+  /** How many moves the reader has made. Relayout is none. */
+  moves: number;
+  /** Pages turned forward less pages turned back, which tells a turn from a jump. */
+  turns: number;
+}
+
+export interface SessionState extends ReadingState, Moves {
+  /** The page on screen and its neighbours, and the geometry that they were laid out for. */
+  current: Page | null;
+  next: Page | null;
+  previous: Page | null;
+  geometry: PageGeometry;
+  /** The displayed text of the page on screen, for a screen reader. */
+  pageText: string;
+  error: unknown;
+}
+
+/** The part of a session's state that follows from its pages and from how far they have been counted. */
+export function describePages(
+  pagination: Pagination,
+  { current, next, previous }: PagesInView,
+  place: number,
+): Omit<SessionState, keyof Moves | 'error'> {
+  const { finder, index, headings } = pagination;
+  const pageNumber = current && finder.numberOf(current);
+  const totalPages = pagination.isComplete ? index.totalPages : null;
+  const chapter = current ? currentHeading(headings, current.page, place) : -1;
+  const nextChapter = headings.at(chapter + 1);
+  const pageAfter = nextChapter ? index.pageOf(nextChapter.charOffset) : totalPages && totalPages + 1;
+  return {
+    current: current?.page ?? null,
+    next: next?.page ?? null,
+    previous: previous?.page ?? null,
+    geometry: finder.paginator.geometry,
+    pageText: current?.text ?? '',
+    pageRange: current?.page ?? null,
+    pageNumber,
+    totalPages,
+    isLastPage: current !== null && finder.isLast(current),
+    indexed: index.progress,
+    headings,
+    chapter: headings[chapter] ?? null,
+    pagesLeftInChapter: pageNumber && pageAfter && Math.max(0, pageAfter - pageNumber - 1),
+  };
+}
