@@ -1,7 +1,7 @@
 import { CLASS_BITS, INLINE_PICTURE, isSpace, JOINED, OPENER, STOP } from './charClasses';
 import type { TextBuffer } from './textBuffer';
 
-type Script = 'kanji' | 'hiragana' | 'katakana' | 'letter' | 'symbol';
+export type Script = 'kanji' | 'hiragana' | 'katakana' | 'letter' | 'symbol';
 
 const OTHER_KANJI = /[々〆〇ヶ仝〻\u3400-\u4dbf\ud800-\udbff\uf900-\ufaff]/;
 const KATAKANA = /[ァ-ヺー-ヾㇰ-ㇿｦ-ﾟ]/;
@@ -10,7 +10,7 @@ const LETTER = /[0-9A-Za-z０-９Ａ-Ｚａ-ｚÀ-ÖØ-öø-ʯΑ-ϿЀ-ӿḀ-ῼ]
 export const KANA_OF_READINGS = 'ぁ-ヿㇰ-ㇿ〳-〵ｦ-ﾟ \u3000';
 const KANA_READING = new RegExp(`^[${KANA_OF_READINGS}]+$`);
 
-function scriptOf(code: number): Script {
+export function scriptOf(code: number): Script {
   if (code >= 0x4e00 && code <= 0x9fff) return 'kanji';
   if (code >= 0x3041 && code <= 0x309e) return 'hiragana';
   const character = String.fromCharCode(code);

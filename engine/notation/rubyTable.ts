@@ -33,19 +33,32 @@ export class RubyTable {
   holding(unit: number): Ruby {
     const { bounds, recent } = this;
     if (recent && unit >= recent.start && unit < recent.end) return recent;
-    let at = 3 * ++this.recentIndex;
-    if (!(unit >= bounds[at] && unit < bounds[at + 1])) at = 3 * (this.recentIndex = this.search(unit));
-    const flags = this.flags[this.recentIndex];
-    return (this.recent = {
+    const at = 3 * ++this.recentIndex;
+    if (!(unit >= bounds[at] && unit < bounds[at + 1])) this.recentIndex = this.firstEndingAfter(unit);
+    return (this.recent = this.unpack(this.recentIndex));
+  }
+
+  touching(from: number, to: number): Ruby[] {
+    const rubies = [];
+    for (let i = this.firstEndingAfter(from); from < to && this.bounds[3 * i] < to; i++)
+      rubies.push(this.unpack(i));
+    return rubies;
+  }
+
+  private firstEndingAfter(unit: number): number {
+    return lastAtMost(this.flags.length, (i) => this.bounds[3 * i + 1], unit) + 1;
+  }
+
+  private unpack(index: number): Ruby {
+    const { bounds } = this;
+    const at = 3 * index;
+    const flags = this.flags[index];
+    return {
       start: bounds[at],
       end: bounds[at + 1],
       text: this.texts.slice(at === 0 ? 0 : bounds[at - 1], bounds[at + 2]),
       isAside: (flags & ASIDE) !== 0,
       wraps: (flags & WRAPS) !== 0,
-    });
-  }
-
-  private search(unit: number): number {
-    return lastAtMost(this.flags.length, (i) => this.bounds[3 * i], unit);
+    };
   }
 }

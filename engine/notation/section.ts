@@ -177,10 +177,11 @@ export class Section {
   }
 
   /** One character for each unit: a control is a line feed, and a picture within a line is U+0001. */
-  wholeText(): string {
+  wholeText(from = 0, to = this.length): string {
+    const units = this.units.subarray(from, to);
     let text = '';
-    for (let from = 0; from < this.length; from += ARGUMENTS_AT_ONCE)
-      text += Reflect.apply(String.fromCharCode, null, this.units.subarray(from, from + ARGUMENTS_AT_ONCE));
+    for (let at = 0; at < units.length; at += ARGUMENTS_AT_ONCE)
+      text += Reflect.apply(String.fromCharCode, null, units.subarray(at, at + ARGUMENTS_AT_ONCE));
     return text;
   }
 
@@ -272,13 +273,7 @@ export class Section {
 
   /** The rubies on the right whose bases touch a range. */
   rubiesIn(from: number, to: number): Ruby[] {
-    const rubies = [];
-    for (let unit = from; unit < to;) {
-      const ruby = this.rubyAt(unit);
-      if (ruby) rubies.push(ruby);
-      unit = ruby?.end ?? unit + 1;
-    }
-    return rubies;
+    return this.content.rubies.touching(from, to);
   }
 
   leftRubyAt(unit: number): Ruby | null {
