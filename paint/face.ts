@@ -13,8 +13,9 @@ const LONGEST_CLUSTER = 1000 * REFERENCE_SIZE;
 /** Every Unicode block starts at a multiple of this. */
 const BLOCK_ALIGNMENT = 16;
 
-/** False for spaces, and for characters that only join or direct others. */
-export const hasInk = (character: string): boolean => !/[\p{Zs}\p{Cf}]/u.test(character);
+/** False for spaces, and for characters that only join, direct or vary others. */
+export const hasInk = (character: string): boolean =>
+  !/[\p{Zs}\p{Cf}\p{Variation_Selector}]/u.test(character);
 
 /** Throws a `Refusal` that says why the bytes are no usable font. */
 export function typefaceOf(skia: SkiaApi, bytes: Uint8Array): SkTypeface {

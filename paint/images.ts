@@ -20,7 +20,7 @@ export function paintImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, regi
 
 /** A picture's size, or why it can be neither imported nor drawn. No pixel is decoded. */
 export function inspectPicture(skia: SkiaApi, bytes: Uint8Array): PictureSize | Refusal {
-  if (isCutShort(bytes)) return new Refusal('notPicture', 'cutShort');
+  if (isCutShort(bytes)) return new Refusal('unreadable', 'cutShort');
   const encoded = skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
   if (!encoded) return new Refusal('notPicture');
   const [width, height] = [encoded.width(), encoded.height()];

@@ -80,6 +80,12 @@ test("an emoji that the system has loads no font, and iOS's sign for a missing c
   expect(await typefaces.canDraw('\u{20000}')).toBe(false);
 });
 
+test('a combining mark that no font has adds no box', () => {
+  const typefaces = new Typefaces(builtIn, null, loaders);
+  const widthOf = (text) => typefaces.shape(text, false, new Pens(skia, '#000000'), 0).width;
+  expect(widthOf('1\ufe0f\u20e3')).toBe(widthOf('1'));
+});
+
 test('a fallback font that failed is tried again later, and then replaces the geta', async () => {
   const now = jest.spyOn(performance, 'now').mockReturnValue(0);
   loaders.spare.mockRejectedValueOnce(new Error('busy'));

@@ -72,12 +72,11 @@ export class Typefaces {
     const known = this.shaped.get(key);
     // A fallback font that failed at first may have loaded since.
     if (known?.face === face) return known;
-    const isDrawn = face || !hasInk(character) || this.builtIn.systemDraws(character);
-    const shaped = (face ?? this.builtIn).shape(
-      isDrawn ? text : GETA,
-      isVertical,
-      pens.forText(REFERENCE_SIZE, weight),
-    );
+    const isDrawn = (part: string): boolean =>
+      face?.has(part) || !hasInk(part) || this.builtIn.systemDraws(part);
+    // A combining mark that cannot be drawn, such as the keycap round a digit, would show as an empty box.
+    const shown = isDrawn(character) ? [...text].filter(isDrawn).join('') : GETA;
+    const shaped = (face ?? this.builtIn).shape(shown, isVertical, pens.forText(REFERENCE_SIZE, weight));
     this.shaped.set(key, { ...shaped, face });
     return shaped;
   }
