@@ -18,7 +18,7 @@ test.each([
   ['\n\n題\n著者\n-----\n本文', '題', '著者'],
   ['題\n\n著者ではない', '題', null],
   ['題\n著者\n［＃口絵（a.png）入る］\n\n本文', '題', '著者'],
-  ['<img src="a.png">\n\n本文', '本', null],
+  ['<img src="a.png">\n\n題', '題', null],
   ['朝になった。\n\n本文', '本', null],
   [`${'題'.repeat(101)}\n\n本文`, '本', null],
 ])('the head of %j', async (text, title, author) => {

@@ -1,5 +1,5 @@
-import { SectionParser } from '../notation/parser';
-import { FLUSH, type Indentation, type NotationContext, type Section } from '../notation/section';
+import { FILE_START, SectionParser, type ParserState } from '../notation/parser';
+import type { NotationContext, Section } from '../notation/section';
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
 import { lastAtMost } from '../binarySearch';
@@ -13,6 +13,7 @@ import { headOfPart, type TextHead } from './textHead';
 
 /** A few pages: small enough to decode and parse well within one slice on a phone. */
 const SECTION_BYTES = 4 * 1024;
+/** A section that would end inside an annotated block is extended by this much, to a line end, until it does not. */
 const EXTENSION_BYTES = 128;
 const UNDECODABLE_SHARE = 0.01;
 
@@ -31,12 +32,21 @@ export interface BookOptions {
 export interface SectionStart {
   byte: number;
   offset: number;
-  block: Indentation;
+  state: ParserState;
 }
 
+/** Decoded lines, and their offset in the file. */
 interface Chunk {
   text: string;
   offset: number;
+}
+
+function withoutLegend({ text, offset }: Chunk, { legend }: TextHead): Chunk[] {
+  if (offset > 0 || !legend) return [{ text, offset }];
+  return [
+    { text: text.slice(0, legend.start), offset },
+    { text: text.slice(legend.end), offset: legend.end },
+  ];
 }
 
 function countUndecodable(text: string): number {
@@ -93,7 +103,7 @@ export class PartReader {
     try {
       const { encodingMode, pacer } = this.options;
       const head = await headOfPart(this.part, this.bytes.read, encodingMode, pacer);
-      this.starts[0] = { byte: head.charset.firstByte, offset: 0, block: FLUSH };
+      this.starts[0] = { byte: head.charset.firstByte, offset: 0, state: FILE_START };
       this.description = describeHead(head, this.part.name);
       return head;
     } catch (error) {
@@ -115,7 +125,7 @@ export class PartReader {
       pictureSize: (path) => (showImages ? this.pictures.get(path, onMiss) : null),
       canDraw: (character) => this.glyphs.get(character, onMiss),
     };
-    let parser = new SectionParser(context, start.block, index === 0);
+    let parser = new SectionParser(context, start.state);
     const parse = async ({ text, offset }: Chunk): Promise<void> => {
       parser.feed(text, offset);
       while (parser.step()) await pacer.breathe();
@@ -128,13 +138,7 @@ export class PartReader {
     for (;;) {
       const lines = await decodeWholeLines(this.bytes.read, head.charset, byte, least, pacer);
       const { text } = lines;
-      const legend = offset === 0 && head.legend;
-      const shown = legend
-        ? [
-            { text: text.slice(0, legend.start), offset },
-            { text: text.slice(legend.end), offset: legend.end },
-          ]
-        : [{ text, offset }];
+      const shown = withoutLegend({ text, offset }, head);
       for (const chunk of shown) await parse(chunk);
       chunks.push(...shown);
       this.tally.undecodable += countUndecodable(text);
@@ -142,17 +146,18 @@ export class PartReader {
       offset += text.length;
       if (endsFile || parser.isSettled) break;
       least = EXTENSION_BYTES;
-      if (chunks.length > 8) await pacer.breathe();
+      await pacer.breathe();
     }
+    // The parser had to guess a picture's size, or whether a gaiji can be drawn. It runs again with the answers.
     while (hasMissed) {
       hasMissed = false;
       await this.pictures.answerAll(() => pacer.breathe());
       await this.glyphs.answerAll(() => pacer.breathe());
-      parser = new SectionParser(context, start.block, index === 0);
+      parser = new SectionParser(context, start.state);
       for (const chunk of chunks) await parse(chunk);
     }
 
-    if (!endsFile) this.starts[index + 1] = { byte, offset, block: parser.block };
+    if (!endsFile) this.starts[index + 1] = { byte, offset, state: parser.state };
     this.count(offset - start.offset, head);
     return parser.finish(endsFile);
   }

@@ -3,7 +3,7 @@ import { Refusal } from '../refusal';
 import { choicesIn, type FileSet } from './fileSet';
 import { MAX_FILE_BYTES, MAX_TEXT_BYTES, WARNING_BYTES } from './limits';
 import { asParts, type Member } from './parts';
-import { isTextName } from './paths';
+import { folderOf, isTextName } from './paths';
 import { sequencesAmong, type SequenceMode } from './sequence';
 import type { ProgressListener, SetEntry, SourceFile } from './sourceFile';
 import type { TextPart } from './textPart';
@@ -70,7 +70,9 @@ async function openText<F extends SourceFile>(
   entry: SetEntry<F>,
   { sequenceMode, pacer }: OpeningOptions,
 ): Promise<OpenedText<F>> {
-  const members = sequencesAmong(set.entries, sequenceMode).find((group) => group.includes(entry)) ?? [entry];
+  const folder = folderOf(entry.name);
+  const siblings = set.entries.filter(({ name }) => name.startsWith(folder));
+  const members = sequencesAmong(siblings, sequenceMode).find((group) => group.includes(entry)) ?? [entry];
   const isLarge = textBytesWithinLimit(members) > WARNING_BYTES;
   const opened = await openedMember(set, entry, pacer);
   return {

@@ -3,8 +3,6 @@ import type { Refusal } from '../../engine/refusal';
 import { translate } from '../../lib/i18n/translate';
 import { noticeFor } from '../../lib/reading/bookNotice';
 
-export const largeFileMessage = (): string => translate('en', 'note.large');
-
 export function noteMessage(note: BookNote): string {
   const { key, values } = noticeFor(note);
   return translate('en', `note.${key}`, values);
