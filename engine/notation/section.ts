@@ -1,16 +1,7 @@
-import { lastAtMost } from '../binarySearch';
 import type { PictureSize } from '../source/textPart';
-import { offsetOfUnit, unitAtOffset } from './anchors';
+import { offsetOfUnit, sourceRangesOf, unitAtOffset, type SourceRanges } from './anchors';
 import type { Indentation } from './blocks';
-import {
-  BLANK_PAGE,
-  CLASS_BITS,
-  IN_RUBY,
-  PAGE_BREAK,
-  PARAGRAPH_END,
-  SHEET_BREAK,
-  takesDot,
-} from './charClasses';
+import { CLASS_BITS, IN_RUBY, JOINED, PARAGRAPH_END, takesDot } from './charClasses';
 import { DOT_KIND_LIST, type DotKind } from './dotKinds';
 import { LINE_KIND_LIST, type LineKind } from './lineKinds';
 import { rangeAt } from './ranges';
@@ -185,12 +176,6 @@ export class Section {
     return text;
   }
 
-  /** The last break or blank page before `unit`, or -1. */
-  breakBefore(unit: number): number {
-    const before = this.classes.subarray(0, unit);
-    return Math.max(...[PAGE_BREAK, SHEET_BREAK, BLANK_PAGE].map((kind) => before.lastIndexOf(kind)));
-  }
-
   /** The unit after the last control before `unit`. */
   paragraphStart(unit: number): number {
     const { classes } = this;
@@ -229,6 +214,15 @@ export class Section {
     return unit;
   }
 
+  /** The first unit from `from` on that is not an unflagged character of one cell, or else `to`. */
+  skipPlain(from: number, to: number): number {
+    const { classes } = this;
+    const leastOther = JOINED;
+    let unit = from;
+    while (unit < to && classes[unit] < leastOther) unit++;
+    return unit;
+  }
+
   /** A unit's own offset in the source, at which a page may start. */
   offsetOf(unit: number): number {
     return offsetOfUnit(this.content.text.anchors, unit);
@@ -239,17 +233,17 @@ export class Section {
     return unitAtOffset(this.content.text.anchors, this.length, offset);
   }
 
-  /** Where the source that a unit stands for starts. For a gaiji that is its whole annotation. */
+  /** The source that each unit of a range stands for. For a gaiji that is its whole annotation. */
+  sourceRanges(from: number, to: number): SourceRanges {
+    return sourceRangesOf(this.content.text, from, to);
+  }
+
   sourceStart(unit: number): number {
-    const offset = this.offsetOf(unit);
-    const pair = this.substitutionAt(offset);
-    return pair < 0 ? offset : this.content.text.substitutions[pair];
+    return this.sourceRanges(unit, unit + 1).starts[0];
   }
 
   sourceEnd(unit: number): number {
-    const offset = this.offsetOf(unit);
-    const pair = this.substitutionAt(offset);
-    return pair < 0 ? offset + 1 : this.content.text.substitutions[pair + 1];
+    return this.sourceRanges(unit, unit + 1).ends[0];
   }
 
   formatAt(unit: number): ParagraphFormat {
@@ -278,6 +272,14 @@ export class Section {
 
   leftRubyAt(unit: number): Ruby | null {
     return rangeAt(this.content.leftRubies, unit);
+  }
+
+  /** Whether any unit of a range is under an annotation for dots or a side line. */
+  hasMarks(from: number, to: number): boolean {
+    const { rightDots, leftDots, rightLine, leftLine } = this.content.layers;
+    return [rightDots, leftDots, rightLine, leftLine].some((layer) =>
+      layer?.subarray(from, to).some(Boolean),
+    );
   }
 
   /** The emphasis dot that a unit really gets. */
@@ -330,12 +332,5 @@ export class Section {
     return [...blockBoxes, ...inlineBoxes]
       .map((box, i) => Object.assign(box, { isBlock: i < blockBoxes.length }))
       .filter(({ start, end }) => start <= to && end > from);
-  }
-
-  /** Where in `substitutions` the pair that holds an offset starts, or -1. */
-  private substitutionAt(offset: number): number {
-    const { substitutions } = this.content.text;
-    const pair = 2 * lastAtMost(substitutions.length / 2, (i) => substitutions[2 * i], offset);
-    return pair >= 0 && offset < substitutions[pair + 1] ? pair : -1;
   }
 }
