@@ -15,7 +15,7 @@ export interface Charset {
 }
 
 const SAMPLE_BYTES = 64 * 1024;
-const SAMPLE_STEP_BYTES = 8 * 1024;
+const STEP_BYTES = 1024;
 const LONGEST_MARK_BYTES = 3;
 const PLAIN: Record<'sjis' | 'utf8', Charset> = {
   sjis: { encoding: 'sjis', label: 'shift_jis', firstByte: 0 },
@@ -52,25 +52,27 @@ export function chooseCharset(bytes: Uint8Array, mode: EncodingMode): Charset {
   return isUtf8(bytes) ? PLAIN.utf8 : PLAIN.sjis;
 }
 
-/** Judges by the sample that starts at the first byte that is not ASCII. Shift_JIS fails within a few bytes. */
+async function firstNonAscii(read: RangeReader, pacer: Pacer): Promise<number> {
+  for (let at = 0; ; at += STEP_BYTES) {
+    const bytes = await read(at, at + STEP_BYTES, pacer);
+    let ascii = 0;
+    while (bytes[ascii] < 0x80) ascii++;
+    if (ascii < STEP_BYTES) return at + ascii;
+    await pacer.breathe();
+  }
+}
+
 async function readsAsUtf8(read: RangeReader, pacer: Pacer): Promise<boolean> {
-  const strict = new TextDecoder('utf-8', { fatal: true });
-  let sampleEnd = Infinity;
-  for (let at = 0; at < sampleEnd; at += SAMPLE_STEP_BYTES) {
-    if (at > 0) await pacer.breathe();
-    const bytes = await read(at, at + SAMPLE_STEP_BYTES, pacer);
-    let start = 0;
-    if (sampleEnd === Infinity) {
-      while (bytes[start] < 0x80) start++;
-      if (start < bytes.length) sampleEnd = at + start + SAMPLE_BYTES;
-    }
-    const endsFile = bytes.length < SAMPLE_STEP_BYTES && at + bytes.length <= sampleEnd;
+  const start = await firstNonAscii(read, pacer);
+  // Shift_JIS fails within a few bytes, and then the rest of the sample need not be read or inflated.
+  for (const length of [STEP_BYTES, SAMPLE_BYTES]) {
+    const sample = await read(start, start + length, pacer);
     try {
-      strict.decode(bytes.subarray(start, sampleEnd - at), { stream: !endsFile });
+      // Streaming, because the sample may end inside a character.
+      new TextDecoder('utf-8', { fatal: true }).decode(sample, { stream: sample.length === length });
     } catch {
       return false;
     }
-    if (endsFile) break;
   }
   return true;
 }
