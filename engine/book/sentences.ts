@@ -16,6 +16,8 @@ export interface Excerpt {
   after: string;
 }
 
+export const NO_EXCERPT: Excerpt = { before: '', text: '', after: '' };
+
 /** The indexes of the sentence that holds an index. It takes its stop and the closing brackets after that. */
 export function sentenceAround(text: string, index: number): [from: number, to: number] {
   let from = index === 0 ? 0 : text.lastIndexOf('\n', index - 1) + 1;
@@ -28,7 +30,7 @@ export function sentenceAround(text: string, index: number): [from: number, to: 
 
 export async function excerptOf(book: Book, { start, end }: TextRange): Promise<Excerpt> {
   const passage = await passageAround(book, start, LONGEST_RANGE);
-  if (!passage) return { before: '', text: '', after: '' };
+  if (!passage) return NO_EXCERPT;
   const { text } = passage;
   const from = passage.indexOf(start);
   const to = Math.min(passage.indexOf(end), text.length);

@@ -13,12 +13,9 @@ import { HeadingEntry } from './HeadingEntry';
 const ROWS_ABOVE = 5;
 
 export function HeadingList({ reading }: { reading: Reading }) {
-  const { headings, place, pageNumber, totalPages, indexed } = useReadingState(reading);
+  const { headings, chapter, totalPages, indexed } = useReadingState(reading);
   const isComplete = totalPages !== null;
-  const current = headings.findLastIndex(
-    ({ charOffset }) =>
-      charOffset <= place || (pageNumber !== null && reading.pageOf(charOffset) === pageNumber),
-  );
+  const current = chapter ? headings.indexOf(chapter) : -1;
   const [firstShown] = useState(current > ROWS_ABOVE ? current - ROWS_ABOVE : undefined);
 
   function jumpTo(charOffset: number) {
