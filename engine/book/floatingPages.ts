@@ -3,14 +3,14 @@
 import { BLANK_PAGE, isControl, PARAGRAPH_END } from '../notation/charClasses';
 import { kindAt, opensPart, type Cursor } from './book';
 import type { PageCut, Paginator } from './paginator';
-import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type Row } from './rows';
+import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type BookRow } from './rows';
 
 const LINES_BETWEEN_PAUSES = 256;
 
 /** The rows of a paragraph up to the one that holds the cursor. Of a long one, only the last `count` are sure. */
-async function paragraphRows(paginator: Paginator, last: Cursor, count: number): Promise<Row[]> {
+async function paragraphRows(paginator: Paginator, last: Cursor, count: number): Promise<BookRow[]> {
   const standsAlone = isControl(kindAt(last)) && kindAt(last) !== PARAGRAPH_END;
-  let rows: Row[] = [];
+  let rows: BookRow[] = [];
   for (let unit = standsAlone ? last.unit : last.section.paragraphStart(last.unit); unit <= last.unit;) {
     const row = paginator.rowAt(last, unit, 0);
     unit = row.next;
@@ -22,9 +22,9 @@ async function paragraphRows(paginator: Paginator, last: Cursor, count: number):
 }
 
 /** Two pages' worth of rows that end with the one holding the cursor. Fewer after a break or a file's start. */
-async function rowsUpTo(paginator: Paginator, last: Cursor): Promise<Row[]> {
+async function rowsUpTo(paginator: Paginator, last: Cursor): Promise<BookRow[]> {
   const count = 2 * paginator.geometry.linesPerPage;
-  let rows: Row[] = [];
+  let rows: BookRow[] = [];
   for (let cursor: Cursor | null = last; cursor && !isBreakOrBlank(kindAt(cursor)) && rows.length < count;) {
     rows = [...(await paragraphRows(paginator, cursor, count)), ...rows];
     const first = cursorOf(rows[0]);
@@ -34,7 +34,7 @@ async function rowsUpTo(paginator: Paginator, last: Cursor): Promise<Row[]> {
 }
 
 /** Whether a page may start at a row without parting it from its heading or its picture. */
-function mayStartPage(rows: Row[], index: number): boolean {
+function mayStartPage(rows: BookRow[], index: number): boolean {
   const before = rows.slice(0, index);
   return closingHeadings(before) === index && before.every(({ keptLines }, i) => i + keptLines < index);
 }
@@ -47,7 +47,7 @@ export async function floatingStart(paginator: Paginator, wanted: Cursor): Promi
 }
 
 /** The last of `rows` that make a page. */
-function lastPageOf(rows: Row[], linesPerPage: number): Row[] {
+function lastPageOf(rows: BookRow[], linesPerPage: number): BookRow[] {
   let fullest = rows.length - 1;
   for (let lines = rows[fullest].lines; fullest > 0 && lines + rows[fullest - 1].lines <= linesPerPage;) {
     lines += rows[--fullest].lines;

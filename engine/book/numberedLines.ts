@@ -30,7 +30,7 @@ export class NumberedLines {
 
   read(section: Section): void {
     const { before, undecided, found } = this;
-    const text = before + section.wholeText().slice(0, Math.min(section.length, LONGEST_SECTION));
+    const text = before + section.wholeText(0, Math.min(section.length, LONGEST_SECTION));
     if (undecided && OPENS_WITH_EMPTY_LINE.test(text)) found.push(undecided);
     this.undecided = null;
     this.before = '\n';

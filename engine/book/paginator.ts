@@ -6,7 +6,7 @@ import { Metrics, type MeasureSideways } from '../layout/metrics';
 import type { Page } from '../layout/page';
 import { BLANK_PAGE, PICTURE, SHEET_BREAK } from '../notation/charClasses';
 import { kindAt, opensPart, type Book, type Cursor } from './book';
-import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type Row } from './rows';
+import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type BookRow } from './rows';
 
 /** What goes on a page, before any glyph is positioned. A blank page has no rows. */
 export interface PageCut {
@@ -15,7 +15,7 @@ export interface PageCut {
   start: Cursor;
   /** Where the next page is cut from, or null at the end of the work. */
   end: Cursor | null;
-  rows: Row[];
+  rows: BookRow[];
   /** Whether a break or the end of a file closes the page, rather than its being full. */
   isClosed: boolean;
 }
@@ -36,7 +36,7 @@ export class Paginator {
   }
 
   /** The row that starts at a unit of a cursor's section. */
-  rowAt(within: Cursor, start: number, column: number): Row {
+  rowAt(within: Cursor, start: number, column: number): BookRow {
     const { section } = within;
     if (this.breaker?.section !== section) this.breaker = new LineBreaker(section, this.metrics);
     const { breaker } = this;
@@ -88,7 +88,7 @@ export class Paginator {
 
   private async fill(start: Cursor): Promise<Filling> {
     const { book, geometry } = this;
-    const rows: Row[] = [];
+    const rows: BookRow[] = [];
     if (isBreakOrBlank(kindAt(start))) return { end: await book.unitAfter(start), rows, isClosed: true };
     let column = 0;
     for (let cursor = start; ;) {
@@ -109,7 +109,7 @@ export class Paginator {
   }
 
   /** Ends a full page. Headings at its end go with the row that did not fit, if they can share a page. */
-  private endBefore(overflow: Row, rows: Row[]): Filling {
+  private endBefore(overflow: BookRow, rows: BookRow[]): Filling {
     const count = closingHeadings(rows);
     const moved = rows[count] ?? overflow;
     const lines = overflow.column - moved.column + overflow.lines + overflow.keptLines;

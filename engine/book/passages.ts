@@ -25,7 +25,7 @@ export class Passage {
     readonly start: Cursor,
     private readonly to: number,
   ) {
-    this.text = start.section.wholeText().slice(start.unit, to);
+    this.text = start.section.wholeText(start.unit, to);
   }
 
   /** The readings whose bases touch it, in order. A base that it cuts reaches outside the text. */

@@ -3,7 +3,7 @@ import { IRREGULAR, isSpace, PAGE_BREAK, PARAGRAPH_END } from '../notation/charC
 import type { Cursor } from './book';
 
 /** A line, a picture or a rule. */
-export interface Row extends PageRow {
+export interface BookRow extends PageRow {
   /** Any cursor in its section. */
   within: Cursor;
   /** How many of a page's lines it takes. */
@@ -14,24 +14,24 @@ export interface Row extends PageRow {
 
 export const isBreakOrBlank = (kind: number): boolean => kind >= PAGE_BREAK;
 
-export const cursorOf = ({ within, start }: Row): Cursor => ({ ...within, unit: start });
+export const cursorOf = ({ within, start }: BookRow): Cursor => ({ ...within, unit: start });
 
 /** A space that carries a reading shows something. */
-function isVisible({ within }: Row, unit: number): boolean {
+function isVisible({ within }: BookRow, unit: number): boolean {
   const traits = within.section.traitsAt(unit) & ~IRREGULAR;
   return traits !== PARAGRAPH_END && !isSpace(traits);
 }
 
-function firstVisible(row: Row): number {
+function firstVisible(row: BookRow): number {
   let unit = row.start;
   while (unit < row.next && !isVisible(row, unit)) unit++;
   return unit;
 }
 
-export const hasContent = (row: Row): boolean => firstVisible(row) < row.next;
+export const hasContent = (row: BookRow): boolean => firstVisible(row) < row.next;
 
 /** Whether a row starts or ends with heading text. */
-export function isHeadingRow(row: Row): boolean {
+export function isHeadingRow(row: BookRow): boolean {
   const { section } = row.within;
   if (section.headings.length === 0 || !hasContent(row)) return false;
   let last = row.next - 1;
@@ -40,7 +40,7 @@ export function isHeadingRow(row: Row): boolean {
 }
 
 /** The index of the first of the headings that no text follows in `rows`, or their length if there are none. */
-export function closingHeadings(rows: Row[]): number {
+export function closingHeadings(rows: BookRow[]): number {
   let first = rows.length;
   for (let i = rows.length - 1; i >= 0; i--) {
     if (isHeadingRow(rows[i])) first = i;

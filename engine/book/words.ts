@@ -1,19 +1,10 @@
 import type { TextRange } from '../layout/page';
-
+import { scriptOf, type Script } from '../notation/rubyBase';
 import type { Book } from './book';
 import { continuesCharacter, passageAround, textIn } from './passages';
 
 /** How far a run of one script is followed each way. */
 const LONGEST_RUN = 200;
-type Script = 'kanji' | 'hiragana' | 'katakana' | 'symbol';
-const scriptOf = (code: number): Script =>
-  code >= 0x4e00 && code < 0xff00
-    ? 'kanji'
-    : code > 0x30a0 && code < 0x3100
-      ? 'katakana'
-      : code > 0x3040 && code < 0x30a0
-        ? 'hiragana'
-        : 'symbol';
 
 export interface Word extends TextRange {
   text: string;
