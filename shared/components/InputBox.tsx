@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { isDarkColor } from '@/paint/contrast';
 import { LETTERING } from '@/theme/lettering';
@@ -6,6 +6,7 @@ import { CORNER, GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 
 interface Props extends TextInputProps {
+  ref?: Ref<TextInput>;
   label: string;
   invalid: boolean;
 }

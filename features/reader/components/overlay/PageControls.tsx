@@ -10,6 +10,7 @@ import { RangeTrack } from '@/shared/components/RangeTrack';
 import { AppText } from '@/shared/components/AppText';
 import { GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import { ChapterLine } from './ChapterLine';
 import { usePageRequest } from './usePageRequest';
 
 /** The field comes first, so that it is what stays in view above the keyboard. */
@@ -51,6 +52,7 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
           <InputError text={t('overlay.range', { total: totalPages })} />
         </View>
       )}
+      <ChapterLine reading={reading} draggedPage={draggedPage} />
       <RangeTrack
         leftward
         label={t('overlay.page')}

@@ -60,6 +60,33 @@ test('the page slider runs from right to left', async () => {
   expect(page()).toBe(31);
 });
 
+test("the chapter under the slider's thumb is named before its page is laid out", async () => {
+  const headings = [
+    { level: 2, text: '春', charOffset: 0 },
+    { level: 2, text: '夏', charOffset: 200 },
+  ] as const;
+  const { reading } = await showOverlay({ headings });
+  const chapterLine = () => screen.getByTestId('chapter-line');
+  expect(chapterLine()).toHaveTextContent('春1 page left');
+  act(() => reading.goToPage(2));
+  expect(chapterLine()).toHaveTextContent('春End of chapter');
+
+  jest.spyOn(reading, 'goToPage').mockImplementation(() => {});
+  fireEvent(screen.getByLabelText('Page'), 'slidingStart');
+  fireEvent(screen.getByLabelText('Page'), 'valueChange', 30);
+  expect(chapterLine()).toHaveTextContent('夏');
+  expect(screen.getByText('30 / 50')).toBeTruthy();
+});
+
+test('a tap outside the quick pane steps back to the menu', async () => {
+  await showOverlay();
+  await press('Display');
+  await press('Gothic', 'radio');
+  expect(screen.getByRole('radio', { name: 'Gothic' })).toBeChecked();
+  await press('Back to menu');
+  expect(isOpen()).toBe(true);
+});
+
 test('brightness follows the slider, and can be handed back to the system', async () => {
   await showOverlay();
   fireEvent(screen.getByLabelText('Brightness'), 'valueChange', Math.fround(0.3));

@@ -12,6 +12,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Reading } from '@/engine/book/reading';
 import { t } from '@/lib/i18n/strings';
 import { BrightnessControl } from '@/shared/components/BrightnessControl';
+import { IconButton } from '@/shared/components/IconButton';
 import { SheetBody } from '@/shared/components/SheetBody';
 import { TitleBar } from '@/shared/components/TitleBar';
 import { useDoubleTapGuard } from '@/shared/surface/DoubleTapGuard';
@@ -61,7 +62,13 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
       >
         {pane === 'menu' && (
           <View style={[styles.bar, edged, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
-            <TitleBar ofBook title={title} />
+            <TitleBar
+              ofBook
+              title={title}
+              action={
+                <IconButton icon="search" label={t('search.title')} onPress={() => leaveFor('/search')} />
+              }
+            />
           </View>
         )}
         <Pressable

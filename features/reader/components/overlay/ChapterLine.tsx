@@ -1,0 +1,42 @@
+import { StyleSheet, View } from 'react-native';
+import type { Reading } from '@/engine/book/reading';
+import { t } from '@/lib/i18n/strings';
+import { useReadingState } from '@/lib/reading/openReading';
+import { AppText } from '@/shared/components/AppText';
+import { GAP } from '@/theme/measures';
+
+function pagesLeftText(count: number): string {
+  if (count === 0) return t('overlay.chapterEnds');
+  return count === 1 ? t('overlay.onePageLeft') : t('overlay.pagesLeft', { count });
+}
+
+interface Props {
+  reading: Reading;
+  /** The page under the slider's thumb during a drag. The page on screen may be a moment behind it. */
+  draggedPage: number | null;
+}
+
+/** Names the chapter, and the pages left in it. It keeps its height between chapters, so the slider stays put. */
+export function ChapterLine({ reading, draggedPage }: Props) {
+  const { headings, chapter, pageNumber, pagesLeftInChapter } = useReadingState(reading);
+  if (headings.length === 0) return null;
+  const isAhead = draggedPage !== null && draggedPage !== pageNumber;
+  const named = isAhead ? reading.chapterOfPage(draggedPage) : chapter;
+  return (
+    <View testID="chapter-line" style={styles.line}>
+      <AppText kind="book" numberOfLines={1} style={styles.name}>
+        {named?.text}
+      </AppText>
+      {named && named.charOffset === chapter?.charOffset && pagesLeftInChapter !== null && (
+        <AppText kind="detail" tone="inkQuiet">
+          {pagesLeftText(pagesLeftInChapter)}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { minHeight: GAP.x6, flexDirection: 'row', alignItems: 'center', gap: GAP.x3 },
+  name: { flex: 1, fontSize: 15, lineHeight: GAP.x6 },
+});
