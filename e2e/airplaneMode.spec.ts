@@ -8,8 +8,8 @@ import type { Colour } from '../test/ink';
 const RED: Colour = [200, 0, 0];
 const SKY: Colour = [200, 220, 255];
 const OTHER_FONT = require.resolve('@expo-google-fonts/biz-udmincho/700Bold/BIZUDMincho_700Bold.ttf');
-/** The built-in font lacks ⦿, which the spare one must supply. */
-const SPARE_GAIJI = '※［＃丸中黒、1-3-26］';
+/** The built-in font lacks ⅓, which the spare one must supply. */
+const SPARE_GAIJI = '※［＃3分の1、1-7-88］';
 
 const ARCHIVE = zipOf({
   'ch1.txt': inShiftJis(`${SPARE_GAIJI}\n${PAGE_BREAK}\n［＃挿絵（red.png）入る］`),
@@ -30,7 +30,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
   await test.step('an archive, a sequence, a rare character and a picture', async () => {
     await app.pick({ 'work.zip': ARCHIVE });
     await app.button(/ch1\.txt/).tap();
-    await app.expectPage(1, '⦿');
+    await app.expectPage(1, '⅓');
     await app.paintedPage(1);
     await app.tap('left');
     await app.expectInk((ink) => expect(ink.bounds({ colour: RED })).not.toBeNull());
