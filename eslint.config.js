@@ -1,3 +1,4 @@
+const fs = require('node:fs');
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 const globals = require('globals');
@@ -25,6 +26,12 @@ const layerZones = LAYERS.slice(0, -1).map((layer, index) => ({
   target: `./${layer}`,
   from: LAYERS.slice(index + 1).map((above) => `./${above}`),
   message: `${layer}/ imports only from the layers below it.`,
+}));
+const featureZones = fs.readdirSync(`${__dirname}/features`).map((feature) => ({
+  target: `./features/${feature}`,
+  from: './features',
+  except: [`./${feature}`],
+  message: 'No feature imports another. What two of them need belongs in shared/ or lib/.',
 }));
 const toolZone = {
   target: LAYERS.map((layer) => `./${layer}`),
@@ -56,7 +63,7 @@ module.exports = defineConfig([
     files: within(['engine', ...LAYERS]),
     ignores: TESTS,
     rules: {
-      'import/no-restricted-paths': ['error', { zones: [...layerZones, toolZone] }],
+      'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, toolZone] }],
       'import/no-nodejs-modules': 'error',
       'no-restricted-globals': ['error', { name: 'Worker', message: NOT_IN_HERMES }],
       'no-restricted-properties': [
@@ -68,6 +75,10 @@ module.exports = defineConfig([
       ],
       'no-restricted-syntax': [
         'error',
+        {
+          selector: ':matches(Program, ExportNamedDeclaration) > VariableDeclaration[kind!="const"][declare!=true]',
+          message: 'A module keeps no state. Give it to an object that is handed down.',
+        },
         { selector: 'Literal[regex.flags=/v/]', message: NOT_IN_HERMES },
         { selector: 'NewExpression[callee.name="RegExp"][arguments.1.value=/v/]', message: NOT_IN_HERMES },
       ],
