@@ -1,14 +1,7 @@
-import { useEffect } from 'react';
-import { deviceSwitch } from './deviceSwitch';
 import { applyBarsHidden } from './systemBars';
-
-const setBarsHidden = deviceSwitch<boolean>(false, applyBarsHidden);
+import { useDeviceSwitch } from './useDeviceSwitch';
 
 /** Hides the status bar and Android's navigation bar while `active`. */
 export function useFullScreen(active: boolean): void {
-  useEffect(() => {
-    if (!active) return;
-    setBarsHidden(true);
-    return () => setBarsHidden(false);
-  }, [active]);
+  useDeviceSwitch(active, false, applyBarsHidden);
 }
