@@ -6,8 +6,10 @@ import {
   HALF_OPENER,
   HYPHEN,
   IRREGULAR,
+  isPunctuation,
   isSpace,
   JOINED,
+  KANA,
   LEADER,
   MIDDLE_DOT,
   NON_STARTER,
@@ -56,11 +58,14 @@ const startsScript = (section: Section, unit: number): boolean =>
 
 /** Whether the characters on each side of `unit`'s start let a line end there. Ruby is not considered. */
 export function allowsBreak(section: Section, unit: number): boolean {
-  const after = section.kindAt(unit);
-  if (after === PARAGRAPH_END) return true;
-  if (has(NEVER_FIRST, after) || startsScript(section, unit)) return false;
+  const traits = section.traitsAt(unit);
+  if (traits === PARAGRAPH_END) return true;
+  const after = traits & CLASS_BITS;
+  if (has(NEVER_FIRST, after) || (traits & IRREGULAR && startsScript(section, unit))) return false;
   const before = classBefore(section, unit);
-  if (has(NEVER_LAST, before) || isInWord(before, after)) return false;
+  if (has(NEVER_LAST, before)) return false;
+  if (after <= KANA) return true;
+  if (isInWord(before, after)) return false;
   if (isSpace(after)) return isSpace(before);
   const code = section.codeAt(unit);
   // JLReq 3.1.10. A long rule may break where it leaves a pair on each side.
@@ -79,4 +84,10 @@ export function allowsStretch(section: Section, unit: number): boolean {
   if (has(NEVER_LAST, before) || isRun(before, after) || section.codeAt(unit) === REPEAT_MARK_TAIL)
     return false;
   return !isInWord(before === HYPHEN ? WORD : before, after);
+}
+
+/** Adjacent punctuation shares one blank (JLReq 3.1.4). `kind` is that of `unit`: a bracket, comma or stop. */
+export function sharesBlank(section: Section, unit: number, kind: number): boolean {
+  const neighbour = section.kindAt(kind === OPENER ? unit - 1 : unit + 1);
+  return neighbour === MIDDLE_DOT || (kind === OPENER ? neighbour === OPENER : isPunctuation(neighbour));
 }

@@ -102,7 +102,7 @@ export function naturalCells(line: LineRuler, end: number): Cell[] {
       cells.push({ ...cellAt(line, unit, partEnd), ...lengths, kind: UPRIGHT, scale: 1 });
     } else {
       const cell = cellAt(line, unit);
-      cell.advance -= line.flushTrim(unit);
+      if (unit === line.start) cell.advance -= line.flushTrim();
       cells.push(cell);
     }
   }

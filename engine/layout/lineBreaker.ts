@@ -1,8 +1,18 @@
-import { IRREGULAR, isSpace, JOINED, PARAGRAPH_END } from '../notation/charClasses';
-import type { Gauge } from '../notation/section';
+import {
+  CLASS_BITS,
+  IRREGULAR,
+  isSpace,
+  JOINED,
+  KANA,
+  OPENER,
+  PARAGRAPH_END,
+  RUBY_REST,
+  WIDE_SPACE,
+} from '../notation/charClasses';
 import { allowsBreak } from './breakRules';
 import { LineRuler } from './lineRuler';
 import { CELL } from './metrics';
+import { unevenUnitsAround, type UnevenUnits } from './unevenUnits';
 
 /** Beyond this a squeezed line looks worse than a stretched one. */
 const MOST_SQUEEZE = 1.5 * CELL;
@@ -11,16 +21,22 @@ const MOST_SQUEEZE = 1.5 * CELL;
  * Finds where lines end. It needs only the unit at which a line starts, so the page index and the visible
  * page go through the same steps, and any page can be laid out alone.
  */
-export class LineBreaker extends LineRuler implements Gauge {
-  readonly fixedAdvances = this.metrics.fixedAdvances;
-  fitted = 0;
+export class LineBreaker extends LineRuler {
+  /** The uneven units round the last line filled, and the one at which it stopped. The next is usually near. */
+  private uneven: UnevenUnits = { start: 0, end: 0, units: [], evenUpTo: [] };
+  private unevenIndex = 0;
 
   /** Where the row after the line, picture or dividing rule at `start` begins. */
   nextLine(start: number): number {
     const { section } = this;
-    if (section.kindAt(start) >= PARAGRAPH_END) return start + 1;
+    const first = section.traitsAt(start);
+    if ((first & CLASS_BITS) >= PARAGRAPH_END) return start + 1;
     this.enter(start);
-    let end = this.findEnd();
+    // An opening bracket is uneven when it starts a line, which no list can know.
+    let end =
+      (first & ~RUBY_REST) === OPENER
+        ? this.findEnd(start + 1, this.advanceInLine(start))
+        : this.findEnd(start, 0);
     const { raiseFrom } = this.format;
     if (start < raiseFrom && raiseFrom < end) {
       const isWhole = section.kindAt(end) === PARAGRAPH_END;
@@ -37,13 +53,16 @@ export class LineBreaker extends LineRuler implements Gauge {
 
   /** How far the line would run past its room if it ended at `end`, given the sum of its advances. */
   private excess(end: number, advances: number): number {
+    if (this.section.traitsAt(end - 1) < WIDE_SPACE) return advances - this.room;
     return advances + this.lostOverhang(end) - this.spareAtEnd(end) - this.room;
   }
 
   /** Ruby stays whole, and so does a warichu whose rows the text names, unless it fits no line. */
   private splitsGroup(unit: number): boolean {
+    const traits = this.section.traitsAt(unit);
+    if (!(traits & (RUBY_REST | IRREGULAR))) return false;
     if (this.splitsRuby(unit)) return true;
-    const warichu = this.section.traitsAt(unit) & IRREGULAR ? this.section.warichuAt(unit) : null;
+    const warichu = traits & IRREGULAR ? this.section.warichuAt(unit) : null;
     if (!warichu?.divide || warichu.start === unit || warichu.start < this.start) return false;
     return this.rowsOf(warichu, warichu.end).length <= this.bounds.leastRoom;
   }
@@ -52,16 +71,47 @@ export class LineBreaker extends LineRuler implements Gauge {
     return allowsBreak(this.section, unit) && !this.splitsGroup(unit);
   }
 
-  private findEnd(): number {
-    const overflow = this.section.fit(this.start, this);
-    const endsParagraph = this.section.kindAt(overflow) === PARAGRAPH_END;
-    if (endsParagraph && this.excess(overflow, this.fitted) <= 0) return overflow;
-    return this.settleEnd(overflow, this.fitted);
+  /** Fills the line from `from` on, when `filled` ticks of it are taken, and returns where it ends. */
+  private findEnd(from: number, filled: number): number {
+    const { room, section } = this;
+    const { rubyEm } = this.metrics;
+    let unit = from;
+    let length = filled;
+    for (;;) {
+      if (unit < this.uneven.start || unit >= this.uneven.end) {
+        this.uneven = unevenUnitsAround(section, unit);
+        this.unevenIndex = 0;
+      }
+      const { units, evenUpTo } = this.uneven;
+      let i = this.unevenIndex;
+      while (units[i] < unit) i++;
+      while (i > 0 && units[i - 1] >= unit) i--;
+      for (const count = units.length; i < count; i++) {
+        const next = units[(this.unevenIndex = i)];
+        if (length + (next - unit) * CELL > room) {
+          const rest = (room - length) % CELL;
+          return this.settleEnd(unit + (room - length - rest) / CELL, room - rest);
+        }
+        if (rubyEm <= evenUpTo[i]) continue;
+        length += (next - unit) * CELL;
+        if (section.traitsAt(next) === PARAGRAPH_END) {
+          return length + this.lostOverhang(next) <= room ? next : this.settleEnd(next, length);
+        }
+        const advance = this.advanceInLine(next);
+        if (length + advance > room) return this.settleEnd(next, length);
+        length += advance;
+        unit = next + 1;
+      }
+    }
   }
 
   /** Chooses the end of a line that is full at `overflow`: hang, else squeeze, else push down. */
   private settleEnd(overflow: number, length: number): number {
     const { start, room, section } = this;
+    // Most lines are exactly full between two ordinary characters, where no rule can apply.
+    if (length === room && section.traitsAt(overflow) <= KANA && section.traitsAt(overflow - 1) < JOINED) {
+      return overflow;
+    }
     let earlier = overflow;
     let earlierLength = length;
     while (earlier > start && !(this.canBreak(earlier) && this.excess(earlier, earlierLength) <= 0)) {
@@ -87,7 +137,9 @@ export class LineBreaker extends LineRuler implements Gauge {
 
   private canSqueeze(excess: number, end: number): boolean {
     let left = excess;
-    for (let unit = this.start; unit < end && left > 0; unit++) left -= this.squeezable(unit, end);
+    for (let unit = this.start; left > 0 && (unit = this.section.skipPlain(unit, end)) < end; unit++) {
+      left -= this.squeezable(unit, end);
+    }
     return left <= 0;
   }
 

@@ -49,7 +49,8 @@ export class LineRuler extends Ruler {
     const traits = section.traitsAt(unit);
     const warichu = traits & IRREGULAR ? section.warichuAt(unit) : null;
     if (warichu) return this.rowsOf(warichu, unit + 1).length - this.rowsOf(warichu, unit).length;
-    let advance = this.length(unit) - this.flushTrim(unit);
+    let advance = this.length(unit);
+    if (unit === this.start) advance -= this.flushTrim();
     if (traits & RUBY_START) advance += this.spreadInLine('right', section.rubyAt(unit)!, false);
     const left = traits & IRREGULAR ? section.leftRubyAt(unit) : null;
     return left?.start === unit ? advance + this.spreadInLine('left', left, false) : advance;
@@ -71,9 +72,8 @@ export class LineRuler extends Ruler {
   }
 
   /** A wrapped line starts flush with an opening bracket. */
-  flushTrim(unit: number): number {
-    const isFlush = unit === this.start && this.continues && this.section.kindAt(unit) === OPENER;
-    return isFlush ? this.blankOf(unit) : 0;
+  flushTrim(): number {
+    return this.continues && this.section.kindAt(this.start) === OPENER ? this.blankOf(this.start) : 0;
   }
 
   /** A base with ruby on both sides is spread once, for the longer. */

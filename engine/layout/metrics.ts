@@ -1,20 +1,8 @@
-import {
-  BLANK_PAGE,
-  CLASS_BITS,
-  IRREGULAR,
-  isControl,
-  isPunctuation,
-  isSideways,
-  JOINED,
-  RUBY_START,
-} from '../notation/charClasses';
+import { isSideways, JOINED } from '../notation/charClasses';
 import type { PageGeometry } from './geometry';
 
 /** Lengths down a line are whole ticks, so that sums are exact and an interpreter adds them cheaply. */
 export const CELL = 1200;
-
-/** In `fixedAdvances`, a unit whose advance depends on its code or its neighbours. */
-export const VARIES = -1;
 
 /** The width in em of a sideways character in the reading font. */
 export type MeasureSideways = (code: number) => number;
@@ -27,8 +15,6 @@ export class Metrics {
   readonly rubyEm: number;
   /** What a box adds to the line at each of its ends. */
   readonly boxPad: number;
-  /** By a unit's class and flags. */
-  readonly fixedAdvances = new Int32Array(256);
   private readonly sidewaysAdvances = new Map<number, number>();
 
   constructor(
@@ -39,13 +25,6 @@ export class Metrics {
     this.blank = Math.round(this.em / 2);
     this.rubyEm = Math.round((CELL * geometry.rubySize) / geometry.cellPitch);
     this.boxPad = Math.round(this.em / 4);
-    for (let byte = 0; byte < 256; byte++) {
-      const kind = byte & CLASS_BITS;
-      if (kind > BLANK_PAGE) continue;
-      const varies =
-        byte & (RUBY_START | IRREGULAR) || isPunctuation(kind) || isSideways(kind) || isControl(kind);
-      this.fixedAdvances[byte] = varies ? VARIES : kind === JOINED ? 0 : CELL;
-    }
   }
 
   /** A full-width symbol keeps to the grid. Anything narrower lies at its own width. */
@@ -61,7 +40,7 @@ export class Metrics {
 
   /** The advance of a character of ruby. */
   inRuby(code: number, kind: number): number {
-    if (kind === JOINED) return 0;
+    if (kind <= JOINED) return kind === JOINED ? 0 : this.rubyEm;
     return isSideways(kind)
       ? Math.round(Math.min(1, this.sideways(code) / this.em) * this.rubyEm)
       : this.rubyEm;

@@ -17,6 +17,7 @@ import {
   WIDE_SPACE,
 } from '../notation/charClasses';
 import type { Ruby, Section, Side } from '../notation/section';
+import { sharesBlank } from './breakRules';
 import { lettersOf } from './letters';
 import { CELL, type Metrics } from './metrics';
 
@@ -45,15 +46,18 @@ export class Ruler {
     const kind = traits & CLASS_BITS;
     let advance = 0;
     if (kind < JOINED) advance = CELL;
-    else if (isPunctuation(kind)) advance = this.sharesBlank(unit, kind) ? CELL - this.metrics.blank : CELL;
+    else if (isPunctuation(kind))
+      advance = sharesBlank(this.section, unit, kind) ? CELL - this.metrics.blank : CELL;
     else if (isSideways(kind)) advance = this.metrics.sideways(this.section.codeAt(unit));
     return traits & IRREGULAR ? this.scaled(advance, unit) : advance;
   }
 
   /** A unit's advance, with the kanbun marks below it and the ends of a box round it. */
   length(unit: number): number {
+    const traits = this.section.traitsAt(unit);
+    if ((traits & ~IN_RUBY) < JOINED) return CELL;
     const advance = this.advance(unit);
-    if (!(this.section.traitsAt(unit) & IRREGULAR)) return advance;
+    if (!(traits & IRREGULAR)) return advance;
     return this.boxPadBefore(unit) + advance + this.kanbunLength(unit) + this.boxPadAfter(unit);
   }
 
@@ -68,7 +72,7 @@ export class Ruler {
   blankOf(unit: number): number {
     const traits = this.section.traitsAt(unit);
     const kind = traits & CLASS_BITS;
-    if (!isPunctuation(kind) || this.sharesBlank(unit, kind)) return 0;
+    if (!isPunctuation(kind) || sharesBlank(this.section, unit, kind)) return 0;
     return traits & IRREGULAR ? this.scaled(this.metrics.blank, unit) : this.metrics.blank;
   }
 
@@ -138,11 +142,5 @@ export class Ruler {
 
   private scaled(length: number, unit: number): number {
     return Math.round(length * this.section.scaleAt(unit));
-  }
-
-  /** Adjacent punctuation shares one blank (JLReq 3.1.4). */
-  private sharesBlank(unit: number, kind: number): boolean {
-    const neighbour = this.section.kindAt(kind === OPENER ? unit - 1 : unit + 1);
-    return neighbour === MIDDLE_DOT || (kind === OPENER ? neighbour === OPENER : isPunctuation(neighbour));
   }
 }
