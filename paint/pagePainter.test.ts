@@ -105,3 +105,45 @@ test('a transparent drawing gets a light ground on a dark page, and a damaged on
   const { left, top, right, bottom } = (await paint('［＃（bad.png）入る］', options)).bounds();
   expect([right - left < 20, bottom - top > 50]).toEqual([true, true]);
 });
+
+test('a page painted without its readings keeps all else in place', async () => {
+  const text = '［＃傍点］灯台《とうだい》［＃「灯台」の左に「ママ」の注記］';
+  const [shown, hidden] = [await paint(text), await paint(text, { showRuby: false })];
+  const rest = await paintedPage(headless, withOnly(shown.pages[0], 'glyphs', 'asides', 'dots'), shown.area);
+  expect(difference(hidden, rest)).toBe(0);
+  expect(totalInk(shown)).toBeGreaterThan(1.1 * totalInk(hidden));
+});
+
+test('bold text is bolder than the text round it, with the Bold setting on too', async () => {
+  const [plain, bold] = [await paint('国', { bold: true }), await paint('［＃太字］国', { bold: true })];
+  expect(totalInk(bold)).toBeGreaterThan(1.15 * totalInk(plain));
+});
+
+test.each(['一', 'lll'])('slanted %s drops towards the right', async (text) => {
+  const { bounds, inkAt } = await paint(`［＃斜体］${text}`);
+  const { left, right, top } = bounds();
+  const firstInkAt = (x) => Array.from({ length: 40 }, (_, i) => top + i / 3).find((y) => inkAt(x, y) > 0.3);
+  expect(firstInkAt(right - 4) - firstInkAt(left + 2)).toBeGreaterThan(1);
+});
+
+test('a voicing mark typed after a kana sits at its upper right', async () => {
+  const [plain, voiced] = [await paint('あ'), await paint('あ゛')];
+  const [before, after] = [plain.bounds(), voiced.bounds()];
+  expect(totalInk(voiced)).toBeGreaterThan(1.05 * totalInk(plain));
+  expect([after.left, after.bottom, after.right > before.right]).toEqual([before.left, before.bottom, true]);
+});
+
+test.each([
+  ['a strike', '［＃取消線］　　　。', 0],
+  ['a dividing rule', '［＃区切り線］', 0],
+  ['the side of a box', '［＃罫囲み］　　。', 11.1],
+])('%s is an unbroken line', async (_, text, across) => {
+  const { lines, geometry, inkAt } = await paint(text);
+  for (let y = 10; y < 50; y++)
+    expect(inkAt(lines[0].x + across, geometry.textBox.y + y)).toBeGreaterThan(0.6);
+});
+
+test('kanbun marks are drawn below their character', async () => {
+  const [plain, marked] = [await paint('学'), await paint('学［＃（ビテ）］')];
+  expect(marked.bounds().bottom - plain.bounds().bottom).toBeGreaterThan(16);
+});

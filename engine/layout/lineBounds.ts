@@ -1,4 +1,4 @@
-import type { RangeFormat } from '../notation/section';
+import type { ParagraphFormat } from '../notation/section';
 import { CELL } from './metrics';
 
 /** The bounds of a paragraph's lines, in ticks from the top. */
@@ -14,7 +14,7 @@ export interface LineBounds {
 }
 
 /** Caps each amount at half the line, and leaves every line at least one cell. */
-export function lineBoundsOf(format: RangeFormat, charsPerLine: number): LineBounds {
+export function lineBoundsOf(format: ParagraphFormat, charsPerLine: number): LineBounds {
   const capped = (cells: number): number => Math.min(cells, charsPerLine >> 1) * CELL;
   const [firstIndent, wrappedIndent] = [capped(format.first), capped(format.wrapped)];
   const deepestIndent = Math.max(firstIndent, wrappedIndent);

@@ -46,12 +46,12 @@ export function placeBoxes(line: SetLine): PageBox[] {
   const { bodySize } = line.geometry;
   /** A box round a part of a warichu keeps to its row. */
   const rowOf = ({ row, unit }: Cell): Side | null => {
-    const [box, warichu] = [section.boxesIn(unit, unit)[0]!, section.warichuAt(unit)];
+    const [box, warichu] = [section.inlineBoxAt(unit)!, section.warichuAt(unit)];
     return warichu && (box.start > warichu.start || box.end < warichu.end) ? row : null;
   };
   const runs = runsOf(
     line.cells,
-    ({ unit, styles }) => (styles.includes('boxed') ? section.boxesIn(unit, unit)[0] : null),
+    ({ unit, styles }) => (styles.includes('boxed') ? section.inlineBoxAt(unit) : null),
     (before, after) => rowOf(before) !== rowOf(after),
   );
   return runs.map(({ value: range, items, first, last }) => {
@@ -101,7 +101,7 @@ function frameRound(lines: SetLine[], range: UnitRange): PageBox | null {
 export function placeFrames(lines: SetLine[]): { line: SetLine; frame: PageBox }[] {
   const runs = runsOf(
     lines,
-    ({ section, start }) => section.boxesIn(start, start)[0] ?? null,
+    ({ section, start }) => section.blockBoxAt(start),
     (before, after) => before.next !== after.start,
   );
   return runs.flatMap(({ value, items, first }) => {

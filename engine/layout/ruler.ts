@@ -84,11 +84,11 @@ export class Ruler {
   }
 
   boxPadBefore(unit: number): number {
-    return this.section.boxesIn(unit, unit)[0]?.start === unit ? this.metrics.boxPad : 0;
+    return this.section.inlineBoxAt(unit)?.start === unit ? this.metrics.boxPad : 0;
   }
 
   boxPadAfter(unit: number): number {
-    return this.section.boxesIn(unit, unit)[0]?.end === unit + 1 ? this.metrics.boxPad : 0;
+    return this.section.inlineBoxAt(unit)?.end === unit + 1 ? this.metrics.boxPad : 0;
   }
 
   rubyOn(side: Side, unit: number): Ruby | null {
