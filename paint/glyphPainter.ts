@@ -100,7 +100,7 @@ export class GlyphPainter {
     return true;
   }
 
-  /** Centred in its box, and condensed if it is wider. */
+  /** Centred in its box, and made to fit it: an emoji shrinks, and a group of letters is condensed. */
   private paintShaped(canvas: SkCanvas, glyph: Glyph): void {
     const { x, y, length, size, form } = glyph;
     const { picture, width } = this.typefaces.shape(
@@ -114,7 +114,8 @@ export class GlyphPainter {
     canvas.translate(x, y + length / 2);
     if (glyph.isSlanted) canvas.concat([1, 0, 0, SLANT, 1, 0, 0, 0, 1]);
     if (form === 'sideways') canvas.rotate(90, 0, 0);
-    canvas.scale(Math.min(scale, length / Math.max(1, width)), scale);
+    const fitting = Math.min(scale, length / Math.max(1, width));
+    canvas.scale(fitting, form === 'upright' ? fitting : scale);
     canvas.translate(-width / 2, BASELINE * REFERENCE_SIZE);
     canvas.drawPicture(picture);
     canvas.restore();

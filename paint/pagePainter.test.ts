@@ -147,3 +147,9 @@ test('kanbun marks are drawn below their character', async () => {
   const [plain, marked] = [await paint('学'), await paint('学［＃（ビテ）］')];
   expect(marked.bounds().bottom - plain.bounds().bottom).toBeGreaterThan(16);
 });
+
+test('an emoji wider than its cell stays round', async () => {
+  const { left, top, right, bottom } = (await paint('😀')).bounds();
+  expect(right - left).toBeLessThan(18);
+  expect(Math.abs(bottom - top - (right - left))).toBeLessThan(1);
+});
