@@ -35,6 +35,8 @@ export interface PageGeometry {
 export const DOT_BOX_EM = 0.5;
 const SIDE_LINE_EM = Math.max(...Object.values(LINE_KINDS).map(({ band }) => band));
 const HANGING_STOP_EM = 0.55;
+/** The least that a box round whole lines needs above them. */
+const FRAME_EM = 0.1;
 /** Keeps a page that was sized for N cells from holding N - 1 through rounding. */
 const TOLERANCE = 1e-6;
 
@@ -42,7 +44,7 @@ const TOLERANCE = 1e-6;
 function workingMargins({ bodySize, charSpacing, lineSpacing, margins }: PageStyle): PageStyle['margins'] {
   const marks = (DOT_BOX_EM + SIDE_LINE_EM) * bodySize;
   return {
-    top: margins.top,
+    top: Math.max(margins.top, FRAME_EM * bodySize),
     bottom: Math.max(margins.bottom, (HANGING_STOP_EM + charSpacing / 2) * bodySize),
     right: Math.max(margins.right, marks),
     left: Math.max(margins.left, marks - lineSpacing * bodySize),

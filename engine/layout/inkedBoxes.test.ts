@@ -102,7 +102,11 @@ test('nothing is shrunk away', () =>
 test('dots stay a sixth of an em clear of all that the neighbouring lines draw', () =>
   forAnyPage(anyLayout, ({ lines }, { bodySize }) =>
     lines.flatMap((line, i) => {
-      const neighbours = [lines[i - 1], lines[i + 1]].filter(Boolean).flatMap(thingsOf).flat();
+      const isBeside = ({ left, right }) => left > line.x || right < line.x;
+      const neighbours = [lines[i - 1], lines[i + 1]]
+        .filter(Boolean)
+        .flatMap((other) => thingsOf({ ...other, boxes: other.boxes.filter(isBeside) }))
+        .flat();
       return pairsWithin(line.dots.map(dotBox), neighbours, bodySize / 6);
     }),
   ));

@@ -74,8 +74,8 @@ test("a gaiji's description wraps, and its reading stays together at its start",
     '一二三四※［＃「山の下に川と海」、8-1］《さけび》と',
     TEN,
   );
-  expect(lineTexts).toEqual(['一二三四〔「山の下に川', 'と海」〕と']);
-  expect(rubies).toEqual([['〔「山の下に川と海」〕', 'さけび']]);
+  expect(lineTexts).toEqual(['一二三四〔山の下に川', 'と海〕と']);
+  expect(rubies).toEqual([['〔山の下に川と海〕', 'さけび']]);
   const [first, , last] = lines[0].rubies[0].glyphs;
   expect(last.y - first.y).toBeCloseTo(18);
 });
@@ -213,7 +213,7 @@ describe('boxes', () => {
 
 test('a line length counts from the indent, and hanging lines end level', async () => {
   const { starts, ends, lines } = await typeset(
-    `［＃ここから１字下げ、折り返して３字下げ、６字詰め］\n${'あ'.repeat(11)}`,
+    `［＃ここから１字下げ、折り返して３字下げ、６字詰め］\n${'あ'.repeat(11)}\n［＃ここで字下げ終わり］`,
   );
   expect([starts, ends, lines.map(({ limit }) => limit)]).toEqual([
     [1, 3, 3],

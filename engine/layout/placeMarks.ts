@@ -96,6 +96,8 @@ export function placeDots(line: SetLine): PageDot[] {
       .markedRuns(side, (unit) => line.section.dotAt(unit, side))
       .flatMap(({ value, items }) => runsOf(items, () => value, isNewWord))
       .flatMap(({ value: kind, items, first }) => {
+        // A space that ends a full line takes no room, so there is nowhere to put its dot.
+        if (first.advance === 0) return [];
         const em = line.ruler.metrics.em * first.scale;
         const places = first.isProportional ? placesAlong(items, em) : [placeOnCell(first, em)];
         return places.map((place) => placeDot(line, kind, side, first, place));
