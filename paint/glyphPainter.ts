@@ -14,15 +14,21 @@ const BASELINE = ASCENT - 0.5;
 /** Slanted text drops this far for each step to the right, which for sideways text is an italic's lean. */
 const SLANT = 0.2;
 /** In em. A voicing mark's ink is at the upper left of its own box, so this puts it at its kana's upper right. */
-const VOICING_SHIFT = 0.7;
+const VOICING_SHIFT = { x: 0.78, y: -0.06 };
 
 /** No font composes a kana with a voicing mark that was typed as a character of its own. */
 function withVoicingApart(glyph: Glyph): Glyph | Glyph[] {
-  const { text, form, x, size } = glyph;
+  const { text, form, x, y, size } = glyph;
   if (text.length === 1 || form === 'tateChuYoko' || !VOICING_MARKS.includes(text.slice(-1))) return glyph;
   return [
     { ...glyph, text: text.slice(0, -1) },
-    { ...glyph, text: text.slice(-1), form: 'upright', x: x + VOICING_SHIFT * size },
+    {
+      ...glyph,
+      text: text.slice(-1),
+      form: 'upright',
+      x: x + VOICING_SHIFT.x * size,
+      y: y + VOICING_SHIFT.y * size,
+    },
   ];
 }
 

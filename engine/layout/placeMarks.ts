@@ -15,12 +15,16 @@ import { freeSide, type SetLine, type Span } from './setLine';
 const DOT_ON_TEXT = { scale: 1, gap: 0.08 };
 const DOT_ON_RUBY = { scale: 0.75, gap: 0.01 };
 
+const endsInBlank = ({ kind }: Cell): boolean => kind === CLOSER || kind === STOP;
 const bottomOf = (cell: Cell): number => cell.top + cell.advance;
 
-/** The stretch that a line drawn along some cells covers. It leaves out the blank of a hanging stop. */
+/** The stretch that a line drawn along some cells covers. It leaves out a blank at either end. */
 export function spanAlong(line: SetLine, first: Cell, last: Cell): Span {
-  const bottom = Math.min(bottomOf(last) + last.kanbunLength, line.limit + line.ruler.metrics.blank);
-  return { top: line.yOf(first.top), bottom: line.yOf(bottom) };
+  const top = first.kind === OPENER ? middleOf(first) : first.top;
+  const bottom = endsInBlank(last)
+    ? middleOf(last)
+    : Math.min(bottomOf(last) + last.kanbunLength, line.limit);
+  return { top: line.yOf(top), bottom: line.yOf(bottom) };
 }
 
 export function placeSideLines(line: SetLine): PageSideLine[] {
@@ -51,7 +55,7 @@ interface DotPlace {
 
 /** The middle of a cell's ink, which for punctuation is in the half that is not blank. */
 function placeOnCell(cell: Cell, em: number): DotPlace {
-  const toInk = cell.kind === OPENER ? 1 : cell.kind === CLOSER || cell.kind === STOP ? -1 : 0;
+  const toInk = cell.kind === OPENER ? 1 : endsInBlank(cell) ? -1 : 0;
   return { middle: middleOf(cell) + (toInk * em) / 4, cells: [cell] };
 }
 

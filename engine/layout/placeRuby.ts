@@ -29,13 +29,13 @@ function textOver({ start, end, text }: Ruby, from: number, to: number): string 
 function roomFor(
   { cells, ruler }: SetLine,
   side: Side,
-  { first, last }: Base,
+  { value: ruby, first, last }: Base,
   natural: number,
 ): { top: number; length: number; meets: { above: boolean; below: boolean } } {
   const top = startOf(first);
   const base = endOf(last) - top;
   if (natural <= base && first.padBefore === 0) {
-    const length = Math.max(natural, base - last.kanbunLength);
+    const length = ruby.wraps ? natural : Math.max(natural, base - last.kanbunLength);
     return { top, length, meets: { above: false, below: false } };
   }
   const hasAbove = first !== cells[0] && !first.row;

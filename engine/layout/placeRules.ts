@@ -44,7 +44,7 @@ export function placeBoxes(line: SetLine): PageBox[] {
   const { section, x } = line;
   const { boxPad, blank } = line.ruler.metrics;
   const { bodySize } = line.geometry;
-  /** A box round a part of a warichu keeps to its row. */
+  /** A box round a part of a warichu keeps to its row, and is open towards the other. */
   const rowOf = ({ row, unit }: Cell): Side | null => {
     const [box, warichu] = [section.inlineBoxAt(unit)!, section.warichuAt(unit)];
     return warichu && (box.start > warichu.start || box.end < warichu.end) ? row : null;
@@ -56,16 +56,16 @@ export function placeBoxes(line: SetLine): PageBox[] {
   );
   return runs.map(({ value: range, items, first, last }) => {
     const [starts, ends] = [first.unit <= range.start, last.end >= range.end];
+    const row = rowOf(first);
     const outside = boxPad * line.dpPerTick - PADDING.box * bodySize;
     const box: PageBox = {
       left: x,
       right: x,
       top: line.yOf(startOf(first)) + (starts ? outside : 0),
       bottom: line.yOf(Math.min(Math.max(...items.map(endOf)), line.limit + blank)) - (ends ? outside : 0),
-      isDrawn: { left: true, right: true, top: starts, bottom: ends },
+      isDrawn: { left: row !== 'right', right: row !== 'left', top: starts, bottom: ends },
       thickness: bodySize * HAIRLINE,
     };
-    const row = rowOf(first);
     for (const side of row ? [row] : SIDES) claimEdge(line, 'box', box, side);
     return box;
   });
