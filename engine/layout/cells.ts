@@ -119,7 +119,8 @@ export function openWarichu(line: LineRuler, whole: Cell): Cell | Cell[] {
     const [cell, above] = [cellAt(line, unit), cells.at(-1)];
     shrink(cell, whole.scale);
     cell.row = unit < divide ? 'right' : 'left';
-    cell.top = (above?.row === cell.row ? endOf(above) : whole.top) + cell.padBefore;
+    const rowTop = cells[0]?.top ?? whole.top;
+    cell.top = (above?.row === cell.row ? endOf(above) : rowTop) + cell.padBefore;
     cells.push(cell);
   }
   return cells;

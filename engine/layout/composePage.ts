@@ -2,7 +2,7 @@ import { INLINE_PICTURE, PARAGRAPH_END, PICTURE } from '../notation/charClasses'
 import type { PictureRef } from '../notation/section';
 import type { PictureFile, PictureSize } from '../source/textPart';
 import { middleOf, shiftOf } from './cells';
-import { fitPicture as fitWithCaption } from './fitPicture';
+import { fitPicture } from './fitPicture';
 import type { PageGeometry, Region } from './geometry';
 import type { LineBreaker } from './lineBreaker';
 import { CELL } from './metrics';
@@ -63,7 +63,7 @@ const around = (x: number, y: number, { width, height }: PictureSize): Region =>
 /** A picture with the page to itself stands in the middle. One with a caption starts level with it, at the top. */
 function placePicture({ breaker, start, column }: PageRow, isAlone: boolean): PlacedPicture {
   const { textBox, linePitch, linesPerPage } = breaker.metrics.geometry;
-  const fitted = fitWithCaption(breaker, start);
+  const fitted = fitPicture(breaker, start);
   const middle = isAlone ? linesPerPage / 2 : column + fitted.lines / 2;
   const y = textBox.y + (fitted.captionLines > 0 ? fitted.height : textBox.height) / 2;
   const { path } = breaker.section.pictureAt(start);
@@ -133,10 +133,5 @@ export function composePage(content: PageContent, geometry: PageGeometry): Page 
     const file = content.findPicture(path);
     return file ? { file, ...region } : [];
   });
-  return { offset: content.start, start: content.start, end: content.end, lines, pictures };
-}
-
-export function fitPicture(picture: PictureSize, { textBox, linePitch }: PageGeometry): { lines: number } {
-  const scale = Math.min(1, textBox.width / picture.width, textBox.height / picture.height);
-  return { lines: Math.max(1, Math.ceil((picture.width * scale) / linePitch - 1e-6)) };
+  return { start: content.start, end: content.end, lines, pictures };
 }

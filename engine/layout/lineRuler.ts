@@ -60,13 +60,8 @@ export class LineRuler extends Ruler {
   rowsOf(warichu: Warichu, end: number): WarichuRows {
     const from = Math.max(warichu.start, this.start);
     if (this.recentWarichu.from !== from) {
-      const rows = divideWarichu(
-        warichu,
-        from,
-        (unit) => this.length(unit),
-        (unit) => allowsBreak(this.section, unit) && !this.splitsRuby(unit),
-      );
-      this.recentWarichu = { from, rows };
+      const canBreak = (unit: number): boolean => allowsBreak(this.section, unit) && !this.splitsRuby(unit);
+      this.recentWarichu = { from, rows: divideWarichu(this, warichu, from, canBreak) };
     }
     return this.recentWarichu.rows[end - from];
   }

@@ -13,8 +13,6 @@ export interface TextRange {
 
 /** A laid-out page: everything positioned in dp, ready to paint. It ends where the next page starts. */
 export interface Page extends TextRange {
-  /** The position of its start. */
-  offset: number;
   /** Right to left. */
   lines: PageLine[];
   pictures: PagePicture[];

@@ -27,7 +27,7 @@ function textOver({ start, end, text }: Ruby, from: number, to: number): string 
  * below the base and the neighbours that it may overhang. `meets` tells at which ends it reaches other ruby.
  */
 function roomFor(
-  { cells, ruler }: SetLine,
+  { cells, ruler, limit }: SetLine,
   side: Side,
   { value: ruby, first, last }: Base,
   natural: number,
@@ -38,17 +38,18 @@ function roomFor(
     const length = ruby.wraps ? natural : Math.max(natural, base - last.kanbunLength);
     return { top, length, meets: { above: false, below: false } };
   }
-  const hasAbove = first !== cells[0] && !first.row;
-  const hasBelow = last !== cells[cells.length - 1] && !last.row;
-  const before = hasAbove ? ruler.overhang(side, first.unit - 1, -1) : 0;
-  const after = hasBelow ? ruler.overhang(side, last.end, 1) : 0;
+  const above = first.row ? undefined : cells[cells.indexOf(first) - 1];
+  const below = last.row ? undefined : cells[cells.indexOf(last) + 1];
+  const before = above ? ruler.overhang(side, first.unit - 1, -1, above.advance) : 0;
+  const toFoot = limit + ruler.metrics.blank - endOf(last);
+  const after = below ? Math.min(toFoot, ruler.overhang(side, last.end, 1, below.advance)) : 0;
   const reach = Math.max(0, Math.min(natural - base, before + after));
   return {
     top: top - Math.min(before, Math.max(reach / 2, reach - after)),
     length: base + reach,
     meets: {
-      above: hasAbove && ruler.rubyOn(side, first.unit - 1) !== null,
-      below: hasBelow && ruler.rubyOn(side, last.end) !== null,
+      above: above !== undefined && ruler.rubyOn(side, first.unit - 1) !== null,
+      below: below !== undefined && ruler.rubyOn(side, last.end) !== null,
     },
   };
 }

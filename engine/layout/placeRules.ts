@@ -34,7 +34,8 @@ export function placeStrikes(line: SetLine): PageRule[] {
 function claimEdge(line: SetLine, layer: keyof typeof PADDING, box: PageBox, side: Side): void {
   const depth = PADDING[layer] * line.geometry.bodySize;
   const settle = (edge: number, share: number): void => {
-    box[side] = edge + outward(side) * Math.max(depth * share, box.thickness);
+    box[side] = edge + outward(side) * depth * share;
+    box.thickness = Math.min(box.thickness, (depth * share) / 2);
   };
   line.claims.push({ layer, side, top: box.top, bottom: box.bottom, depth, settle });
 }
@@ -57,12 +58,16 @@ export function placeBoxes(line: SetLine): PageBox[] {
   return runs.map(({ value: range, items, first, last }) => {
     const [starts, ends] = [first.unit <= range.start, last.end >= range.end];
     const row = rowOf(first);
+    // In a warichu the right row may reach further down than the last character does.
+    const bottom = Math.max(
+      ...items.map((cell) => endOf(cell) + (ends && cell.row !== last.row ? boxPad : 0)),
+    );
     const outside = boxPad * line.dpPerTick - PADDING.box * bodySize;
     const box: PageBox = {
       left: x,
       right: x,
       top: line.yOf(startOf(first)) + (starts ? outside : 0),
-      bottom: line.yOf(Math.min(Math.max(...items.map(endOf)), line.limit + blank)) - (ends ? outside : 0),
+      bottom: line.yOf(Math.min(bottom, line.limit + blank)) - (ends ? outside : 0),
       isDrawn: { left: row !== 'right', right: row !== 'left', top: starts, bottom: ends },
       thickness: bodySize * HAIRLINE,
     };

@@ -110,13 +110,16 @@ export class Ruler {
     return Math.ceil(length * this.rubyScale(ruby));
   }
 
-  /** How far long ruby may reach over the unit just outside its base. `step` points away from the base. */
-  overhang(side: Side, neighbour: number, step: 1 | -1): number {
+  /**
+   * How far long ruby may reach over the unit just outside its base. `step` points away from the base, and
+   * `advance` is the unit's in a line that has been justified.
+   */
+  overhang(side: Side, neighbour: number, step: 1 | -1, advance?: number): number {
     const traits = this.section.traitsAt(neighbour);
     if (!UNDER_OVERHANG.has(traits & CLASS_BITS) || this.hasRuby(side, neighbour)) return 0;
     if (traits & IRREGULAR && this.section.warichuAt(neighbour)) return 0;
     const { rubyEm } = this.metrics;
-    const room = this.advance(neighbour);
+    const room = advance ?? this.advance(neighbour);
     const isShared = this.hasRuby(side, neighbour + step);
     return Math.min(rubyEm, isShared ? Math.max(0, (room - (rubyEm >> 1)) >> 1) : room);
   }

@@ -115,7 +115,9 @@ function shareGap(
       bottom: Math.max(...touched.map(({ bottom }) => bottom)),
     };
     const near = waiting.filter((other) => overlap(other, span));
-    const outer = near.filter(({ layer }) => layer !== claim.layer);
+    const outer = near.filter(
+      (other) => other.layer !== claim.layer || (other.side === claim.side && overlap(other, claim)),
+    );
     const rivals = near.filter(({ layer, side }) => layer === claim.layer && side !== claim.side);
 
     const edge = own.edgeAlong(claim);

@@ -1,4 +1,5 @@
 import type { Warichu } from '../notation/section';
+import type { Ruler } from './ruler';
 
 /** How the part of a warichu that one line holds is set. */
 export interface WarichuRows {
@@ -13,18 +14,24 @@ export interface WarichuRows {
  * n units from `from`. The rows are as even as the breaking rules allow, and the right one is no shorter.
  */
 export function divideWarichu(
-  warichu: Warichu,
+  ruler: Ruler,
+  { start, end, divide }: Warichu,
   from: number,
-  lengthAt: (unit: number) => number,
   canBreak: (unit: number) => boolean,
 ): WarichuRows[] {
+  // The ends of a box round the warichu stand above and below both rows.
+  const [above, below] = [from === start ? ruler.boxPadBefore(start) : 0, ruler.boxPadAfter(end - 1)];
   const sums = [0];
-  for (let unit = from; unit < warichu.end; unit++) sums.push(sums[unit - from] + lengthAt(unit));
-  const named = (warichu.divide ?? from) - from;
+  for (let unit = from; unit < end; unit++) {
+    const outside = (unit === from ? above : 0) + (unit === end - 1 ? below : 0);
+    sums.push(sums[unit - from] + ruler.length(unit) - outside);
+  }
+  const named = (divide ?? from) - from;
   let even = 0;
   return sums.map((total, count) => {
     while (even < count && (2 * sums[even] < total || !canBreak(from + even))) even++;
     const inRight = named > 0 && named < count ? named : even;
-    return { divide: from + inRight, length: Math.max(sums[inRight], total - sums[inRight]) };
+    const outside = (count > 0 ? above : 0) + (from + count === end ? below : 0);
+    return { divide: from + inRight, length: Math.max(sums[inRight], total - sums[inRight]) + outside };
   });
 }
