@@ -50,7 +50,7 @@ function centred({ rows, columns, isClosed }: PageContent, { linesPerPage }: Pag
     .slice(0, from)
     .some(({ breaker, start }) => breaker.section.kindAt(start) !== PARAGRAPH_END);
   const shift = followsContent ? Math.max(0, toMiddle) : toMiddle;
-  return rows.map((row, i) => (i < from ? row : { ...row, column: row.column + shift }));
+  return rows.map((row, i) => (followsContent && i < from ? row : { ...row, column: row.column + shift }));
 }
 
 const around = (x: number, y: number, { width, height }: PictureSize): Region => ({

@@ -6,7 +6,7 @@ import {
   TATE_CHU_YOKO,
   TRAILING_KANA,
 } from '../notation/charClasses';
-import type { Glyph, GlyphForm } from './page';
+import type { Glyph, GlyphForm, TextGlyph } from './page';
 
 /** The rest of Vertical_Orientation's Tu and Tr, whose glyphs change in vertical text. */
 const OTHER_VERTICAL = /[〜～゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
@@ -27,11 +27,13 @@ export function glyphForm(text: string, kind: number): GlyphForm {
   return changes ? 'vertical' : 'upright';
 }
 
-/** A dash runs on into the next, and the halves of a くの字点 meet, across any spacing. */
-export function closeGaps<G extends Glyph>(glyphs: G[]): G[] {
+/** A dash runs on into the next in the same style, and the halves of a くの字点 meet, across any spacing. */
+export function closeGaps<G extends Glyph & Partial<TextGlyph>>(glyphs: G[]): G[] {
   for (let i = 1; i < glyphs.length; i++) {
-    const [above, below] = [glyphs[i - 1], glyphs[i]];
-    if (above.x !== below.x) continue;
+    const below = glyphs[i];
+    if (below.form !== 'rule' && below.text !== '〵') continue;
+    const above = glyphs[i - 1];
+    if (above.x !== below.x || above.styles !== below.styles) continue;
     const gap = below.y - above.y - above.length;
     if (above.form === 'rule' && below.form === 'rule') above.length += gap;
     else if (below.text === '〵' && (above.text === '〳' || above.text === '〴')) {

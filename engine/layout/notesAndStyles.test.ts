@@ -71,13 +71,13 @@ describe('ruby on the left', () => {
 
 test("a gaiji's description wraps, and its reading stays together at its start", async () => {
   const { lineTexts, lines, rubies } = await typeset(
-    '一二三四※［＃「山の下に川と海」、8-1］《さけび》と',
+    'あいうえ※［＃「山の下に川と海」、8-1］《さけび》と',
     TEN,
   );
-  expect(lineTexts).toEqual(['一二三四〔山の下に川', 'と海〕と']);
+  expect(lineTexts).toEqual(['あいうえ〔山の下に川', 'と海〕と']);
   expect(rubies).toEqual([['〔山の下に川と海〕', 'さけび']]);
   const [first, , last] = lines[0].rubies[0].glyphs;
-  expect(last.y - first.y).toBeCloseTo(18);
+  expect([first.y, last.y].map((y) => y - lines[0].glyphs[4].y)).toEqual([0, 18]);
 });
 
 describe('warichu', () => {
