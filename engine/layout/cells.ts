@@ -1,5 +1,5 @@
-import { IRREGULAR, isSideways, JOINED, OPENER, UPRIGHT } from '../notation/charClasses';
-import type { Side } from '../notation/section';
+import { CLASS_BITS, IRREGULAR, isSideways, JOINED, OPENER, UPRIGHT } from '../notation/charClasses';
+import type { Ruby, Side } from '../notation/section';
 import type { StyleKind } from '../notation/styleKinds';
 import type { LineRuler } from './lineRuler';
 import { CELL } from './metrics';
@@ -14,6 +14,7 @@ export interface Cell {
   end: number;
   kind: number;
   styles: readonly StyleKind[];
+  ruby: Record<Side, Ruby | null>;
   /** Its size, as a share of the body size. */
   scale: number;
   /** Sideways at its own width, and so off the grid. */
@@ -28,6 +29,8 @@ export interface Cell {
   /** Where its advance begins, from the top of the page's lines. */
   top: number;
 }
+
+const NO_RUBY = { right: null, left: null };
 
 export const lengthOf = (cell: Cell): number =>
   cell.padBefore + cell.advance + cell.kanbunLength + cell.padAfter;
@@ -61,12 +64,14 @@ export function shrink(cell: Cell, factor: number): void {
 /** The cell that starts at a unit and reaches at least to `end`, at its natural length. */
 function cellAt(ruler: Ruler, unit: number, end = unit + 1): Cell {
   const { section, metrics } = ruler;
-  const kind = section.kindAt(unit);
+  const traits = section.traitsAt(unit);
+  const kind = traits & CLASS_BITS;
   const cell: Cell = {
     unit,
     end,
     kind,
     styles: section.stylesAt(unit),
+    ruby: traits === kind ? NO_RUBY : { right: section.rubyAt(unit), left: section.leftRubyAt(unit) },
     scale: 1,
     isProportional: isSideways(kind) && metrics.sideways(section.codeAt(unit)) !== CELL,
     row: null,
@@ -77,7 +82,7 @@ function cellAt(ruler: Ruler, unit: number, end = unit + 1): Cell {
     top: 0,
   };
   while (section.kindAt(cell.end) === JOINED) cell.end++;
-  if (section.traitsAt(unit) & IRREGULAR) {
+  if (traits & IRREGULAR) {
     cell.scale = section.scaleAt(unit);
     cell.padBefore = ruler.boxPadBefore(unit);
     cell.kanbunLength = ruler.kanbunLength(unit);

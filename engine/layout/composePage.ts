@@ -92,6 +92,7 @@ function warichuTexts({ cells, section }: SetLine): string[][] {
 
 function pageLine(line: SetLine): PageLine {
   const limit = line.limit / CELL;
+  const hasMarks = line.section.hasMarks(line.start, line.next);
   return {
     start: line.top / CELL,
     end: line.bottom / CELL,
@@ -103,8 +104,8 @@ function pageLine(line: SetLine): PageLine {
     kanbun: placeKanbun(line),
     warichu: warichuTexts(line),
     ...placeRubies(line),
-    dots: placeDots(line),
-    sideLines: placeSideLines(line),
+    dots: hasMarks ? placeDots(line) : [],
+    sideLines: hasMarks ? placeSideLines(line) : [],
     boxes: placeBoxes(line),
     strikes: placeStrikes(line),
     divider: placeDivider(line),

@@ -9,7 +9,7 @@ import {
 import type { Glyph, GlyphForm, TextGlyph } from './page';
 
 /** The rest of Vertical_Orientation's Tu and Tr, whose glyphs change in vertical text. */
-const OTHER_VERTICAL = /[〜～゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
+const OTHER_VERTICAL = /^[〜～゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
 
 /** Western quotation marks, which the parser classes as Japanese brackets where they stand round Japanese. */
 const VERTICAL_QUOTES: Record<string, string> = { '“': '〝', '”': '〟' };

@@ -14,9 +14,9 @@ const totalLength = (cells: Cell[]): number => cells.reduce((sum, cell) => sum +
 /** Spreads each base 1:2:1 under long ruby. A word keeps its letters together. */
 function spreadBases(line: LineRuler, cells: Cell[], end: number): void {
   for (const side of SIDES) {
-    for (const { value: ruby, items, first, last } of runsOf(cells, ({ unit }) => line.rubyOn(side, unit))) {
-      if (ruby.start < line.start) continue;
-      const spread = line.spreadInLine(side, ruby, ruby.end >= end);
+    for (const { value: ruby, items, first, last } of runsOf(cells, (cell) => cell.ruby[side])) {
+      const spread = ruby.start < line.start ? 0 : line.spreadInLine(side, ruby, ruby.end >= end);
+      if (spread === 0) continue;
       const isWord = items.some(({ kind }) => isSideways(kind));
       const pad = spread / (isWord ? 2 : 2 * items.length);
       for (const cell of items) {

@@ -14,7 +14,6 @@ import type { Ruby, Side, Warichu } from '../notation/section';
 import { allowsBreak } from './breakRules';
 import { lineBoundsOf } from './lineBounds';
 import { CELL } from './metrics';
-import { SIDES } from './page';
 import { Ruler } from './ruler';
 import { divideWarichu, type WarichuRows } from './warichu';
 
@@ -81,14 +80,9 @@ export class LineRuler extends Ruler {
 
   /** What ruby adds when its base ends the line, and so has nothing below to overhang. */
   lostOverhang(end: number): number {
-    if (this.section.traitsAt(end - 1) <= CLASS_BITS || end === this.start) return 0;
-    let lost = 0;
-    for (const side of SIDES) {
-      const ruby = this.rubyOn(side, end - 1);
-      if (!ruby || ruby.start < this.start) continue;
-      lost += this.spreadInLine(side, ruby, true) - this.spreadInLine(side, ruby, false);
-    }
-    return lost;
+    const { section } = this;
+    if (section.traitsAt(end - 1) <= CLASS_BITS || end === this.start) return 0;
+    return this.lostBy('right', section.rubyAt(end - 1)) + this.lostBy('left', section.leftRubyAt(end - 1));
   }
 
   /** How much of the line's last character may stand below the line: a blank, a space or a hanging stop. */
@@ -117,6 +111,11 @@ export class LineRuler extends Ruler {
     if (traits & RUBY_REST && this.holdsTogether(section.rubyAt(unit)!, unit)) return true;
     const left = traits & IRREGULAR ? section.leftRubyAt(unit) : null;
     return left !== null && left.start < unit && this.holdsTogether(left, unit);
+  }
+
+  private lostBy(side: Side, ruby: Ruby | null): number {
+    if (!ruby || ruby.start < this.start) return 0;
+    return this.spreadInLine(side, ruby, true) - this.spreadInLine(side, ruby, false);
   }
 
   /** A base that wraps keeps together only as much of its start as its ruby needs. */

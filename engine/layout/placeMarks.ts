@@ -32,7 +32,7 @@ export function placeSideLines(line: SetLine): PageSideLine[] {
   const em = line.geometry.bodySize;
   return SIDES.flatMap((side) =>
     line
-      .markedRuns(side, (unit) => section.sideLineAt(unit, side))
+      .markedRuns(side, ({ unit }) => section.sideLineAt(unit, side))
       .map(({ value: kind, first, last }) => {
         const span = spanAlong(line, first, last);
         const mark = { text: section.text(first.unit, last.end), kind, side, x: line.x, ...span, em };
@@ -76,7 +76,7 @@ function placesAlong(word: Cell[], em: number): DotPlace[] {
 
 /** `first` is the cell, or the first letter of the word, that gives the dot its size and its side. */
 function placeDot(line: SetLine, kind: DotKind, side: Side, first: Cell, place: DotPlace): PageDot {
-  const { scale, gap } = line.ruler.rubyOn(side, first.unit) ? DOT_ON_RUBY : DOT_ON_TEXT;
+  const { scale, gap } = first.ruby[side] ? DOT_ON_RUBY : DOT_ON_TEXT;
   const size = line.geometry.bodySize * DOT_BOX_EM * scale * Math.min(1, first.scale);
   const text = place.cells.map(({ unit, end }) => line.section.text(unit, end)).join('');
   const y = line.yOf(place.middle);
@@ -97,7 +97,7 @@ export function placeDots(line: SetLine): PageDot[] {
   const isNewWord = (before: Cell, after: Cell): boolean => !before.isProportional || !after.isProportional;
   return SIDES.flatMap((side) =>
     line
-      .markedRuns(side, (unit) => line.section.dotAt(unit, side))
+      .markedRuns(side, ({ unit }) => line.section.dotAt(unit, side))
       .flatMap(({ value, items }) => runsOf(items, () => value, isNewWord))
       .flatMap(({ value: kind, items, first }) => {
         // A space that ends a full line takes no room, so there is nowhere to put its dot.

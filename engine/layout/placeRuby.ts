@@ -48,8 +48,8 @@ function roomFor(
     top: top - Math.min(before, Math.max(reach / 2, reach - after)),
     length: base + reach,
     meets: {
-      above: above !== undefined && ruler.rubyOn(side, first.unit - 1) !== null,
-      below: below !== undefined && ruler.rubyOn(side, last.end) !== null,
+      above: Boolean(above?.ruby[side]),
+      below: Boolean(below?.ruby[side]),
     },
   };
 }
@@ -100,7 +100,7 @@ function claimRoom(line: SetLine, side: Side, glyphs: Glyph[]): void {
 export function placeRubies(line: SetLine): { rubies: PageRuby[]; asides: PageRuby[] } {
   const placed = { rubies: [] as PageRuby[], asides: [] as PageRuby[] };
   for (const side of SIDES) {
-    for (const base of line.markedRuns(side, (unit) => line.ruler.rubyOn(side, unit))) {
+    for (const base of line.markedRuns(side, (cell) => cell.ruby[side])) {
       const { value: ruby, first, last } = base;
       // A base that wraps has all its ruby beside its start.
       if (ruby.wraps && first.unit > ruby.start) continue;

@@ -91,10 +91,6 @@ export class Ruler {
     return this.section.inlineBoxAt(unit)?.end === unit + 1 ? this.metrics.boxPad : 0;
   }
 
-  rubyOn(side: Side, unit: number): Ruby | null {
-    return side === 'right' ? this.section.rubyAt(unit) : this.section.leftRubyAt(unit);
-  }
-
   /** Ruby is smaller on smaller text, and never larger than the ruby size. */
   rubyScale({ start }: Ruby): number {
     return this.section.traitsAt(start) & IRREGULAR ? Math.min(1, this.section.scaleAt(start)) : 1;

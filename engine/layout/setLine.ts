@@ -1,3 +1,4 @@
+import type { SourceRanges } from '../notation/anchors';
 import type { Section, Side } from '../notation/section';
 import { endOf, openWarichu, startOf, type Cell } from './cells';
 import type { PageGeometry } from './geometry';
@@ -45,6 +46,7 @@ export class SetLine {
   readonly continues: boolean;
   readonly dpPerTick: number;
   readonly claims: Claim[] = [];
+  private readonly sources: SourceRanges;
 
   constructor(
     ruler: LineRuler,
@@ -65,6 +67,7 @@ export class SetLine {
     this.limit = ruler.indent + ruler.room;
     // Raised text that did not fit after the rest is a line of its own, not a wrapped one.
     this.continues = ruler.continues && start !== ruler.format.raiseFrom;
+    this.sources = this.section.sourceRanges(start, next);
     this.dpPerTick = this.geometry.cellPitch / CELL;
   }
 
@@ -72,18 +75,15 @@ export class SetLine {
     return this.geometry.textBox.y + ticks * this.dpPerTick;
   }
 
-  /** The positions of the source that the units from `from` to `to` stand for. */
+  /** The positions of the source that the units from `from` to `to` stand for. They may run on past the line. */
   rangeOf(from: number, to: number): TextRange {
-    const { section, partStart } = this;
-    return { start: partStart + section.sourceStart(from), end: partStart + section.sourceEnd(to - 1) };
+    const { sources, start, partStart } = this;
+    const end = sources.ends[to - 1 - start] ?? this.section.sourceRanges(to - 1, to).ends[0];
+    return { start: partStart + sources.starts[from - start], end: partStart + end };
   }
 
   /** The runs of cells that carry the same mark, divided where the mark has to change sides. */
-  markedRuns<Mark>(side: Side, markAt: (unit: number) => Mark | null): Run<Cell, Mark>[] {
-    return runsOf(
-      this.cells,
-      ({ unit }) => markAt(unit),
-      (before, after) => freeSide(before, side) !== freeSide(after, side),
-    );
+  markedRuns<Mark>(side: Side, markOf: (cell: Cell) => Mark | null): Run<Cell, Mark>[] {
+    return runsOf(this.cells, markOf, (before, after) => freeSide(before, side) !== freeSide(after, side));
   }
 }

@@ -11,9 +11,9 @@ const BLOCK_UNITS = 4096;
  * to the next, and only counts those between. The block's last unit is always listed.
  */
 export interface UnevenUnits extends UnitRange {
-  units: Int32Array;
+  units: ArrayLike<number>;
   /** For each, the longest ruby em, in ticks, at which it is one cell after all. */
-  evenUpTo: Int32Array;
+  evenUpTo: ArrayLike<number>;
 }
 
 /** The lists depend on no setting, so a change of size counts the pages again without making them again. */
