@@ -1,4 +1,5 @@
 // Folding writes text so that the spellings which a reader takes for the same are equal.
+import { once } from '../once';
 import KANJI_FORMS from './kanjiForms.json';
 
 /** Pairs of a character and what it folds to, beyond what widths, cases and katakana give. */
@@ -21,15 +22,16 @@ const SPACE_BEFORE_VOICING = /^ (?=[\u3099\u309a])/;
 const LEANS_ON_PREVIOUS = /^[\u0300-\u036f\u3099\u309aゝゞ]$/;
 const ARGUMENTS_AT_ONCE = 4096;
 
-let sameAs: Map<string, string> | undefined;
+const sameAs = once(
+  () => new Map(SAME_AS.flatMap((row) => row.split(' ')).map((pair) => [...pair] as [string, string])),
+);
 const foldedCharacters = new Map<string, string>();
 /** For each unit met so far that folds to one unit whatever stands before it, that unit. Otherwise 0. */
 const foldedUnits = new Uint16Array(0x10000);
 
 function foldLetter(letter: string): string {
-  sameAs ??= new Map(SAME_AS.flatMap((row) => row.split(' ')).map((pair) => [...pair] as [string, string]));
   const plain = KATAKANA.test(letter) ? String.fromCharCode(letter.charCodeAt(0) - KATAKANA_SHIFT) : letter;
-  return sameAs.get(plain) ?? plain;
+  return sameAs().get(plain) ?? plain;
 }
 
 function foldAlone(character: string): string {

@@ -18,10 +18,11 @@ export interface Excerpt {
 
 export const NO_EXCERPT: Excerpt = { before: '', text: '', after: '' };
 
-/** The indexes of the sentence that holds an index. It takes its stop and the closing brackets after that. */
+/** The indexes of the sentence that holds an index. It takes no indent, and ends after its stop and closing brackets. */
 export function sentenceAround(text: string, index: number): [from: number, to: number] {
   let from = index === 0 ? 0 : text.lastIndexOf('\n', index - 1) + 1;
   for (let to = from; ; from = to) {
+    while (text[from] === ' ' || text[from] === '\u3000') to = ++from;
     while (to < text.length && text[to] !== '\n' && !STOPS.includes(text[to])) to++;
     while (to < text.length && CLOSERS.includes(text[to])) to++;
     if (to > index || to === from) return [from, to];
