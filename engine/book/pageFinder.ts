@@ -40,7 +40,7 @@ export class PageFinder {
     if (cut) return this.layOut(cut);
     const { readers, end } = this.book;
     if (readers.every(({ failure }) => failure)) throw readers[0].failure;
-    const page = { offset: 0, start: 0, end, lines: [], pictures: [] };
+    const page = { start: 0, end, lines: [], pictures: [] };
     return { page, text: '', cut, wasCounted: true };
   }
 

@@ -50,13 +50,14 @@ function cluesOf({ text, at }: Quote): Quote[] {
   // A page often starts with an empty line or an indent, which belongs to the sentence after it.
   const visible = at + Math.max(0, text.slice(at).search(/\S/));
   const [start, end] = sentenceAround(text, visible);
+  const lead = Math.min(at, start);
   const spans = [
     [0, text.length],
-    [start, text.length],
+    [lead, text.length],
     [0, end],
-    [start, end + DISTINCTIVE],
-    [start - DISTINCTIVE, end],
-    [start - 1, end],
+    [lead, end + DISTINCTIVE],
+    [lead - DISTINCTIVE, end],
+    [lead - 1, end],
     [start, end],
     [visible, visible + DISTINCTIVE],
     [visible + 1 - DISTINCTIVE, visible + 1],
