@@ -1,12 +1,13 @@
 import { unitAtOffset } from './anchors';
 import { placeAsides } from './asides';
-import { Cells, settleClusters, settleQuotes } from './cells';
+import { Cells, settleClusters } from './cells';
 import { CLASS_BITS, IRREGULAR, takesDot } from './charClasses';
 import { overParagraphs, withMarkedFormats } from './formats';
 import { listHeadings } from './headings';
 import { markedRanges, ofFamily, type MarkedRange } from './markedRanges';
 import type { Mark } from './marks';
 import { setAutomaticTateChuYoko, setSideways, setTateChuYoko } from './orientation';
+import { settleQuotes } from './quotes';
 import { byStart, rangeAt, withoutOverlaps } from './ranges';
 import { RubyTable } from './rubyTable';
 import {

@@ -1,27 +1,20 @@
 import {
   CLASS_BITS,
   CLASS_OF,
-  CLOSER,
   INLINE_PICTURE,
   isControl,
-  JAPANESE,
   JOINED,
   KANA,
-  OPENER,
   RUBY_START,
   TRAILING_KANA,
   UPRIGHT,
 } from './charClasses';
 import type { UnitRange } from './section';
-import { CONTROL, textOf, type DisplayedText } from './textBuffer';
-
-// The classes that depend on a character's neighbours.
+import type { DisplayedText } from './textBuffer';
 
 const ZERO_WIDTH_JOINER = 0x200d;
 const EMOJI_LEAD = 0xd83c;
 const SOUND_MARKS = [0x309b, 0x309c];
-const OPENING_QUOTE = 0x201c;
-const CLOSING_QUOTE = 0x201d;
 
 /**
  * Calls `visit` at each place that holds `value`, going on after the index that it returns, if any. The search
@@ -69,22 +62,6 @@ export function settleClusters({ units, classes }: DisplayedText): void {
   eachIndexOf(classes, JOINED, (i) => {
     const before = classes[i - 1] & CLASS_BITS;
     if (i === 0 || isControl(before) || before === INLINE_PICTURE) classes[i] = UPRIGHT;
-  });
-}
-
-/** Makes full-width brackets of “ ” round Japanese. One with no partner in its paragraph reaches to that end. */
-export function settleQuotes({ units, classes }: DisplayedText): void {
-  const isEdge = (i: number): boolean =>
-    i < 0 || units[i] === CONTROL || units[i] === OPENING_QUOTE || units[i] === CLOSING_QUOTE;
-  eachIndexOf(units, OPENING_QUOTE, (quote) => {
-    let end = quote + 1;
-    while (!isEdge(end)) end++;
-    if (JAPANESE.test(textOf(units, quote, end))) reclassify(classes, quote, OPENER);
-  });
-  eachIndexOf(units, CLOSING_QUOTE, (quote) => {
-    let start = quote;
-    while (!isEdge(start - 1)) start--;
-    if (JAPANESE.test(textOf(units, start, quote))) reclassify(classes, quote, CLOSER);
   });
 }
 

@@ -12,6 +12,7 @@ const LEGEND_WORDS = /記号について|表記について|：ルビ|［＃］/
 const MAY_SHOW_NOTHING = /^\s*[［[<※]/;
 const SYNOPSIS = /^\P{L}*あらすじ(?!\p{L})/u;
 const PROSE = /^\s|[。」]\s*$/;
+const SENTENCE = /^\s*「[^「」]*」\s*$|[。！？]/;
 const ROLE = /(?:訳|編|編集|編纂|校訂|校注|監修)$/;
 
 export interface Head {
@@ -62,20 +63,33 @@ const isEmpty = (text: string): boolean => text.trim() === '';
 const showsNothing = (line: string): boolean =>
   isEmpty(line) || (MAY_SHOW_NOTHING.test(line) && partsOf(line, false).every(isEmpty));
 
-/** The displayed lines of the head, out of those from the first with text to an empty one. None if it is too long. */
-function headLinesOf(lines: string[], hasLegend: boolean): string[] {
-  const head: string[] = [];
+/** What the top lines display, up to a break, a line of annotations alone or a synopsis. */
+function displayedLines(lines: string[], hasLegend: boolean): string[] {
+  const displayed: string[] = [];
   for (const line of lines) {
     const parts = partsOf(line, hasLegend);
-    const isFirst = head.length === 0;
-    const [text = '', ...afterBreak] = isFirst
-      ? parts.slice(parts.findIndex((part) => !isEmpty(part)))
-      : parts;
-    if (isEmpty(text) || SYNOPSIS.test(text) || (!isFirst && !hasLegend && PROSE.test(text))) break;
-    if (head.push(text.trim()) > HEAD_LINES) return [];
-    if (afterBreak.length > 0) break;
+    const first = displayed.length === 0 ? parts.findIndex((part) => !isEmpty(part)) : 0;
+    const text = parts[first] ?? '';
+    if (isEmpty(text) || SYNOPSIS.test(text)) break;
+    if (displayed.push(text) > HEAD_LINES || parts.length > first + 1) break;
   }
-  return head;
+  return displayed;
+}
+
+/** A subtitle may be indented, or end in 」, as prose does. It is no sentence, and the author's line follows it. */
+function beforeProse(lines: string[]): string[] {
+  const prose = lines.findIndex((line, i) => i > 0 && PROSE.test(line));
+  const isSubtitle =
+    lines.slice(1, -1).every((line) => PROSE.test(line) && !SENTENCE.test(line)) &&
+    !PROSE.test(lines.at(-1) ?? '');
+  return prose < 0 || isSubtitle ? lines : lines.slice(0, prose);
+}
+
+/** More lines than a head may have are the text itself. */
+function headLinesOf(topLines: string[], hasLegend: boolean): string[] {
+  const displayed = displayedLines(topLines, hasLegend);
+  const head = hasLegend ? displayed : beforeProse(displayed);
+  return head.length > HEAD_LINES ? [] : head.map((line) => line.trim());
 }
 
 function readHead([title = '', ...rest]: string[]): Head {

@@ -55,30 +55,40 @@ function characterOf(codes: string[], canDraw: (character: string) => boolean): 
   return !NOT_A_CHARACTER.test(character) && canDraw(character) ? character : null;
 }
 
-/** The symbols that web-novel tools give by name alone, most of them because they would otherwise be markup. */
+const BRACKETS_BY_NAME = {
+  二重山括弧: '《》',
+  山括弧: '〈〉',
+  角括弧: '［］',
+  きっこう括弧: '〔〕',
+  'きっこう(亀甲)括弧': '〔〕',
+  亀甲括弧: '〔〕',
+  二重きっこう括弧: '〘〙',
+  '二重きっこう(亀甲)括弧': '〘〙',
+  二重括弧: '｟｠',
+  ギュメ: '«»',
+};
+const SYMBOLS_BY_NAME = {
+  縦線: '｜',
+  米印: '※',
+  井げた: '＃',
+  二の字点: '〻',
+  濁点: '゛',
+  半濁点: '゜',
+  歌記号: '〽',
+  ます記号: '〼',
+  感嘆符二つ: '‼',
+  疑問符二つ: '⁇',
+  疑問符感嘆符: '⁈',
+  感嘆符疑問符: '⁉',
+};
+
+/** The symbols that may be given by name alone. Web-novel tools do so for those that would otherwise be markup. */
 const NAMED_SYMBOLS: ReadonlyMap<string, string> = new Map([
-  ...Object.entries({
-    二重山括弧: '《》',
-    山括弧: '〈〉',
-    角括弧: '［］',
-    きっこう括弧: '〔〕',
-    'きっこう(亀甲)括弧': '〔〕',
-    亀甲括弧: '〔〕',
-    二重括弧: '｟｠',
-  }).flatMap(([name, [opener, closer]]) => [
+  ...Object.entries(SYMBOLS_BY_NAME),
+  ...Object.entries(BRACKETS_BY_NAME).flatMap(([name, [opener, closer]]) => [
     [`始め${name}`, opener] as const,
     [`終わり${name}`, closer] as const,
   ]),
-  ...Object.entries({
-    縦線: '｜',
-    米印: '※',
-    井げた: '＃',
-    二の字点: '〻',
-    濁点: '゛',
-    半濁点: '゜',
-    歌記号: '〽',
-    ます記号: '〼',
-  }),
 ]);
 
 const EXCLAMATIONS = /(感嘆|疑問)符(?:([一二三])つ)?/g;
@@ -118,12 +128,8 @@ const REMARK_ON_MARK = /^\s*(?:「[^「」]*※」は、?(?:底本|ママ)|底�
  */
 export function isGaiji(inside: string, [directive]: readonly Directive[]): boolean {
   if (!directive) return !REMARK_ON_MARK.test(inside);
-  if (directive.type === 'okurigana') return true;
-  if (directive.type === 'target' && directive.last.includes('※')) return false;
-  if (directive.type === 'target' && directive.effects.every(({ family }) => family in STYLE_KINDS))
-    return true;
-  return (
-    directive.type === 'voicing' ||
-    fieldsOf(inside).some((field, i) => i > 0 && REFERENCE.test(codePart(field)))
-  );
+  if (fieldsOf(inside).some((field, i) => i > 0 && REFERENCE.test(codePart(field)))) return true;
+  if (directive.type !== 'target') return directive.type === 'okurigana' || directive.type === 'voicing';
+  const namesTheMark = /※(?!」)/.test(directive.last);
+  return !namesTheMark && directive.effects.every(({ family }) => family in STYLE_KINDS);
 }

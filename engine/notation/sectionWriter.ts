@@ -22,8 +22,9 @@ export class SectionWriter {
   readonly paragraphs: Paragraphs;
   private readonly rubies: Ruby[] = [];
   private lastBaseEnd = 0;
-  /** Where kanbun marks and the edges of warichu stand. A base with no bar does not reach back over one. */
-  private readonly baseStops: number[] = [];
+  /** The last two units at which an annotation ended a word. A base with no bar does not reach back over one. */
+  private wordEnd = 0;
+  private earlierWordEnd = 0;
   /** The end and start of each gaiji in the paragraph. */
   private readonly gaiji = new Map<number, number>();
   private readonly spelledOut: UnitRange[] = [];
@@ -54,12 +55,13 @@ export class SectionWriter {
     this.spelledOut.push({ start: this.spelledOutEnd - text.length, end: this.spelledOutEnd });
   }
 
-  /** Attaches a reading to the text from unit `from`, or, if that is -1, to the run before it. False if there is none. */
+  /** Puts a reading on the text from unit `from`, or with -1 on the run before it. False if there is no base. */
   addRuby(text: string, from: number): boolean {
     const { buffer } = this;
-    const floor = Math.max(this.lastBaseEnd, this.paragraphs.start);
     const end = buffer.length;
-    const start = from >= 0 ? Math.max(from, floor) : this.findBase(text, floor);
+    const wordStart = this.wordEnd < end ? this.wordEnd : this.earlierWordEnd;
+    const floor = Math.max(from >= 0 ? from : wordStart, this.lastBaseEnd, this.paragraphs.start);
+    const start = from >= 0 ? floor : findRubyBase(buffer, floor, this.gaiji, text, this.context.hasLegend);
     if (start >= end) return false;
     flagRubyBase(buffer.classes, start, end);
     this.paragraphs.keepFrom(start);
@@ -71,6 +73,8 @@ export class SectionWriter {
   /** Does what the annotation or tag between two offsets asks for. */
   obey(directives: readonly Directive[], start: number, end: number): void {
     this.paragraphs.noteAnnotation();
+    // The library writes a bar wherever a base runs across an annotation.
+    if (this.context.hasLegend && directives[0]?.type !== 'picture') this.endWord();
     // Each directive gets two offsets of its own, since it may end a paragraph and then add a control.
     for (let i = 0; i < directives.length; i++) this.obeyOne(directives[i], start, end, start + 2 * i);
   }
@@ -129,7 +133,7 @@ export class SectionWriter {
   /** Does what an effect needs at each annotation that names it, and resolves the markup in its text. */
   private prepare(effect: Effect): Effect {
     const { family, text } = effect;
-    if (family === 'warichu') this.stopBases();
+    if (family === 'warichu') this.endWord();
     // A running head is taken out later, so it cannot be what a section ends on.
     if (family === 'caption' || family === 'runningHead') this.paragraphs.keepWithNextLine();
     return text ? { ...effect, text: this.plainText(text) } : effect;
@@ -175,25 +179,13 @@ export class SectionWriter {
   private addKanbun(type: keyof Kanbun, text: string, offset: number): void {
     if (text === '' || text.length > LONGEST_OKURIGANA) return;
     this.kanbun.push({ type, text, offset });
-    this.stopBases();
+    this.endWord();
   }
 
-  private stopBases(): void {
-    if (this.baseStops.at(-1) !== this.buffer.length) this.baseStops.push(this.buffer.length);
-  }
-
-  private findBase(reading: string, floor: number): number {
-    const { buffer, baseStops } = this;
-    // A stop straight before the reading belongs to the base's own last character.
-    const stop =
-      baseStops.length === 0 ? 0 : (baseStops.at(baseStops.at(-1)! < buffer.length ? -1 : -2) ?? 0);
-    return findRubyBase(
-      buffer,
-      stop > floor && stop < buffer.length ? stop : floor,
-      this.gaiji,
-      reading,
-      this.context.hasLegend,
-    );
+  private endWord(): void {
+    if (this.wordEnd === this.buffer.length) return;
+    this.earlierWordEnd = this.wordEnd;
+    this.wordEnd = this.buffer.length;
   }
 
   private addPicture(path: string | null, start: number, end: number): void {
@@ -216,5 +208,6 @@ export class SectionWriter {
   private leaveParagraph(): void {
     this.marks.findTargets(this.paragraphs.start);
     if (this.gaiji.size > 0) this.gaiji.clear();
+    this.wordEnd = this.earlierWordEnd = 0;
   }
 }
