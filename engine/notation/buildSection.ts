@@ -42,19 +42,22 @@ export interface SectionDraft {
   pictures: Map<number, PictureRef>;
 }
 
-function holdsOnlyPunctuation({ units, classes }: DisplayedText, { start, end }: UnitRange): boolean {
-  for (let i = start; i < end; i++) if (takesDot(units[i], classes[i] & CLASS_BITS)) return false;
-  return true;
-}
-
-function layersOf(text: DisplayedText, ranges: MarkedRange[]): SectionContent['layers'] {
+function layersOf(
+  { units, classes, length }: DisplayedText,
+  ranges: MarkedRange[],
+): SectionContent['layers'] {
   const layers: SectionContent['layers'] = {};
-  for (const range of ranges) {
-    const layer = range.effect.family as Layer;
+  // Many ranges may start at one place, and the punctuation there is walked only once.
+  const punctuation = { start: -1, end: -1 };
+  for (const { start, end, effect } of ranges) {
+    const layer = effect.family as Layer;
     if (!LAYERS.includes(layer)) continue;
+    if (start !== punctuation.start) punctuation.start = punctuation.end = start;
+    while (punctuation.end < end && !takesDot(units[punctuation.end], classes[punctuation.end] & CLASS_BITS))
+      punctuation.end++;
     const isDots = layer === 'rightDots' || layer === 'leftDots';
-    const flag = isDots && holdsOnlyPunctuation(text, range) ? DOT_ON_PUNCTUATION : 0;
-    (layers[layer] ??= new Uint8Array(text.length)).fill(range.effect.value | flag, range.start, range.end);
+    const flag = isDots && punctuation.end >= end ? DOT_ON_PUNCTUATION : 0;
+    (layers[layer] ??= new Uint8Array(length)).fill(effect.value | flag, start, end);
   }
   return layers;
 }

@@ -3,7 +3,7 @@ import { pairAnnotations, type AnnotationBrackets } from './brackets';
 import { KANA_OF_READINGS } from './rubyBase';
 
 const DEEPEST_BRACKETS = 8;
-const READING = /《([^《》\r\n]+)》/y;
+const READING = /《[^《》\r\n]+》/y;
 const ROUND_READING = new RegExp(`[（(](?=[^）)]{0,4}[ぁ-ヺｦ-ﾝ])[${KANA_OF_READINGS}]+[）)](?!《)`, 'y');
 const AFTER_BAR = /[｜|《（(［[\r\n]/g;
 const ENDS_DOTTED = /》》|《《|[\r\n]/g;
@@ -36,10 +36,10 @@ export class Lookahead {
     return this.brackets.closers.get(at) ?? 0;
   }
 
-  /** What stands in the 《》 that open at `at`. */
-  reading(at: number): string | undefined {
+  /** Where the reading whose 《 is at `at` ends, or 0. */
+  readingEnd(at: number): number {
     READING.lastIndex = at;
-    return READING.exec(this.source)?.[1];
+    return READING.test(this.source) ? READING.lastIndex : 0;
   }
 
   /** The first reading in 《》 before the next bar, and the first in round brackets before that. */
@@ -54,8 +54,7 @@ export class Lookahead {
         found.roundEnd = ROUND_READING.lastIndex;
       } else if (source.startsWith('《《', at)) at++;
       else {
-        READING.lastIndex = at;
-        if (at > bar + 1 && READING.test(source)) found.angled = at;
+        if (at > bar + 1 && this.readingEnd(at)) found.angled = at;
         return found;
       }
     }

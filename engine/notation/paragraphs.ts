@@ -4,6 +4,16 @@ import type { BreakKind } from './keywords';
 import type { ParagraphFormat } from './section';
 import { CONTROL, type TextBuffer } from './textBuffer';
 
+const UNFORMATTED: ParagraphFormat = {
+  ...FLUSH,
+  at: 0,
+  start: 0,
+  end: 0,
+  raiseFrom: 0,
+  centred: false,
+  longest: null,
+};
+
 /** Cuts the text into paragraphs, gives each its format, and decides which empty lines and breaks count. */
 export class Paragraphs {
   /** The first unit of the paragraph being written. */
@@ -11,9 +21,7 @@ export class Paragraphs {
   /** Whether the section should take in the next line with text, which may be a picture's caption. */
   wantsNextLine = false;
   private lineKeepsWithNext = false;
-  private readonly formats: ParagraphFormat[] = [
-    { ...FLUSH, at: 0, start: 0, end: 0, raiseFrom: 0, centred: false, longest: null },
-  ];
+  private readonly formats: ParagraphFormat[] = [{ ...UNFORMATTED }];
   /** How far the paragraph is known to hold only spaces. */
   private spacesEnd = 0;
   /** The end of the last paragraph with something in it. After it come only breaks, then empty lines. */

@@ -1,4 +1,4 @@
-import { CLASS_BITS, INLINE_PICTURE, isSpace, JOINED, OPENER, STOP } from './charClasses';
+import { CLASS_BITS, INLINE_PICTURE, isSpace, JOINED, KANA, OPENER, STOP } from './charClasses';
 import type { TextBuffer } from './textBuffer';
 
 export type Script = 'kanji' | 'hiragana' | 'katakana' | 'letter' | 'symbol';
@@ -30,7 +30,12 @@ export function findRubyBase(
   hasLegend: boolean,
 ): number {
   let start = length;
-  let script: Script | null = null;
+  // Nearly every base is a few common kanji after a kana or a punctuation mark.
+  while (start > floor && units[start - 1] >= 0x4e00 && units[start - 1] <= 0x9fff) start--;
+  if (start < length && gaiji.size === 0 && (classes[start - 1] === KANA || classes[start - 1] === STOP))
+    return start;
+
+  let script: Script | null = start < length ? 'kanji' : null;
   while (start > floor) {
     const gaijiStart = gaiji.size > 0 ? gaiji.get(start) : undefined;
     let cell = gaijiStart ?? start - 1;

@@ -168,9 +168,14 @@ export class Scanner {
     return end;
   }
 
-  /** What markup inside an annotation or a reading displays. Among accented text, its pairs are letters too. */
-  private plainText(markup: string): string {
-    return plainTextOf(this.accentsEnd < 0 ? markup : withAccents(markup), this.context, this.depth + 1);
+  /** What the text in an annotation or a reading displays: gaiji and accents resolved, and no markup. */
+  private plainText(typed: string): string {
+    const markup = this.accentsEnd < 0 ? typed : withAccents(typed);
+    if (!MAY_HOLD_MARKUP.test(markup) || this.depth >= MAX_NESTING) return markup;
+    const scanner = new Scanner(this.context, { depth: this.depth + 1 });
+    scanner.scan(markup, 0);
+    const { units, length } = scanner.finish().buffer;
+    return textOf(units, 0, length);
   }
 
   private addMissingBracket(at: number, end: number): void {
@@ -230,11 +235,11 @@ export class Scanner {
   }
 
   private readReading(at: number): number {
-    const markup = this.ahead.reading(at);
-    if (markup === undefined) return 0;
+    const end = this.ahead.readingEnd(at);
+    if (!end) return 0;
     const barAt = this.barAt;
     this.barAt = -1;
-    return this.writer.addRuby(this.plainText(markup), barAt) ? at + markup.length + 2 : 0;
+    return this.writer.addRuby(this.plainText(this.source.slice(at + 1, end - 1)), barAt) ? end : 0;
   }
 
   private readBar(at: number): number {
@@ -328,13 +333,4 @@ export class Scanner {
     if (accent) return this.substitute(accent.letter, at, accent.end);
     return this.writer.buffer.copyPlain(source, at, at + 1, this.base) > at ? at + 1 : this.readMarkup(at);
   }
-}
-
-/** What a piece of markup displays: gaiji resolved, with no readings and no annotations. */
-function plainTextOf(markup: string, context: NotationContext, depth: number): string {
-  if (!MAY_HOLD_MARKUP.test(markup) || depth > MAX_NESTING) return markup;
-  const scanner = new Scanner(context, { depth });
-  scanner.scan(markup, 0);
-  const { units, length } = scanner.finish().buffer;
-  return textOf(units, 0, length);
 }
