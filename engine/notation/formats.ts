@@ -38,7 +38,6 @@ export function withMarkedFormats(
     const [first, wrapped] = [format.first + indent, format.wrapped + indent];
     return {
       ...format,
-      at: start,
       start,
       end,
       first,

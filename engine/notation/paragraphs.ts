@@ -6,7 +6,6 @@ import { CONTROL, type TextBuffer } from './textBuffer';
 
 const UNFORMATTED: ParagraphFormat = {
   ...FLUSH,
-  at: 0,
   start: 0,
   end: 0,
   raiseFrom: 0,
@@ -163,7 +162,6 @@ export class Paragraphs {
       wrapped,
       raise,
       foot,
-      at: start,
       start,
       end: start,
       raiseFrom: tail,

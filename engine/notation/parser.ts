@@ -1,7 +1,7 @@
-import { indentationOf, type Blocks } from './blocks';
+import type { Blocks } from './blocks';
 import { ofFamily } from './markedRanges';
 import { Scanner, type Corrections } from './scanner';
-import type { Indentation, NotationContext, Section } from './section';
+import type { NotationContext, Section } from './section';
 import type { SectionWriter } from './sectionWriter';
 import { missingBrackets } from './warichu';
 
@@ -32,19 +32,9 @@ export class SectionParser {
 
   constructor(
     private readonly context: NotationContext,
-    private readonly startState: ParserState & Partial<Indentation>,
-    opensFile = startState.opensFile,
+    private readonly startState: ParserState,
   ) {
-    const { first = 0, wrapped = 0, raise = null } = startState;
-    const blocks = startState.blocks ?? {
-      indent: first || wrapped ? { first, wrapped, opener: -1 } : undefined,
-      raise: raise === null ? undefined : { raise, foot: 0, opener: -2 },
-    };
-    this.scanner = new Scanner(context, (this.startState = { blocks, opensFile }));
-  }
-
-  get block(): Indentation {
-    return { ...indentationOf(this.state.blocks ?? {}), ...this.state };
+    this.scanner = new Scanner(context, startState);
   }
 
   /** Whether the section may end here, because no later line can change it. */

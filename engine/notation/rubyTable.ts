@@ -7,9 +7,9 @@ const WRAPS = 2;
 /** A section's rubies, packed. As objects, those of a fully glossed work would outweigh its text. */
 export class RubyTable {
   /** Triples of the base's start, its end, and the end of its text in `texts`. */
-  readonly bounds: Int32Array;
+  private readonly bounds: Int32Array;
   private readonly flags: Uint8Array;
-  readonly texts: string;
+  private readonly texts: string;
   /** Lines are mostly measured in order, so the ruby wanted is usually this one or the next. */
   private recent: Ruby | null = null;
   private recentIndex = -1;

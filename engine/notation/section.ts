@@ -9,12 +9,6 @@ import type { RubyTable } from './rubyTable';
 import type { StyleKind } from './styleKinds';
 import { textOf, type DisplayedText } from './textBuffer';
 
-type OldIndentation = Omit<Indentation, 'foot'>;
-export type { OldIndentation as Indentation };
-export const FLUSH = { first: 0, wrapped: 0, raise: null, foot: 0, start: 0, end: 0, longest: null };
-export { textOf };
-export type RangeFormat = ParagraphFormat;
-
 export type HeadingLevel = 1 | 2 | 3;
 export type Side = 'right' | 'left';
 
@@ -35,7 +29,6 @@ export interface Ruby extends UnitRange {
 
 /** How the paragraphs in a range of units are set. Amounts are in cells, before any cap. */
 export interface ParagraphFormat extends Indentation, UnitRange {
-  at: number;
   /** The unit from which `raise` applies. */
   raiseFrom: number;
   /** The lines from here to the next break are centred on the page. */
@@ -106,16 +99,6 @@ export interface SectionContent {
   headings: SectionHeading[];
 }
 
-/** How `fit` measures a line. */
-export interface Gauge {
-  /** By a unit's traits. Where it is negative, `advanceInLine` is asked. */
-  readonly fixedAdvances: Int32Array;
-  readonly room: number;
-  advanceInLine(unit: number): number;
-  /** Set by `fit` to the length of what fits. */
-  fitted: number;
-}
-
 const ARGUMENTS_AT_ONCE = 4096;
 
 const UNSTYLED: readonly StyleKind[] = [];
@@ -127,26 +110,14 @@ const UNSTYLED: readonly StyleKind[] = [];
 export class Section {
   readonly length: number;
   readonly headings: SectionHeading[];
-  readonly units: Uint16Array;
-  readonly classes: Uint8Array;
-  readonly anchors: ArrayLike<number>;
-  readonly rubies: Int32Array;
-  readonly readings: string;
-  readonly layers: SectionContent['layers'];
-  readonly formats: ParagraphFormat[];
-  readonly pictures: Map<number, PictureRef>;
+  private readonly units: Uint16Array;
+  private readonly classes: Uint8Array;
 
   constructor(private readonly content: SectionContent) {
     this.length = content.text.length;
     this.headings = content.headings;
     this.units = content.text.units;
     this.classes = content.text.classes;
-    this.anchors = content.text.anchors;
-    this.rubies = content.rubies.bounds;
-    this.readings = content.rubies.texts;
-    this.layers = content.layers;
-    this.formats = content.formats;
-    this.pictures = content.pictures;
   }
 
   /** A unit's class. Outside the section it is a paragraph end. */
@@ -190,28 +161,6 @@ export class Section {
     let end = unit;
     while (end < length && (classes[end] & CLASS_BITS) < PARAGRAPH_END) end++;
     return end;
-  }
-
-  /**
-   * The first unit from `from` on that does not fit the gauge's room, or else the paragraph's end. Counting
-   * pages passes every unit through this loop, which is why it is here, next to the arrays.
-   */
-  fit(from: number, gauge: Gauge): number {
-    const { classes } = this;
-    const { fixedAdvances, room } = gauge;
-    let length = 0;
-    let unit = from;
-    for (; ; unit++) {
-      let advance = fixedAdvances[classes[unit]];
-      if (advance < 0) {
-        if (classes[unit] === PARAGRAPH_END) break;
-        advance = gauge.advanceInLine(unit);
-      }
-      if (length + advance > room) break;
-      length += advance;
-    }
-    gauge.fitted = length;
-    return unit;
   }
 
   /** The first unit from `from` on that is not an unflagged character of one cell, or else `to`. */
@@ -325,12 +274,5 @@ export class Section {
   /** The whole of the box that frames a unit's paragraph, with the paragraphs' ends. */
   blockBoxAt(unit: number): UnitRange | null {
     return rangeAt(this.content.blockBoxes, unit);
-  }
-
-  boxesIn(from: number, to: number): (UnitRange & { isBlock: boolean })[] {
-    const { blockBoxes, inlineBoxes } = this.content;
-    return [...blockBoxes, ...inlineBoxes]
-      .map((box, i) => Object.assign(box, { isBlock: i < blockBoxes.length }))
-      .filter(({ start, end }) => start <= to && end > from);
   }
 }
