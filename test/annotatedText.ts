@@ -53,29 +53,69 @@ const pageBreak = hidden(
   '［＃図（huge.png）入る］',
 );
 
+const joined = (pieces) => ({
+  markup: pieces.map(({ markup }) => markup).join(''),
+  shown: pieces.map(({ shown }) => shown).join(''),
+});
+
 export const annotatedText = fc
   .array(fc.oneof({ weight: 20, arbitrary: piece }, pageBreak), { minLength: 1, maxLength: 120, size: 'max' })
-  .map((pieces) => ({
-    markup: pieces.map(({ markup }) => markup).join(''),
-    shown: pieces.map(({ shown }) => shown).join(''),
-  }));
+  .map(joined);
+
+const words = (text) => text.split(/\s+/);
+const annotation = (keyword) => `［＃${keyword}］`;
+
+const RANGE_KEYWORDS =
+  words(`傍点 左に波線 縦中横 中見出し 割り注 太字 斜体 ２段階小さな文字 ２段階大きな文字 行右小書き
+  下付き小文字 罫囲み キャプション ３字詰め 横組み 取消線 前書き 後書き ２字下げ、４字詰め、罫囲み 地から１字上げ ２字上げ`);
+
+/** Whole annotations that hide no text. */
+const ANNOTATIONS = [
+  ...RANGE_KEYWORDS.flatMap((name) => [
+    name,
+    `ここから${name}`,
+    `${name}終わり`,
+    `「山」は${name}`,
+    `「あ」～「a」は${name}`,
+  ]),
+  ...words(`レ 一レ （ヲ） （シクシテ） 改行 区切り線 濁点 濁点終わり 柱 ここから柱 地付き 改段 改丁 ページの左右中央 注記付き
+    左にルビ付き 「ママ」の注記付き終わり 「山」に「ながいながい注」の注記 「a」の左に「エー」のルビ 「山あ」に「×」の傍記
+    （small.png）入る （medium.png）入る`),
+].map(annotation);
+
+/** Text among ranges that are unclosed, crossed and nested in any way, and the characters that it must still show. */
+export const tangledRanges = fc
+  .array(
+    fc.oneof(
+      { weight: 6, arbitrary: hidden(...ANNOTATIONS) },
+      {
+        weight: 8,
+        arbitrary: plain(fc.constantFrom(...'山山山あああaa1Ａ、「」𠮟', 'word', 'あ'.repeat(39))),
+      },
+      fc.constant({ markup: '山《やまやま》', shown: '山' }),
+      hidden('\n'),
+    ),
+    { maxLength: 80, size: 'max' },
+  )
+  .map(joined);
 
 const FRAGMENTS = [
-  ...'［］[]＃#《》｜|※「」〔〕／＼″、。（）<>"\n\r\t\0 　あア山ae\'1-!\u0301\u200d\ufe0f𠮟🇯',
-  ...'［＃ ［＃「 」に傍点］ 」は縦中横］ 」は大見出し］ 」～「 ここから ここで 終わり］ 傍点 傍線 割り注 縦中横 中見出し'.split(
-    ' ',
-  ),
-  ...'［＃改丁］ ［＃改段］ ［＃地付き］ ［＃割り注］ ［＃ここから割り注］ ［＃割り注終わり］ ［＃縦中横］ ［＃傍点］ 《よみ》'.split(
-    ' ',
-  ),
-  ...'９字下げ］ 第3水準1-84-77］ U+3042］ U+301］ U+20］ （small.png）入る］ （huge.png）入る］ （none.png）入る］'.split(
-    ' ',
-  ),
+  ...'［］[]＃#《》｜|※「」〔〕／＼″、。（）<>"“”&;゛―\n\r\t\0 　あア山ae\'1-!\u0301\u200d\ufe0f𠮟🇯',
+  ...words(`［＃ ［＃「 」に傍点］ 」は縦中横］ 」は大見出し］ 」は割り注］ 」～「 」に「 」の注記］ 」の傍記］ ここから ここで 終わり］
+    傍点 傍線 割り注 縦中横 中見出し 罫囲み 《よみ》 （よみ） ９字下げ］ 第3水準1-84-77］ U+3042］ U+301］ U+20］ 感嘆符三つ］ 縦線］
+    （small.png）入る］ （huge.png）入る］ （none.png）入る］ ［＃柱終わり］ ※［＃「石＋夢」］ 〔e'
+    <ruby> <rt> </rt> <rp> </ruby> </a> <i123|45> &amp; &#x301; &#10; [[rb: [[jumpuri: ]] [chapter: [newpage] [pixivimage:1]`),
   '<img src="medium.png">',
+  '<a href="x">',
+  'あ'.repeat(41),
 ];
 
 /** Fragments of markup in any order, as a file typed carelessly might have them. */
-export const brokenMarkup = fc.string({ unit: fc.constantFrom(...FRAGMENTS), maxLength: 80, size: 'max' });
+export const brokenMarkup = fc.string({
+  unit: fc.oneof({ weight: 2, arbitrary: fc.constantFrom(...FRAGMENTS) }, fc.constantFrom(...ANNOTATIONS)),
+  maxLength: 80,
+  size: 'max',
+});
 
 const within = (name) => {
   const { min, max, step } = SETTING_RANGES[name];

@@ -1,12 +1,22 @@
 import * as fc from 'fast-check';
 import { typeset } from '../../test/typeset';
-import { DOT_KINDS } from './dotKinds';
-import { LINE_KINDS } from './lineKinds';
 import { nearestMatches } from './nearestMatches';
 
 const brief = (marks) => marks.map(({ text, kind, side }) => `${text} ${kind} ${side}`);
 const namesOf = (table) =>
-  Object.entries(table).flatMap(([kind, { names }]) => names.map((name) => [name, kind]));
+  Object.entries(table).flatMap(([kind, names]) => names.split(' ').map((name) => [name, kind]));
+const DOT_NAMES = {
+  sesame: '傍点 ゴマ傍点 黒ゴマ傍点 胡麻傍点 圏点 星形傍点',
+  whiteSesame: '白ゴマ傍点 白胡麻傍点 白ごま傍点',
+  circle: '丸傍点 黒丸傍点',
+  whiteCircle: '白丸傍点 傍点（白丸）',
+  blackTriangle: '黒三角傍点 三角傍点',
+  whiteTriangle: '白三角傍点',
+  doubleCircle: '二重丸傍点 傍点◎',
+  bullseye: '蛇の目傍点',
+  cross: 'ばつ傍点 バツ傍点 ×傍点',
+};
+const LINE_NAMES = { single: '傍線', double: '二重傍線', chain: '鎖線', dashed: '破線', wavy: '波線' };
 const forms = (name) => [
   [`波と雲［＃「雲」に${name}］だ`, 'right'],
   [`雲と波［＃「雲」は${name}、罫囲み］`, 'right'],
@@ -16,12 +26,12 @@ const forms = (name) => [
   [`波\n［＃ここから${name}］\n雲\n［＃ここで${name}終わり］\nだ`, 'right'],
 ];
 
-test.each(namesOf(DOT_KINDS))('%s is %s in every form', async (name, kind) => {
+test.each(namesOf(DOT_NAMES))('%s is %s in every form', async (name, kind) => {
   for (const [text, side] of forms(name))
     expect(brief((await typeset(text)).dots)).toEqual([`雲 ${kind} ${side}`]);
 });
 
-test.each(namesOf(LINE_KINDS))('%s is %s in every form', async (name, kind) => {
+test.each(namesOf(LINE_NAMES))('%s is %s in every form', async (name, kind) => {
   for (const [text, side] of forms(name))
     expect(brief((await typeset(text)).sideLines)).toEqual([`雲 ${kind} ${side}`]);
 });

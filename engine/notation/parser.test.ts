@@ -47,6 +47,35 @@ describe('ruby', () => {
     ]);
   });
 
+  test.each([
+    [20, '', [[`${'あ'.repeat(19)}山`, 'やま']]],
+    [21, '｜', [['山', 'やま']]],
+  ])('a bar %i characters before a reading leaves "%s" on the page', async (length, bar, rubies) => {
+    const base = `${'あ'.repeat(length - 1)}山`;
+    expect(await typeset(`｜${base}《やま》`, { chars: 40 })).toMatchObject({ text: bar + base, rubies });
+  });
+
+  test('annotations and descriptions do not count towards the length of a base, and a legend lifts the limit', async () => {
+    const baseOf = async (text) => (await typeset(text, { chars: 60 })).rubies[0][0];
+    const long = 'あ'.repeat(30);
+    expect(await baseOf(`｜あ［＃「あ」は底本では「${long}」］山《やま》`)).toBe('あ山');
+    expect(await baseOf(`｜あ※［＃${long}］《やま》`)).toBe(`あ〔${long}〕`);
+    expect(await baseOf(`${LEGEND}｜${long}（い）山《やま》`)).toBe(`${long}（い）山`);
+  });
+
+  test.each([
+    ['登［＃レ］山《やま》', '山'],
+    ['一［＃（ト）］山《やま》', '山'],
+    ['里［＃割り注］注［＃割り注終わり］山《やま》', '山'],
+    ['登［＃二］高山［＃（ニ）］［＃一］《やま》', '高山'],
+    ['｜登［＃レ］山《やま》', '登山'],
+    ['里［＃「里」に傍点］山《やま》', '里山'],
+    [`${LEGEND}里［＃「里」に傍点］山《やま》`, '山'],
+    [`${LEGEND}里※［＃「木＋靈」、第3水準1-86-29］山《やま》`, '里欞山'],
+  ])('the base in %j is %s', async (text, base) =>
+    expect((await typeset(text)).rubies).toEqual([[base, 'やま']]),
+  );
+
   test('the nearer of two bars starts the base', async () => {
     expect(await typeset('甲｜乙｜丙《へい》')).toMatchObject({ text: '甲｜乙丙', rubies: [['丙', 'へい']] });
   });
@@ -74,6 +103,20 @@ describe('displayed text', () => {
     ["〔e'te'〕と〔Stras&e〕と〔oe&uvre〕", 'étéとStraßeとœuvre'],
     ["〔cafe'［＃「cafe」は斜体］ noir〕", 'café noir'],
     ["〔plain〕〔e'の字〕", '〔plain〕éの字'],
+    [
+      "〔J'ai dit qu'elle s'e'tait tue, n'est-ce pas, l'ami〕",
+      "J'ai dit qu'elle s'était tue, n'est-ce pas, l'ami",
+    ],
+    ['〔garc,on sec, net〕', 'garçon sec, net'],
+    ["〔?@Que'? !@Ole'!〕", '¿Qué? ¡Olé!'],
+    ["〔l'an〕〔avec, sans〕〔e'\n〕", "〔l'an〕〔avec, sans〕〔e'〕"],
+    ["〔注〔e'te'〕〕〔e' 〔sic〕 e'〕", '〔注été〕é 〔sic〕 é'],
+    ["〔山［＃「山」は底本では「e'」］〕", '〔山〕'],
+    [
+      '※［＃「ヰ」の小書き］※［＃「※」は「ヱ」の小書き、8-2］※［＃（印）］',
+      '〔「ヰ」の小書き〕〔「ヱ」の小書き〕〔（印）〕',
+    ],
+    ['※［＃「※」は太字］※［＃レ］※［＃太字］', '※※※'],
     ['島［＃ここから割り注］南\n北［＃ここで割り注終わり］へ', '島（南北）へ'],
     ['島［＃割り注］南\n北', '島南北'],
     ['島［＃割り注］（南）［＃割り注終わり］', '島（南）'],
@@ -81,6 +124,30 @@ describe('displayed text', () => {
     ['…\uf91d', '…\uf91d'],
     ['a<b <img alt="x">', 'a<b <img alt="x">'],
   ])('%s', async (text, shown) => expect((await typeset(text)).text).toBe(shown));
+
+  test('accents are read in the readings and the targets among accented text', async () => {
+    const { rubies, glyphs } = await typeset("〔｜the'《te'》 noe:l［＃「e:」は斜体］〕");
+    expect(rubies).toEqual([['thé', 'té']]);
+    expect(glyphs.filter(({ isSlanted }) => isSlanted)).toMatchObject([{ text: 'ë' }]);
+  });
+
+  test.each([
+    ['彼は“海だ”と', '彼は〝海だ〟と'],
+    ['彼は“sea”と', '彼は“sea”と'],
+    ['“海の“sea”だ”', '〝海の“sea”だ〟'],
+    ['語は”Meer“だ', '語は”Meer“だ'],
+    ['幅5”と高さ6”だ', '幅5”と高さ6”だ'],
+    ['“海だ\n山だ”', '〝海だ山だ〟'],
+  ])('the quotes of %j', async (text, shown) => expect((await typeset(text)).text).toBe(shown));
+
+  test('゛ and ゜ share the cell of a kana, and of nothing else', async () => {
+    expect((await typeset('あ゛ァ゜山゛')).glyphs.map(({ text }) => text)).toEqual([
+      'あ゛',
+      'ァ゜',
+      '山',
+      '゛',
+    ]);
+  });
 
   test('a gaiji that no font has shows its description', async () => {
     const canDraw = async (character) => character === '呭';
@@ -117,8 +184,21 @@ describe('indent and raise', () => {
     ['［＃９９字下げ、地より９９字あきで］あい', [10, 10], [11, 11]],
     ['あ［＃地付き］い', [0], [20]],
     [`${'あ'.repeat(18)}［＃地付き］いうえ`, [0, 17], [18, 20]],
+    ['［＃ここから１字下げ］\n［＃ここから地付き］\nあ\n［＃ここで地付き終わり］\nい', [19, 1], [20, 2]],
+    ['［＃ここから１字下げ］\n［＃ここで字上げ終わり］\nあ', [1], [2]],
+    ['［＃ここから地付き］\nあ\n［＃ここで字下げ終わり］\nい', [19, 0], [20, 1]],
+    ['［＃ここから１字下げ、地から２字上げ］\nあ\n［＃ここで字上げ終わり］\nい', [17, 0], [18, 1]],
+    [`［＃ここから３字上げ］\n${'あ'.repeat(20)}`, [0, 0], [17, 3]],
     ['［＃底本では２字下げ］あ', [0], [1]],
   ])('%s', async (text, starts, ends) => expect(await typeset(text)).toMatchObject({ starts, ends }));
+});
+
+test('an indent and a raise both carry over from section to section', async () => {
+  const lines = 'あ\n'.repeat(3000);
+  const { starts } = await typeset(
+    `［＃ここから２字下げ］\n［＃ここから地付き］\n${lines}［＃ここで地付き終わり］\n${lines}`,
+  );
+  expect(starts).toEqual([...Array(3000).fill(19), ...Array(3000).fill(2)]);
 });
 
 test('raised text that does not fit after the rest is no wrapped line', async () => {
@@ -130,6 +210,13 @@ describe('tate-chu-yoko', () => {
   test.each([
     ['第3章、A案、えっ!?、本当!!', ['3', 'A', '!?', '!!']],
     ['第 12 章', ['12']],
+    ['え?　あ!　お??　わ!?!　ん!!!!', ['?', '!', '??', '!?!']],
+    ['頁は3―45と7×8', ['3', '45', '7', '8']],
+    ['頁は1998―99と1―2―345とx ÷ 3 = y', []],
+    ['5と345', ['5']],
+    ['面積はm2［＃「2」は上付き小文字］、水はH2［＃「2」は下付き小文字］O', []],
+    ['注12［＃「12」は行右小書き］と［＃太字］34［＃太字終わり］', ['12', '34']],
+    ['［＃割り注］1［＃改行］2［＃割り注終わり］と3［＃割り注］4［＃割り注終わり］', []],
     ['123と1.5とgo onとé', []],
     ['［＃縦中横］（一）［＃縦中横終わり］と1945［＃「1945」は縦中横、行右小書き］', ['（一）', '1945']],
   ])('%s', async (text, tcy) => expect((await typeset(text)).tcy).toEqual(tcy));
@@ -171,7 +258,32 @@ describe('pictures', () => {
   });
 });
 
-describe('looser wording', () => {
+test('each character leads to the source that it stands for', async () => {
+  const pieces = [
+    ['あ', 'あ'],
+    ['𠮟', '𠮟'],
+    ['※［＃「木＋靈」、第3水準1-86-29］', '欞'],
+    ['※［＃謎］', '〔', '謎', '〕'],
+    ['※［＃感嘆符三つ］', '!!!'],
+    ['｜'],
+    ['山', '山'],
+    ['《やま》［＃「山」に傍点］〔'],
+    ["e'", 'é'],
+    ['〕'],
+    ['／″＼', '〴', '〵'],
+    ['&hearts;', '♥'],
+    ['\r\n[[rb:'],
+    ['川', '川'],
+    [' > かわ]]'],
+    ['［＃（none.png）入る］', ...'[image]'],
+  ];
+  const text = pieces.map(([source]) => source).join('');
+  expect(
+    (await typeset(text)).glyphs.map((glyph) => [text.slice(glyph.start, glyph.end), glyph.text]),
+  ).toEqual(pieces.flatMap(([source, ...cells]) => cells.map((cell) => [source, cell])));
+});
+
+describe('other wordings', () => {
   test('ここまで after a keyword closes its block', async () => {
     const { starts } = await typeset('［＃ここから２字下げ］\n山\n［＃字下げここまで］\n川');
     expect(starts).toEqual([2, 0]);
