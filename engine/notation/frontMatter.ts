@@ -85,10 +85,10 @@ function beforeProse(lines: string[]): string[] {
   return prose < 0 || isSubtitle ? lines : lines.slice(0, prose);
 }
 
-/** More lines than a head may have are the text itself. */
+/** With no legend below them, more lines than a head may have are the text itself. */
 function headLinesOf(topLines: string[], hasLegend: boolean): string[] {
   const displayed = displayedLines(topLines, hasLegend);
-  const head = hasLegend ? displayed : beforeProse(displayed);
+  const head = hasLegend ? displayed.slice(0, HEAD_LINES) : beforeProse(displayed);
   return head.length > HEAD_LINES ? [] : head.map((line) => line.trim());
 }
 
