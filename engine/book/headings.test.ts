@@ -10,6 +10,7 @@ test.each([
   ['Ⅰ', 'II'],
   ['その一', '其二'],
   ['第一', '第２章'],
+  ['一　机', '２　硯と筆'],
   ['第一章　出発', '第十話「帰郷」'],
 ])('the lines %s and %s are chapters', async (...lines) => {
   expect(await chaptersOf(withLines(...lines.map((line) => `　　${line}`)))).toEqual(lines);
@@ -18,6 +19,7 @@ test.each([
 test.each([
   ['one number alone', withLines('一')],
   ['numbers beside text', '題\n\n一\n本文\n\n本文\n二\n\n本文\n\n三\n本文'],
+  ['the items of a list', withLines('一、米五升', '一、塩')],
   ['years', withLines('1923', '1924')],
   ['sentences', withLines('第一回の会は流れた', '第二章　それはこうして始まった。', '一人', '二人')],
   ['numbers in a text with a heading', `${withLines('一', '二')}跋［＃「跋」は中見出し］`],

@@ -8,14 +8,16 @@ const LONGEST_SECTION = 200_000;
 const SPACES = '[ \u3000]*';
 const NUMBER =
   '(?:[0-9０-９]{1,3}|[〇一二三四五六七八九十百廿卅壱壹弐貳参參拾]{1,5}|[Ⅰ-ⅻ]{1,4}|[IVXＩＶＸ]{1,7})';
-const BARE_NUMBER = `(?:第|その|其の?|其ノ)?${SPACES}${NUMBER}[、．.]?|[（(〔［【〈]${NUMBER}[）)〕］】〉]`;
-const COUNTER = '[章話回巻卷部節編篇幕場夜信]';
+const BARE_NUMBER = `(?:第|その|其の?|其ノ)?${SPACES}${NUMBER}[、．.]?|[（(〔［【〈｟]${NUMBER}[）)〕］】〉｠]`;
+const COUNTER = '[章話回巻卷部節編篇幕場夜日信曲]';
 /** A line that goes on as a sentence, such as 第一回の会合は…, has no separator or ends in a stop. */
-const TITLE = `[ \u3000、．.：:・―「『（(][^\n。]{0,${LONGEST_TITLE}}`;
-const COUNTED = `(?:第${NUMBER}${COUNTER}|${NUMBER}[章話])(?:${TITLE})?`;
+const TITLE = `[^\n。]{0,${LONGEST_TITLE}}`;
+const COUNTED = `(?:第${NUMBER}${COUNTER}|${NUMBER}[章話])(?:[ \u3000、．.：:・―「『（(]${TITLE})?`;
+/** Only a space parts a bare number from its title, since 一、 opens each item of a list. */
+const NUMBERED = `(?:${BARE_NUMBER})(?:\u3000${TITLE})?`;
 /** Such a line, from the empty one before it. It needs another empty line after it, or the end of the text. */
 const NUMBERED_LINE = new RegExp(
-  `(\n${SPACES}\n${SPACES})(${BARE_NUMBER}|${COUNTED})${SPACES}(?=\n(?:(${SPACES}\n)|$))`,
+  `(\n${SPACES}\n${SPACES})((${COUNTED})|${NUMBERED})${SPACES}(?=\n(?:(${SPACES}\n)|$))`,
   'g',
 );
 const OPENS_WITH_EMPTY_LINE = new RegExp(`^\n${SPACES}\n`);
@@ -34,16 +36,20 @@ export class NumberedLines {
     if (undecided && OPENS_WITH_EMPTY_LINE.test(text)) found.push(undecided);
     this.undecided = null;
     this.before = '\n';
-    for (const { 1: lead, 2: line, 3: emptyLine, index } of text.matchAll(NUMBERED_LINE)) {
+    for (const { 1: lead, 2: line, 3: counted, 4: emptyLine, index } of text.matchAll(NUMBERED_LINE)) {
       const charOffset = section.offsetOf(index + lead.length - before.length);
-      const chapter: Heading = { level: 1, text: line.trim(), charOffset, isInferred: true };
+      const chapter: Heading = { level: counted ? 1 : 2, text: line.trim(), charOffset, isInferred: true };
       if (emptyLine) found.push(chapter);
       else this.undecided = chapter;
     }
   }
 
-  /** One number alone divides nothing. */
+  /** One number alone divides nothing. Bare numbers stand a level below 第一章 and its like, if there are any. */
   chapters(): Heading[] {
-    return this.found.length >= 2 ? this.found : [];
+    const { found } = this;
+    if (found.length < 2) return [];
+    return found.some(({ level }) => level === 1)
+      ? found
+      : found.map((chapter) => ({ ...chapter, level: 1 }));
   }
 }
