@@ -1,6 +1,6 @@
 import type { Page } from '../layout/page';
 import type { Book } from './book';
-import { floatingCutBefore, floatingStart } from './floatingPages';
+import { FloatingPages } from './floatingPages';
 import type { PageIndex } from './pageIndex';
 import type { PageCut, Paginator } from './paginator';
 import { textIn } from './passages';
@@ -26,6 +26,7 @@ export interface FoundPage {
 /** Finds pages by the index where it reaches, and from the text itself where it does not yet. */
 export class PageFinder {
   private readonly book: Book;
+  private readonly floating: FloatingPages;
 
   constructor(
     readonly paginator: Paginator,
@@ -33,6 +34,7 @@ export class PageFinder {
     private readonly nearFileStart = NEAR_FILE_START,
   ) {
     this.book = paginator.book;
+    this.floating = new FloatingPages(paginator, index);
   }
 
   async holding(position: number): Promise<FoundPage> {
@@ -76,10 +78,10 @@ export class PageFinder {
   }
 
   private async floatingCut(position: number): Promise<PageCut | null> {
-    const { book, paginator } = this;
+    const { book, paginator, floating } = this;
     const wanted = await book.locate(position);
-    const first = wanted && (await paginator.cutFrom(await floatingStart(paginator, wanted)));
-    return first ? this.cutOnTo(position, first) : floatingCutBefore(paginator, null);
+    const first = wanted && (await paginator.cutFrom(await floating.startFor(wanted)));
+    return first ? this.cutOnTo(position, first) : floating.cutBefore(null);
   }
 
   /** Cuts page after page, up to the one that holds a position. */
@@ -102,7 +104,7 @@ export class PageFinder {
   private async cutBefore({ position, start }: PageCut): Promise<PageCut | null> {
     const regular = position > 0 ? await this.regularCut(position - 1) : null;
     const meets = regular && (await this.cutAfter(regular))?.position === position;
-    return meets ? regular : floatingCutBefore(this.paginator, start);
+    return meets ? regular : this.floating.cutBefore(start);
   }
 
   private async layOut(cut: PageCut, knownEnd?: number): Promise<FoundPage> {

@@ -65,6 +65,7 @@ export class Paginator {
         return { position, start, end, rows, isClosed };
       }
       start = end;
+      if (rows.length > 0) await this.book.pacer.breathe();
     }
     return null;
   }
@@ -94,7 +95,10 @@ export class Paginator {
     for (let cursor = start; ;) {
       const { section } = cursor;
       for (let { unit } = cursor; unit < section.length;) {
-        if (isBreakOrBlank(section.kindAt(unit))) return { end: { ...cursor, unit }, rows, isClosed: true };
+        const isClosed = isBreakOrBlank(section.kindAt(unit));
+        // Most pages end here, which saves breaking the line that does not fit.
+        const isFull = column === geometry.linesPerPage && closingHeadings(rows) === rows.length;
+        if (isClosed || isFull) return { end: { ...cursor, unit }, rows, isClosed };
         const row = this.rowAt(cursor, unit, column);
         column += row.lines;
         if (column + row.keptLines > geometry.linesPerPage && rows.length > 0)
