@@ -76,7 +76,7 @@ function cellAt(ruler: Ruler, unit: number, end = unit + 1): Cell {
     isProportional: isSideways(kind) && metrics.sideways(section.codeAt(unit)) !== CELL,
     row: null,
     padBefore: 0,
-    advance: ruler.advance(unit),
+    advance: ruler.advance(unit, traits),
     kanbunLength: 0,
     padAfter: 0,
     top: 0,

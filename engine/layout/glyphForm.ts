@@ -1,8 +1,10 @@
 import {
+  CLOSER,
   DASH,
   isPunctuation,
   isSideways,
   LEADER,
+  OPENER,
   TATE_CHU_YOKO,
   TRAILING_KANA,
 } from '../notation/charClasses';
@@ -11,11 +13,11 @@ import type { Glyph, GlyphForm, TextGlyph } from './page';
 /** The rest of Vertical_Orientation's Tu and Tr, whose glyphs change in vertical text. */
 const OTHER_VERTICAL = /^[〜～゠゛゜：；＿｜￣！？﹐-﹒﹙-﹞\u32ff-\u3357\u337b-\u337f]/;
 
-/** Western quotation marks, which the parser classes as Japanese brackets where they stand round Japanese. */
-const VERTICAL_QUOTES: Record<string, string> = { '“': '〝', '”': '〟' };
-
-export const drawnText = (text: string, kind: number): string =>
-  isPunctuation(kind) ? (VERTICAL_QUOTES[text] ?? text) : text;
+/** The parser classes Western quotation marks as brackets where they stand round Japanese. */
+export function drawnText(text: string, kind: number): string {
+  if (text !== '“' && text !== '”') return text;
+  return kind === OPENER ? '〝' : kind === CLOSER ? '〟' : text;
+}
 
 export function glyphForm(text: string, kind: number): GlyphForm {
   if (kind === TATE_CHU_YOKO) return 'tateChuYoko';

@@ -3,9 +3,9 @@ import {
   CLOSER,
   IN_RUBY,
   IRREGULAR,
-  isControl,
   isSpace,
   OPENER,
+  PARAGRAPH_END,
   RUBY_REST,
   RUBY_START,
   STOP,
@@ -23,23 +23,29 @@ export class LineRuler extends Ruler {
   continues = false;
   format = this.section.formatAt(0);
   bounds = lineBoundsOf(this.format, this.metrics.geometry.charsPerLine);
-  indent = 0;
   /** The length that the line may take below its indent. */
   room = 0;
-  isRaised = false;
   private recentWarichu = { from: -1, rows: [] as WarichuRows[] };
 
   enter(start: number): void {
-    if (start < this.format.start || start >= this.format.end) {
-      this.format = this.section.formatAt(start);
-      this.bounds = lineBoundsOf(this.format, this.metrics.geometry.charsPerLine);
+    const { section } = this;
+    let { format, bounds } = this;
+    if (start < format.start || start >= format.end) {
+      format = this.format = section.formatAt(start);
+      bounds = this.bounds = lineBoundsOf(format, this.metrics.geometry.charsPerLine);
     }
-    const { format, bounds } = this;
     this.start = start;
-    this.continues = !isControl(this.section.kindAt(start - 1));
-    this.isRaised = format.raise !== null && start >= format.raiseFrom;
-    this.indent = this.continues ? bounds.wrappedIndent : bounds.firstIndent;
-    this.room = bounds.limit - this.indent - (this.isRaised ? bounds.raise : 0);
+    const continues = (this.continues = section.kindAt(start - 1) < PARAGRAPH_END);
+    const room = bounds.limit - (continues ? bounds.wrappedIndent : bounds.firstIndent);
+    this.room = start < format.raiseFrom ? room : room - bounds.raise;
+  }
+
+  get indent(): number {
+    return this.continues ? this.bounds.wrappedIndent : this.bounds.firstIndent;
+  }
+
+  get isRaised(): boolean {
+    return this.format.raise !== null && this.start >= this.format.raiseFrom;
   }
 
   /** What a unit adds to this line. The first unit of a base carries all the spread that its ruby causes. */
@@ -48,7 +54,7 @@ export class LineRuler extends Ruler {
     const traits = section.traitsAt(unit);
     const warichu = traits & IRREGULAR ? section.warichuAt(unit) : null;
     if (warichu) return this.rowsOf(warichu, unit + 1).length - this.rowsOf(warichu, unit).length;
-    let advance = this.length(unit);
+    let advance = this.length(unit, traits);
     if (unit === this.start) advance -= this.flushTrim();
     if (traits & RUBY_START) advance += this.spreadInLine('right', section.rubyAt(unit)!, false);
     const left = traits & IRREGULAR ? section.leftRubyAt(unit) : null;
@@ -115,7 +121,8 @@ export class LineRuler extends Ruler {
 
   private lostBy(side: Side, ruby: Ruby | null): number {
     if (!ruby || ruby.start < this.start) return 0;
-    return this.spreadInLine(side, ruby, true) - this.spreadInLine(side, ruby, false);
+    const atEnd = this.spreadInLine(side, ruby, true);
+    return atEnd === 0 && side === 'right' ? 0 : atEnd - this.spreadInLine(side, ruby, false);
   }
 
   /** A base that wraps keeps together only as much of its start as its ruby needs. */

@@ -41,8 +41,7 @@ export class Ruler {
   ) {}
 
   /** The advance of a unit's own glyph. */
-  advance(unit: number): number {
-    const traits = this.section.traitsAt(unit);
+  advance(unit: number, traits = this.section.traitsAt(unit)): number {
     const kind = traits & CLASS_BITS;
     let advance = 0;
     if (kind < JOINED) advance = CELL;
@@ -53,10 +52,9 @@ export class Ruler {
   }
 
   /** A unit's advance, with the kanbun marks below it and the ends of a box round it. */
-  length(unit: number): number {
-    const traits = this.section.traitsAt(unit);
+  length(unit: number, traits = this.section.traitsAt(unit)): number {
     if ((traits & ~IN_RUBY) < JOINED) return CELL;
-    const advance = this.advance(unit);
+    const advance = this.advance(unit, traits);
     if (!(traits & IRREGULAR)) return advance;
     return this.boxPadBefore(unit) + advance + this.kanbunLength(unit) + this.boxPadAfter(unit);
   }
@@ -115,7 +113,7 @@ export class Ruler {
     if (!UNDER_OVERHANG.has(traits & CLASS_BITS) || this.hasRuby(side, neighbour)) return 0;
     if (traits & IRREGULAR && this.section.warichuAt(neighbour)) return 0;
     const { rubyEm } = this.metrics;
-    const room = advance ?? this.advance(neighbour);
+    const room = advance ?? this.advance(neighbour, traits);
     const isShared = this.hasRuby(side, neighbour + step);
     return Math.min(rubyEm, isShared ? Math.max(0, (room - (rubyEm >> 1)) >> 1) : room);
   }
