@@ -12,7 +12,7 @@ const RULE_END_GAP = 0.05;
 const BASELINE = ASCENT - 0.5;
 
 /** Slanted text drops this far for each step to the right, which for sideways text is an italic's lean. */
-const SLANT = 0.2;
+const SLANT = 0.25;
 /** In em. A voicing mark's ink is at the upper left of its own box, so this puts it at its kana's upper right. */
 const VOICING_SHIFT = { x: 0.78, y: -0.06 };
 

@@ -69,6 +69,11 @@ describe('ruby on the left', () => {
   });
 });
 
+test('a short note on a long base stays together in its middle', async () => {
+  const { lines, geometry } = await typeset('東西南北［＃「東西南北」に「ママ」の注記］');
+  expect(placesOf(lines[0].asides[0].glyphs, geometry)).toEqual(['マ 0.75 1.5 0.5', 'マ 0.75 2 0.5']);
+});
+
 test("a gaiji's description wraps, and its reading stays together at its start", async () => {
   const { lineTexts, lines, rubies } = await typeset(
     'あいうえ※［＃「山の下に川と海」、8-1］《さけび》と',
@@ -199,6 +204,11 @@ describe('boxes', () => {
       'left right',
       'left right bottom',
     ]);
+  });
+
+  test('the kanbun marks of its last character stand below it', async () => {
+    const [{ boxes, kanbun }] = (await typeset(`${ranged('罫囲み', '欠字')}［＃レ］`)).lines;
+    expect(kanbun[0].glyphs[0].y).toBeGreaterThan(boxes[0].bottom);
   });
 
   test('one round lines is open where a page cuts it', async () => {

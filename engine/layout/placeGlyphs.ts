@@ -1,10 +1,13 @@
 import type { Side } from '../notation/section';
-import { lengthOf, middleOf, shiftOf, startOf, type Cell } from './cells';
+import { endOf, lengthOf, middleOf, shiftOf, startOf, type Cell } from './cells';
 import { closeGaps, drawnText, glyphForm } from './glyphForm';
 import { lettersOf } from './letters';
 import { outward, type Glyph, type PageKanbun, type TextGlyph } from './page';
 import type { SetLine } from './setLine';
 import { glyphStyleOf } from './textStyles';
+
+/** At half size the level strokes of a Mincho 一 or 二 all but vanish, so the marks are thickened a little. */
+const KANBUN_WEIGHT = 0.5;
 
 function glyphOf(line: SetLine, cell: Cell): TextGlyph {
   const { section, dpPerTick } = line;
@@ -47,10 +50,12 @@ function kanbunGlyphs(line: SetLine, cell: Cell, marks: string, side: Side): Gly
   const size = (bodySize * cell.scale) / 2;
   const x = line.x + shiftOf(cell) * bodySize + (outward(side) * size) / 2;
   // Character spacing comes after the marks, so that they are seen to belong to the character above.
-  const top = Math.min(line.yOf(middleOf(cell)) + size, line.yOf(cell.top + cell.advance));
+  const belowGlyph = Math.min(line.yOf(middleOf(cell)) + size, line.yOf(cell.top + cell.advance));
+  const endsBox = line.ruler.boxPadAfter(cell.end - 1) > 0 && !cell.row;
+  const top = endsBox ? line.yOf(endOf(cell) - cell.kanbunLength) : belowGlyph;
   return lettersOf(marks).map(({ text, kind }, i) => {
     const form = glyphForm(text, kind);
-    return { text, form, x, y: top + i * size, length: size, size, weight: 0, isSlanted: false };
+    return { text, form, x, y: top + i * size, length: size, size, weight: KANBUN_WEIGHT, isSlanted: false };
   });
 }
 

@@ -66,9 +66,10 @@ function setAlong(line: SetLine, side: Side, base: Base, text: string): Glyph[] 
   const parting = letters.length > 1 ? PARTING * ruler.metrics.rubyEm * scale : 0;
   const [above, below] = [room.meets.above ? parting : 0, room.meets.below ? parting : 0];
 
-  // Short ruby is spread 1:2:1 (JLReq 3.3.6), unless it is a word or stands on a gaiji's description.
+  // Short ruby is spread 1:2:1 (JLReq 3.3.6), unless it is a word, or a note that this would scatter.
   const spare = room.length - above - below - solid * scale;
-  const isSolid = base.value.wraps || letters.some(({ kind }) => isSideways(kind));
+  const isScattered = base.value.isAside && spare > solid * scale;
+  const isSolid = isScattered || letters.some(({ kind }) => isSideways(kind));
   const gap = spare < 0 ? spare / Math.max(1, letters.length - 1) : isSolid ? 0 : spare / letters.length;
   const size = line.geometry.rubySize * scale;
   let top = room.top + above + (spare - gap * (letters.length - 1)) / 2;

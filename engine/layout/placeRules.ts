@@ -40,6 +40,14 @@ function claimEdge(line: SetLine, layer: keyof typeof PADDING, box: PageBox, sid
   line.claims.push({ layer, side, top: box.top, bottom: box.bottom, depth, settle });
 }
 
+/** Where the room of boxed cells ends, in ticks. `pad` is that of the box's end, or 0 if the line cuts it. */
+function bottomOf(cells: Cell[], pad: number): number {
+  const last = cells[cells.length - 1];
+  if (!last.row) return endOf(last) - (pad > 0 ? last.kanbunLength : 0);
+  // The right row of a warichu may reach further down than the last character does.
+  return Math.max(...cells.map((cell) => endOf(cell) + (cell.row === last.row ? 0 : pad)));
+}
+
 /** The boxes round characters of a line, each open where the line cuts it. */
 export function placeBoxes(line: SetLine): PageBox[] {
   const { section, x } = line;
@@ -58,16 +66,13 @@ export function placeBoxes(line: SetLine): PageBox[] {
   return runs.map(({ value: range, items, first, last }) => {
     const [starts, ends] = [first.unit <= range.start, last.end >= range.end];
     const row = rowOf(first);
-    // In a warichu the right row may reach further down than the last character does.
-    const bottom = Math.max(
-      ...items.map((cell) => endOf(cell) + (ends && cell.row !== last.row ? boxPad : 0)),
-    );
     const outside = boxPad * line.dpPerTick - PADDING.box * bodySize;
     const box: PageBox = {
       left: x,
       right: x,
       top: line.yOf(startOf(first)) + (starts ? outside : 0),
-      bottom: line.yOf(Math.min(bottom, line.limit + blank)) - (ends ? outside : 0),
+      bottom:
+        line.yOf(Math.min(bottomOf(items, ends ? boxPad : 0), line.limit + blank)) - (ends ? outside : 0),
       isDrawn: { left: row !== 'right', right: row !== 'left', top: starts, bottom: ends },
       thickness: bodySize * HAIRLINE,
     };
