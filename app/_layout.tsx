@@ -2,11 +2,18 @@
 import '@/features/reader/views/ReadingView';
 import { OneTab } from '@/features/shell/components/OneTab';
 import { AppShell } from '@/features/shell/views/AppShell';
+import { LibraryProvider } from '@/lib/library/context';
+import { createDeviceLibrary } from '@/lib/library/deviceLibrary';
+
+/** Built outside React, because Android may mount the app again while files are still being stored. */
+const library = createDeviceLibrary();
 
 export default function Layout() {
   return (
-    <OneTab>
-      <AppShell />
-    </OneTab>
+    <LibraryProvider library={library}>
+      <OneTab>
+        <AppShell />
+      </OneTab>
+    </LibraryProvider>
   );
 }

@@ -1,44 +1,42 @@
 import { useSyncExternalStore } from 'react';
+import { forwarded } from './library/forwarded';
+import type { StringKey, StringValues } from './i18n/translate';
 import { Observable } from './observable';
 
-/** Each is the key of a message under `note` in the strings. */
-export type NoticeKey =
-  /** Stored data could not be read, and defaults stand in for it. */
-  | 'readFailed'
-  /** A change could not be stored, and lasts until the app closes. */
-  | 'saveFailed'
-  /** Over 20 MB. */
-  | 'large'
-  | 'fontFailed'
-  | 'lastPage'
-  /** Takes `name`. */
-  | 'partSkipped'
-  /** Takes `encoding`. */
-  | 'undecodable';
-
 export interface Notice {
-  key: NoticeKey;
-  values?: Record<string, string | number>;
+  key: StringKey;
+  values?: StringValues;
+  action?: { label: StringKey; run(): void };
 }
 
-const waiting = new Observable<readonly Notice[]>([]);
+/** A thousand unreadable chapters must not queue a thousand toasts. */
+const MOST_OF_ONE_KIND = 3;
 
-/** Queues a toast, unless the same one is already waiting. */
-export function notify(notice: Notice): void {
-  const isRepeat = waiting.get().some((other) => JSON.stringify(other) === JSON.stringify(notice));
-  if (!isRepeat) waiting.set([...waiting.get(), notice]);
+/** The toasts that are waiting to be shown. */
+export class Notices {
+  private readonly waiting = new Observable<readonly Notice[]>([]);
+
+  readonly subscribe = this.waiting.subscribe;
+  readonly current = (): Notice | null => this.waiting.get()[0] ?? null;
+
+  /** A notice with an action answers what the reader has just done, so it goes first and replaces any other. */
+  show(notice: Notice): void {
+    const waiting = this.waiting.get();
+    if (notice.action) return this.waiting.set([notice, ...waiting.filter(({ action }) => !action)]);
+    const alike = waiting.filter(({ key }) => key === notice.key);
+    const isRepeat = alike.some(({ values }) => JSON.stringify(values) === JSON.stringify(notice.values));
+    if (!isRepeat && alike.length < MOST_OF_ONE_KIND) this.waiting.set([...waiting, notice]);
+  }
+
+  dismiss(notice: Notice): void {
+    this.waiting.set(this.waiting.get().filter((other) => other !== notice));
+  }
 }
 
-/** Takes a notice off the queue once it has been shown. */
-export function dismissNotice(notice: Notice): void {
-  waiting.set(waiting.get().filter((other) => other !== notice));
+// Forwarders.
+export function notify({ key, values }: { key: string; values?: StringValues }): void {
+  forwarded.library.notices.show({ key: (key.includes('.') ? key : `note.${key}`) as StringKey, values });
 }
-
-export function currentNotice(): Notice | null {
-  return waiting.get()[0] ?? null;
-}
-
-/** The notice to show now. */
-export function useNotice(): Notice | null {
-  return useSyncExternalStore(waiting.subscribe, currentNotice);
-}
+export const dismissNotice = (notice: Notice): void => forwarded.library.notices.dismiss(notice);
+export const useNotice = (): Notice | null =>
+  useSyncExternalStore(forwarded.library.notices.subscribe, forwarded.library.notices.current);

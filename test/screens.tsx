@@ -1,8 +1,14 @@
 // Import this first. It mounts the app's real shell and routes, with a stand-in for the Reader.
 import './documentPicker';
+import { startLibrary } from './library';
+import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
-import type { ComponentType } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { Text } from 'react-native';
+import { LibraryProvider } from '@/lib/library/context';
+import type { Library } from '@/lib/library/library';
+import { OpenReadingProvider } from '@/lib/reading/openReading';
 
 // Reanimated's own mock, which the router's testing library installs, lacks this hook.
 Object.assign(jest.requireMock('react-native-reanimated'), { useReducedMotion: () => false });
@@ -23,24 +29,49 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
 /** Lets promises and short timers run. The router's testing library fakes the clock. */
 export const settle = (milliseconds = 500) => act(() => jest.advanceTimersByTimeAsync(milliseconds));
 
-export async function showApp(initialUrl = '/', Reader: ComponentType = () => <Text>Reader</Text>) {
+const APP_FOLDER = join(__dirname, '../app');
+const ROUTES = (readdirSync(APP_FOLDER, { recursive: true }) as string[])
+  .filter((path) => path.endsWith('.tsx') && !/^(_layout|reader)/.test(path))
+  .map((path) => path.replace('.tsx', ''));
+
+export async function showApp(
+  initialUrl = '/',
+  Reader: ComponentType = () => <Text>Reader</Text>,
+  given?: Library,
+) {
+  const library = given ?? (await startLibrary());
+  const { AppShell } = jest.requireActual('@/features/shell/views/AppShell');
   const app = renderRouter(
     {
-      _layout: jest.requireActual('@/app/_layout'),
-      '+not-found': jest.requireActual('@/app/+not-found'),
-      index: jest.requireActual('@/app/index'),
-      'contents/[id]': jest.requireActual('@/app/contents/[id]'),
+      ...Object.fromEntries(ROUTES.map((route) => [route, jest.requireActual(join(APP_FOLDER, route))])),
       'reader/[id]': Reader,
-      headings: jest.requireActual('@/app/headings'),
-      bookmarks: jest.requireActual('@/app/bookmarks'),
-      settings: jest.requireActual('@/app/settings'),
-      fonts: jest.requireActual('@/app/fonts'),
+      _layout: () => (
+        <LibraryProvider library={library}>
+          <AppShell />
+        </LibraryProvider>
+      ),
     },
     { initialUrl },
   );
   await settle();
   await settle();
-  return app;
+  return Object.assign(app, { library });
+}
+
+/** Shows one element as the only screen, in a library and on the app's surface. */
+export async function showInLibrary(element: ReactElement, given?: Library) {
+  const library = given ?? (await startLibrary());
+  const { AppSurface } = jest.requireActual('@/shared/surface/AppSurface');
+  const index = () => (
+    <LibraryProvider library={library}>
+      <OpenReadingProvider>
+        <AppSurface>{element}</AppSurface>
+      </OpenReadingProvider>
+    </LibraryProvider>
+  );
+  renderRouter({ index });
+  await settle();
+  return { library };
 }
 
 export async function press(name: string | RegExp, role = 'button') {

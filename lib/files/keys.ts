@@ -1,8 +1,6 @@
 import { CryptoDigestAlgorithm, digest } from 'expo-crypto';
 import type { Pacer } from '@/engine/pacing';
-
-/** The folders of the file store. The system may empty `cache` at any time. */
-export type Folder = 'books' | 'fonts' | 'backgrounds' | 'cache';
+import type { Folder } from './disk';
 
 /** Hashing blocks the thread on a phone, so a long file is hashed in pieces, and then their digests are. */
 const PIECE_BYTES = 2 * 1024 * 1024;

@@ -1,9 +1,8 @@
 import { act, press, screen, settle, showApp } from '@/test/screens';
 import { router } from 'expo-router';
 import { strToU8 } from 'fflate';
-import { queueIfFile } from '@/lib/device/incomingQueue';
-import { allWorks } from '@/lib/library/works';
-import { notify } from '@/lib/notices';
+import { Linking } from 'react-native';
+import { implementNative } from '@/test/nativeModule';
 import { DURATION } from '@/theme/measures';
 
 jest.mock('@/lib/device/incomingFile', () => ({
@@ -15,15 +14,19 @@ function mockFile(title: string) {
   return { name: `${title}.txt`, size: bytes.length, read: async () => bytes };
 }
 
-const readerOf = (title: string) => `/reader/${allWorks().find((work) => work.title === title).id}`;
-
 test('a file from another app goes straight to the Reader, cold or warm, with the Library under it', async () => {
-  queueIfFile('content://files/cold');
+  let url = 'content://files/cold';
+  implementNative('expo-linking/build/ExpoLinking', {
+    getLinkingURL: () => url,
+    clearInitialURL: () => (url = null),
+  });
+  const listen = jest.spyOn(Linking, 'addEventListener');
   const app = await showApp();
+  const readerOf = (title) => `/reader/${app.library.shelf.recent().find((work) => work.title === title).id}`;
   expect(app.getPathname()).toBe(readerOf('cold'));
 
   act(() => router.navigate('/settings'));
-  act(() => void queueIfFile('content://files/warm'));
+  act(() => listen.mock.calls.at(-1)[1]({ url: 'content://files/warm' }));
   await settle();
   expect(app.getPathname()).toBe(readerOf('warm'));
   act(() => router.back());
@@ -49,10 +52,10 @@ test('a screen that keeps crashing does not trap the app', async () => {
 });
 
 test('notices are shown one after another', async () => {
-  await showApp();
+  const { notices } = (await showApp()).library;
   act(() => {
-    notify({ key: 'partSkipped', values: { name: 'ch2.txt' } });
-    notify({ key: 'fontFailed' });
+    notices.show({ key: 'note.partSkipped', values: { name: 'ch2.txt' } });
+    notices.show({ key: 'note.fontFailed' });
   });
   expect(screen.getByText('ch2.txt could not be read and was skipped')).toBeTruthy();
   expect(screen.queryByText(/built-in font/)).toBeNull();

@@ -1,0 +1,64 @@
+import { z } from 'zod';
+import { count } from '@/lib/library/records';
+import { unitedById } from '@/lib/storage/listShape';
+
+export const MAX_LABEL_LENGTH = 40;
+export const MAX_NOTE_LENGTH = 1000;
+export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
+
+export const bookmarkSchema = z.object({
+  id: z.uuid(),
+  charOffset: count,
+  /** Null when the page index had not reached the place. */
+  pageAtSave: z.number().int().nullable(),
+  /** Empty until the reader names it. */
+  label: z.string(),
+  snippet: z.string(),
+  createdAt: z.iso.datetime(),
+  auto: z.boolean(),
+});
+
+export const highlightSchema = z.object({
+  id: z.uuid(),
+  start: count,
+  end: count,
+  color: z.enum(HIGHLIGHT_COLORS),
+  note: z.string(),
+  /** The displayed text, as it was when the reader marked it. */
+  text: z.string(),
+  createdAt: z.iso.datetime(),
+});
+
+export type Bookmark = z.infer<typeof bookmarkSchema>;
+export type BookmarkedPlace = Pick<Bookmark, 'charOffset' | 'pageAtSave' | 'snippet'>;
+export type Highlight = z.infer<typeof highlightSchema>;
+export type HighlightColor = Highlight['color'];
+
+/** All that the reader has marked in one work. */
+export interface WorkMarks {
+  bookmarks: readonly Bookmark[];
+  highlights: readonly Highlight[];
+}
+
+export const NO_MARKS: WorkMarks = { bookmarks: [], highlights: [] };
+
+/** Puts both lists in reading order. Of the automatic bookmarks only the first stays, and it leads the rest. */
+export function tidyMarks({ bookmarks, highlights }: WorkMarks): WorkMarks {
+  const ordinary = bookmarks.filter(({ auto }) => !auto).sort((a, b) => a.charOffset - b.charOffset);
+  return {
+    bookmarks: [...bookmarks.filter(({ auto }) => auto).slice(0, 1), ...ordinary],
+    highlights: [...highlights].sort((a, b) => a.start - b.start),
+  };
+}
+
+/** Where both have the same bookmark or highlight, the first's version stays. */
+export function unitedMarks(first: WorkMarks, second: WorkMarks): WorkMarks {
+  return tidyMarks({
+    bookmarks: unitedById(first.bookmarks, second.bookmarks),
+    highlights: unitedById(first.highlights, second.highlights),
+  });
+}
+
+/** Cuts what the reader typed to a limit, and never inside a surrogate pair. */
+export const clipped = (text: string, limit: number): string =>
+  Array.from(text.trim()).slice(0, limit).join('');

@@ -1,0 +1,51 @@
+import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { LRUCache } from 'lru-cache';
+import type { Disk } from './disk';
+
+/** A longer file is kept as a blob, which can be read by ranges. A shorter one is quicker as plain bytes. */
+const BLOCK_BYTES = 128 * 1024;
+const CACHED_BLOCKS = 64;
+
+type Content = Blob | Uint8Array;
+
+export function deviceDisk(): Disk {
+  const store = createStore('vertical-text-book-reader', 'files');
+  const blocks = new LRUCache<string, Uint8Array>({ max: CACHED_BLOCKS });
+
+  async function readRange(key: string, start: number, end: number): Promise<Uint8Array> {
+    const content = await get<Content>(key, store);
+    if (!content) throw new Error(`No stored file: ${key}`);
+    if (!(content instanceof Blob)) return content.subarray(start, end);
+    return new Uint8Array(await content.slice(start, Math.min(end, content.size)).arrayBuffer());
+  }
+
+  return {
+    async sizeOf(key) {
+      const content = await get<Content>(key, store);
+      return content instanceof Blob ? content.size : (content?.length ?? null);
+    },
+
+    // A read takes milliseconds however short it is, and an archive of chapters is read in hundreds of short
+    // ones. Only books are cached, because a book's key names its content and so never goes stale.
+    async read(key, start = 0, end = Infinity) {
+      const blockStart = start - (start % BLOCK_BYTES);
+      if (end > blockStart + BLOCK_BYTES || !key.startsWith('books/')) return readRange(key, start, end);
+      const name = `${blockStart} ${key}`;
+      const block = blocks.get(name) ?? (await readRange(key, blockStart, blockStart + BLOCK_BYTES));
+      blocks.set(name, block);
+      return block.slice(start - blockStart, end - blockStart);
+    },
+
+    write(key, bytes) {
+      const isLong = bytes.length > BLOCK_BYTES;
+      return set(key, isLong ? new Blob([bytes as Uint8Array<ArrayBuffer>]) : bytes.slice(), store);
+    },
+
+    remove: (key) => del(key, store),
+
+    keysIn(folder) {
+      const inFolder = IDBKeyRange.bound(`${folder}/`, `${folder}/\uffff`);
+      return store('readonly', (files) => promisifyRequest(files.getAllKeys(inFolder))) as Promise<string[]>;
+    },
+  };
+}

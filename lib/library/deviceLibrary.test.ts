@@ -1,0 +1,35 @@
+import { mark, marksOf, openWork, takeNotices, textsOf } from '@/test/library';
+import { device } from '@/test/deviceStorage';
+import { zipOf } from '@/test/sourceFiles';
+import { createDeviceLibrary } from './deviceLibrary';
+
+async function launch() {
+  const library = createDeviceLibrary();
+  await library.start();
+  return library;
+}
+
+beforeEach(() => device.reset());
+
+test("a phone's storage keeps a work and its bookmark, under no name from outside, and gives the space back", async () => {
+  let library = await launch();
+  const workId = await openWork(library, { '[a]|b.zip': zipOf({ '../c.txt': '本文。' }) });
+  await mark(library, workId, 1);
+  library = await launch();
+  expect([await textsOf(library, workId), await marksOf(library, workId)]).toEqual([['本文。'], [1]]);
+  await library.shelf.deleteFromDevice(workId);
+  expect(device.files.size).toBe(0);
+});
+
+test('a write that a full disk tears leaves no file and no record', async () => {
+  const library = await launch();
+  await library.idle();
+  device.mend();
+  device.failsWrite = (number) => number === 2;
+  await openWork(library, { 'a.txt': '本文。' });
+  expect([takeNotices(library), device.files.size, (await launch()).shelf.recent()]).toEqual([
+    ['note.saveFailed'],
+    0,
+    [],
+  ]);
+});

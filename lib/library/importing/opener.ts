@@ -1,0 +1,181 @@
+import pLimit from 'p-limit';
+import { describePart, describeWork } from '@/engine/book/describeText';
+import { Cancelled, type Pacer } from '@/engine/pacing';
+import { Refusal } from '@/engine/refusal';
+import { setOfFiles } from '@/engine/source/fileSet';
+import { isFontFile } from '@/engine/source/fontFile';
+import { openChoice, openSet, type Opened } from '@/engine/source/opening';
+import { baseNameOf, isTextName } from '@/engine/source/paths';
+import type { SequenceMode } from '@/engine/source/sequence';
+import { asNotStored } from '@/lib/files/fileStore';
+import { threadPacer } from '@/lib/threadPacer';
+import { PickedBookFile, type BookFile } from '../bookFile';
+import { readFiles, splitFiles } from '../fileLists';
+import type { OpenedWork, OpenOptions, OpenResult } from '../openResult';
+import type { PickedFile } from '../pickedFile';
+import type { Work } from '../records';
+import { compareWork, KnownWorks } from '../serials/knownWorks';
+import { updateWork } from '../serials/updateWork';
+import type { Sets } from '../sets/sets';
+import type { Stores } from '../stores';
+import { addWork } from './addWork';
+import { openedAt, type Arrival } from './arrival';
+
+type PacedOptions = OpenOptions & { pacer: Pacer };
+
+/** The row of a contents list that was chosen. */
+interface ChosenRow {
+  setId: string;
+  /** Remembers which work the row turned out to be. */
+  link(workId: string): void;
+}
+
+/** Answers "open these files". Nothing is thrown but `Cancelled`: a refusal is an answer too. */
+export class Opener {
+  /** One at a time, or a file that arrives twice at once would become two works. */
+  private readonly inTurn = pLimit(1);
+
+  constructor(
+    private readonly stores: Stores,
+    private readonly sets: Sets,
+  ) {}
+
+  /** Opens one pick, one folder or one incoming file. */
+  openFiles(picked: readonly PickedFile[], given?: OpenOptions): Promise<OpenResult> {
+    const { files, fonts, settings } = this.stores;
+    return this.answer(given, async (options) => {
+      const copies = picked.map((file) => new PickedBookFile(files, file));
+      if (copies.length === 1 && !isTextName(copies[0].name)) {
+        const bytes = await copies[0].read(0, Infinity);
+        const font = { name: copies[0].name, size: bytes.length, read: async () => bytes };
+        if (isFontFile(bytes)) return { kind: 'font', fontId: (await fonts.add(font)).id };
+      }
+      const { sequenceMode } = settings.get();
+      const opened = await openSet(setOfFiles<BookFile>(copies, options.folderName), {
+        sequenceMode,
+        pacer: options.pacer,
+      });
+      return this.register(opened, sequenceMode, null, options);
+    });
+  }
+
+  /** Opens a row of a set's contents. An archive among plain files may lead to contents of its own. */
+  openEntry(setId: string, path: string, given?: OpenOptions): Promise<OpenResult> {
+    return this.answer(given, async (options) => {
+      const { set, listing } = await this.sets.load(setId);
+      const sequenceMode = this.sets.modeOf(set);
+      const paths = listing.works(sequenceMode).find((members) => members.includes(path));
+      if (!paths || !listing.canOpen(path)) throw new Refusal('vanished');
+
+      // The work may have been updated since, and the set's older texts must not replace its newer ones.
+      await this.stores.catalogue.loadAll();
+      const work = listing.isPicked ? null : this.sets.workAt(set, listing, path);
+      const isWhole =
+        work?.missingFiles === 0 && paths.every((member) => listing.file(member)?.workId === work.id);
+      if (work && isWhole) return this.resume(work, path);
+
+      const files = await listing.open(set);
+      const entry = files.entries.find(({ name }) => name === path)!;
+      const link = (workId: string): void => {
+        for (const member of paths) listing.note(member, { workId });
+        this.stores.background.follow(listing.publish());
+      };
+      const opened = await openChoice(files, entry, { sequenceMode, pacer: options.pacer });
+      return this.register(opened, sequenceMode, { setId, link }, options);
+    });
+  }
+
+  private async answer(
+    given: OpenOptions = {},
+    task: (options: PacedOptions) => Promise<OpenResult>,
+  ): Promise<OpenResult> {
+    try {
+      return await task({ ...given, pacer: given.pacer ?? threadPacer() });
+    } catch (error) {
+      if (error instanceof Cancelled) throw error;
+      return { kind: 'refusal', refusal: error instanceof Refusal ? error : new Refusal('unreadable') };
+    }
+  }
+
+  private async resume(work: Work, path: string): Promise<OpenedWork> {
+    const { texts } = splitFiles(work, await readFiles(this.stores.documents, work).catch(() => []));
+    return openedAt(
+      this.stores,
+      work.id,
+      texts,
+      texts.findIndex(({ name }) => baseNameOf(name) === baseNameOf(path)),
+    );
+  }
+
+  private async register(
+    opened: Opened<BookFile>,
+    sequenceMode: SequenceMode,
+    row: ChosenRow | null,
+    options: PacedOptions,
+  ): Promise<OpenResult> {
+    const { settings, notices } = this.stores;
+    const { pacer } = options;
+    const result = await this.inTurn(async (): Promise<OpenResult> => {
+      if (opened.kind === 'contents') return { kind: 'set', setId: await this.sets.take(opened, pacer) };
+      const { encodingMode } = settings.get();
+      // This refuses a text that is empty or is no text.
+      const own = await describePart(opened.parts[opened.openedIndex], encodingMode, pacer);
+      const description =
+        opened.parts.length === 1
+          ? own
+          : await describeWork(opened.parts, opened.set.name ?? null, encodingMode, pacer);
+      const arrival = {
+        ...opened,
+        description,
+        encodingMode,
+        mayJoin: sequenceMode !== 'off',
+        setId: row?.setId ?? null,
+      };
+      return this.place(arrival, row, options);
+    });
+    if (result.kind === 'set') this.stores.background.follow(this.updateSerialsIn(result.setId));
+    if (opened.warning) notices.show({ key: `note.${opened.warning}` });
+    return result;
+  }
+
+  /** Once a set is stored, a known serial that has new or changed chapters in it takes them unasked. */
+  private async updateSerialsIn(setId: string): Promise<void> {
+    await this.stores.background.finish(setId);
+    const { set, listing } = await this.sets.load(setId);
+    for (const paths of listing.isPicked ? [] : listing.works(this.sets.modeOf(set))) {
+      const known = paths.filter((path) => this.sets.workAt(set, listing, path)?.listed);
+      if (known.length > 0 && known.length < paths.length) await this.openEntry(setId, known[0]);
+    }
+  }
+
+  /** Makes a new work of an arrival, or updates the one that it belongs to, or asks which. */
+  private async place(arrival: Arrival, row: ChosenRow | null, options: PacedOptions): Promise<OpenResult> {
+    await this.stores.catalogue.loadAll();
+    const known = await new KnownWorks(this.stores, options.pacer).recognise(arrival);
+    const settle = async (workId: string | undefined, latest: PacedOptions): Promise<OpenedWork> => {
+      await latest.pacer.breathe();
+      const result =
+        (workId && (await this.update(workId, arrival, latest))) || addWork(this.stores, arrival);
+      row?.link(result.workId);
+      return result;
+    };
+    if (!known?.doubt) return settle(known?.work.id, options);
+    return {
+      kind: 'question',
+      reason: known.doubt,
+      work: known.work,
+      answer: (choice, given) =>
+        this.answer(given, (latest) =>
+          this.inTurn(settle, choice === 'update' ? known.work.id : undefined, latest),
+        ),
+    };
+  }
+
+  /** Null if the work has gone meanwhile. */
+  private async update(workId: string, arrival: Arrival, options: PacedOptions): Promise<OpenedWork | null> {
+    await this.stores.background.finish(workId);
+    const work = this.stores.catalogue.findWork(workId);
+    const known = work && (await compareWork(this.stores, work, arrival.members, options.pacer));
+    return known && updateWork(this.stores, known, arrival, options).catch(asNotStored);
+  }
+}

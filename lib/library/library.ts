@@ -1,0 +1,64 @@
+import { Bookmarks } from '@/lib/bookmarks/bookmarks';
+import { Highlights } from '@/lib/bookmarks/highlights';
+import type { Disk } from '@/lib/files/disk';
+import { FontFolder } from '@/lib/fonts/fontFolder';
+import { Backgrounds } from '@/lib/settings/backgrounds';
+import type { KeyValueStore } from '@/lib/storage/keyValueStore';
+import { yieldThread } from '@/lib/threadPacer';
+import { cleanUp } from './cleanUp';
+import { forwarded } from './forwarded';
+import { Opener } from './importing/opener';
+import { Sets } from './sets/sets';
+import { Shelf } from './shelf';
+import { Works } from './storedWorks';
+import { Stores } from './stores';
+import { Backup } from './transfer/backup';
+import { migrateFormatOne } from './transfer/formatOne';
+
+/** Builds the one object that owns the reader's records and files. It reads and writes nothing until `start`. */
+export function createLibrary(values: KeyValueStore, disk: Disk) {
+  const stores = new Stores(values, disk);
+  const { notices, settings, fonts, files, catalogue, marks, background } = stores;
+  const works = new Works(stores);
+  const sets = new Sets(stores);
+  const opener = new Opener(stores, sets);
+  let starting: Promise<void> | undefined;
+
+  async function catchUp(): Promise<void> {
+    await catalogue.loadAll();
+    await works.readUnreadHeads();
+    await sets.readUnreadHeads();
+  }
+
+  async function start(): Promise<void> {
+    await Promise.all([settings.load(), fonts.load(), catalogue.loadRoot()]);
+    await migrateFormatOne(stores, sets);
+    background.follow(yieldThread().then(() => cleanUp(stores).finally(catchUp)));
+  }
+
+  const library = {
+    notices,
+    settings,
+    fonts,
+    fontFolder: new FontFolder(stores, fonts),
+    backgrounds: new Backgrounds(files),
+    works,
+    sets,
+    shelf: new Shelf(stores, sets),
+    marks,
+    bookmarks: new Bookmarks(marks),
+    highlights: new Highlights(marks),
+    backup: new Backup(stores, sets),
+    storing: background.progress,
+    openFiles: opener.openFiles.bind(opener),
+    openEntry: opener.openEntry.bind(opener),
+    /** Reads what the first screen needs, once. It never rejects: a failure is a notice. */
+    start: (): Promise<void> => (starting ??= start()),
+    /** Resolves once nothing is being stored, read or cleaned up in the background. */
+    idle: (): Promise<void> => background.idle(),
+  };
+  Object.assign(forwarded, { library });
+  return library;
+}
+
+export type Library = ReturnType<typeof createLibrary>;

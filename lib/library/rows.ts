@@ -1,0 +1,99 @@
+import { foldForSearch } from '@/engine/book/folding';
+import type { Pacer } from '@/engine/pacing';
+import { naturalKey } from '@/engine/source/naturalOrder';
+import { baseNameOf } from '@/engine/source/paths';
+import { batchesOf } from '@/lib/batches';
+import type { Head, Item, ReadingStatus, Work } from './records';
+
+const ROWS_BETWEEN_PAUSES = 200;
+/** Sorts after every name. */
+const NO_AUTHOR = '\uffff';
+
+/** A text or an archive in the contents of a set. */
+export interface EntryRow {
+  kind: 'entry';
+  setId: string;
+  setTitle: string;
+  /** What `openEntry` takes. */
+  path: string;
+  size: number;
+  isArchive: boolean;
+  /** False for a file that an interrupted import never copied. */
+  isStored: boolean;
+  /** Null until it has been read, and for a file that has none. */
+  head: Head | null;
+  /** For a member of a sequence: the path of the first member, and its own index from 0. */
+  joined: { first: string; index: number; count: number } | null;
+  /** The work that it belongs to, if that has been opened. */
+  work: Work | null;
+}
+
+export interface Query {
+  /** Words that must all be in the title, subtitle, author or file name. */
+  text?: string;
+  /** 'recent' leaves the rows in the order that they came in. */
+  order?: 'recent' | 'title' | 'author';
+  status?: ReadingStatus;
+}
+
+type Listed = Item | EntryRow;
+
+function headOf(row: Listed): Head {
+  if (row.kind === 'work') return row;
+  const named = { subtitle: null, author: null };
+  return row.kind === 'set'
+    ? { ...named, title: row.title }
+    : (row.head ?? { ...named, title: baseNameOf(row.path) });
+}
+
+function statusOf(row: Listed): ReadingStatus {
+  return (row.kind === 'work' ? row : row.kind === 'entry' ? row.work : null)?.status ?? 'unread';
+}
+
+function searchedTextOf(row: Listed): string {
+  const { title, subtitle, author } = headOf(row);
+  return foldForSearch([title, subtitle, author, row.kind === 'entry' ? row.path : row.fileName].join('\n'));
+}
+
+function sortKeyOf(row: Listed, order: 'title' | 'author'): string {
+  const { title, subtitle, author } = headOf(row);
+  const names = order === 'title' ? [title, subtitle, author] : [author ?? NO_AUTHOR, title, subtitle];
+  return naturalKey(foldForSearch(names.join('\n')));
+}
+
+export const wordsOf = ({ text = '' }: Query): string[] =>
+  text.split(/\s+/).filter(Boolean).map(foldForSearch);
+
+/** Like `flatMap`, with pauses for the interface. */
+export async function flatMapPaced<T, R>(
+  items: readonly T[],
+  pacer: Pacer,
+  map: (item: T) => R | R[],
+): Promise<R[]> {
+  const results: R[][] = [];
+  for (const batch of batchesOf(items, ROWS_BETWEEN_PAUSES)) {
+    results.push(batch.flatMap(map));
+    await pacer.breathe();
+  }
+  return results.flat();
+}
+
+export async function matchingRows<T extends Listed>(rows: T[], query: Query, pacer: Pacer): Promise<T[]> {
+  const words = wordsOf(query);
+  const withStatus = query.status ? rows.filter((row) => statusOf(row) === query.status) : rows;
+  if (words.length === 0) return withStatus;
+  return flatMapPaced(withStatus, pacer, (row) => {
+    const text = searchedTextOf(row);
+    return words.every((word) => text.includes(word)) ? [row] : [];
+  });
+}
+
+export async function sortedRows<T extends Listed>(
+  rows: T[],
+  { order = 'recent' }: Query,
+  pacer: Pacer,
+): Promise<T[]> {
+  if (order === 'recent') return rows;
+  const keyed = await flatMapPaced(rows, pacer, (row) => ({ row, key: sortKeyOf(row, order) }));
+  return keyed.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0)).map(({ row }) => row);
+}

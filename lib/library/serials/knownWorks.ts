@@ -1,0 +1,124 @@
+import type { Pacer } from '@/engine/pacing';
+import { groupedBy } from '@/engine/source/groupedBy';
+import { baseNameOf } from '@/engine/source/paths';
+import type { BookEntry } from '../bookFile';
+import { readFiles, splitFiles, type WorkFiles } from '../fileLists';
+import type { Arrival } from '../importing/arrival';
+import type { UpdateQuestion } from '../openResult';
+import { isWork, type Work } from '../records';
+import type { Stores } from '../stores';
+import { sequencesAcrossFolders } from './mergeTexts';
+import { pairUnchanged, type Pairs } from './pairTexts';
+
+type NamedText = Pick<BookEntry, 'name' | 'size'>;
+
+/** A work in the Library, set beside some other texts. */
+export interface Comparison {
+  work: Work;
+  files: WorkFiles;
+  /** Its texts, ready to be read. */
+  texts: BookEntry[];
+  unchanged: Pairs;
+  /** How many texts they share. Empty ones prove nothing, and are not counted. */
+  shared: number;
+  /** Whether the others hold most of the work, or hold nothing else. */
+  isSameWork: boolean;
+}
+
+/** A work that new texts belong to. With a `doubt`, only the reader can tell. */
+export interface Recognition {
+  work: Work;
+  doubt: UpdateQuestion['reason'] | null;
+}
+
+export async function compareWork(
+  stores: Stores,
+  work: Work,
+  others: readonly BookEntry[],
+  pacer: Pacer,
+): Promise<Comparison> {
+  const { documents, unstored, books } = stores;
+  // A work whose list has vanished is still known by its first text, and so can be restored.
+  const files = splitFiles(work, await readFiles(documents, work).catch(() => [work.source]));
+  const texts = unstored.get(work.id)?.members ?? (await books.entriesOf(files.texts));
+  const unchanged = await pairUnchanged(texts, others, pacer);
+  const shared = [...unchanged.keys()].filter((index) => others[index].size > 0).length;
+  const isSameWork = shared > 0 && (unchanged.size * 2 > texts.length || unchanged.size === others.length);
+  return { work, files, texts, unchanged, shared, isSameWork };
+}
+
+/** Finds the work that some texts belong to, among those that were in the Library when this was made. */
+export class KnownWorks {
+  private readonly works: Work[];
+  private readonly sequences: Work[];
+  private readonly singlesBySize: Map<string, Work[]>;
+
+  constructor(
+    private readonly stores: Stores,
+    private readonly pacer: Pacer,
+  ) {
+    this.works = stores.catalogue.all().filter(isWork);
+    this.sequences = this.works.filter(({ textCount }) => textCount > 1);
+    this.singlesBySize = groupedBy(this.works, ({ textCount, source }) =>
+      textCount > 1 ? [] : [`${source.size}`],
+    );
+  }
+
+  /** The works that may share a text with `others`, judged by names and sizes alone. */
+  candidatesFor(others: readonly NamedText[], mayJoin: boolean): Work[] {
+    const sizes = new Set(others.map(({ size }) => `${size}`));
+    const singles = [...sizes].flatMap((size) => this.singlesBySize.get(size) ?? []);
+    return [...singles, ...(mayJoin ? this.sequencesToCompare(others) : [])];
+  }
+
+  /** Those of `candidates` that do share a text with `others`, the likeliest first. */
+  async ranked(candidates: readonly Work[], others: readonly BookEntry[]): Promise<Comparison[]> {
+    const found: Comparison[] = [];
+    for (const work of candidates) {
+      await this.pacer.breathe();
+      const comparison = await compareWork(this.stores, work, others, this.pacer);
+      if (comparison.shared > 0) found.push(comparison);
+    }
+    return found.sort((a, b) => Number(b.isSameWork) - Number(a.isSameWork) || b.shared - a.shared);
+  }
+
+  async recognise({ members, openedIndex, mayJoin, description }: Arrival): Promise<Recognition | null> {
+    const found = await this.ranked(this.candidatesFor(members, mayJoin), members);
+    const [first] = found;
+    if (first) {
+      const isAsLikely = ({ shared, isSameWork }: Comparison): boolean =>
+        shared === first.shared && isSameWork === first.isSameWork;
+      const { work } = found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
+      return { work, doubt: first.isSameWork ? null : 'someChapters' };
+    }
+    const continued = mayJoin && this.sequenceBefore(members[0].name);
+    if (continued) return { work: continued, doubt: 'nextChapter' };
+    const namesake = this.works.find(
+      ({ title, originalTitle, subtitle, author, textCount }) =>
+        (originalTitle ?? title) === description.title &&
+        subtitle === description.subtitle &&
+        author === description.author &&
+        (mayJoin || textCount === 1),
+    );
+    return namesake ? { work: namesake, doubt: 'sameTitle' } : null;
+  }
+
+  /** A lone file is looked for only in sequences that its name fits, so that opening it reads few lists. */
+  private sequencesToCompare(others: readonly NamedText[]): Work[] {
+    if (others.length > 1) return this.sequences;
+    return this.inSequenceWith(others[0].name, ({ source }) => source.name).filter((work) => work !== null);
+  }
+
+  /** The sequence whose last text comes most closely before a name. */
+  private sequenceBefore(name: string): Work | null {
+    const order = this.inSequenceWith(name, ({ lastTextName }) => lastTextName);
+    const earlier = order.slice(0, Math.max(0, order.indexOf(null)));
+    return earlier.findLast((work) => work?.lastTextName !== baseNameOf(name)) ?? null;
+  }
+
+  /** The sequences with a name that would join `name`, in numeric order. Null stands for `name` itself. */
+  private inSequenceWith(name: string, nameOf: (work: Work) => string): (Work | null)[] {
+    const groups = sequencesAcrossFolders([null, ...this.sequences], (work) => (work ? nameOf(work) : name));
+    return groups.find((group) => group.includes(null)) ?? [];
+  }
+}

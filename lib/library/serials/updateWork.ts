@@ -1,0 +1,107 @@
+import type { Pacer } from '@/engine/pacing';
+import { Refusal } from '@/engine/refusal';
+import type { ProgressListener } from '@/engine/source/sourceFile';
+import { asStoredFile, unlessRefused } from '../bookFile';
+import { discardUnusedBooks } from '../cleanUp';
+import { keysOf, workFileFields, type WorkFiles } from '../fileLists';
+import { fileNameOf, openedAt, type Arrival } from '../importing/arrival';
+import { forEachFile, TextCopier } from '../importing/copying';
+import type { OpenedWork } from '../openResult';
+import { progressCounter } from '../progressCounter';
+import { nextEdition, type StoredFile, type Work } from '../records';
+import type { Stores } from '../stores';
+import type { Comparison } from './knownWorks';
+import { mergeEditions } from './mergeEditions';
+import { Relocator } from './relocate';
+
+interface UpdateOptions {
+  pacer: Pacer;
+  onProgress?: ProgressListener;
+}
+
+/** Stores the new texts. One that cannot be read gets no key, so a damaged copy never replaces a sound one. */
+async function copyArrival(
+  arrival: Arrival,
+  known: Comparison,
+  { pacer, onProgress }: UpdateOptions,
+): Promise<WorkFiles> {
+  const copier = new TextCopier(arrival.set, known.work.encodingMode, pacer);
+  const archiveKey = await arrival.set.archive?.contentKey(pacer);
+  const isNewArchive = archiveKey !== undefined && !keysOf(known.files.texts).includes(archiveKey);
+  if (isNewArchive) await arrival.verify(pacer);
+  const count = progressCounter(arrival.members.length, onProgress);
+  const texts: StoredFile[] = [];
+  await forEachFile(arrival.members, pacer, async (member, i) => {
+    const isSound = !isNewArchive || (await unlessRefused(arrival.parts[i].read(pacer))) !== null;
+    texts[i] = isSound ? await copier.copy(member) : asStoredFile(member, null);
+    count();
+  });
+  return { texts, pictures: copier.pictures };
+}
+
+/** The work's latest record, with its place and marks in the new texts. */
+async function relocated({ catalogue, marks }: Stores, id: string, relocator: Relocator): Promise<Work> {
+  for (;;) {
+    const work = catalogue.findWork(id);
+    if (!work) throw new Refusal('vanished');
+    const before = await marks.read(work.marks);
+    const [place, after] = [await relocator.place(work), await relocator.marks(before)];
+    // The work may be open, and the reader may have moved meanwhile.
+    if (work === catalogue.findWork(id))
+      return { ...work, ...place, otherPlaces: {}, marks: before.replacedBy(after) };
+  }
+}
+
+/**
+ * Brings a known work up to date with the texts that have arrived, and restores any of its files that are gone.
+ * The files, the place and the marks all change in one write, and only then are the old files deleted.
+ */
+export async function updateWork(
+  stores: Stores,
+  known: Comparison,
+  arrival: Arrival,
+  options: UpdateOptions,
+): Promise<OpenedWork> {
+  const { catalogue, documents, files, books, notices } = stores;
+  const { pacer } = options;
+  const { id, encodingMode } = known.work;
+  const edition = await files.guarding(async () => {
+    const next = await mergeEditions(
+      stores,
+      known,
+      await copyArrival(arrival, known, options),
+      arrival.members,
+      pacer,
+    );
+    const hasChanged = next.added + next.changed > 0;
+    const relocator = new Relocator(
+      known.texts,
+      await books.entriesOf(next.texts),
+      next.oldTexts,
+      encodingMode,
+      pacer,
+    );
+    const work = hasChanged ? await relocated(stores, id, relocator) : (catalogue.findWork(id) ?? known.work);
+    const hasNewStart = next.newTexts[0].index === 0;
+    stores.unstored.delete(id);
+    await catalogue.put([
+      {
+        ...work,
+        ...workFileFields(documents, next),
+        ...(hasNewStart && { fileName: fileNameOf(arrival) }),
+        ...((hasChanged || work.missingFiles > 0) && { edition: nextEdition(work) }),
+        ...(next.added > 0 && work.status === 'finished' && { status: 'reading' }),
+        setId: arrival.setId ?? work.setId,
+        listed: true,
+      },
+    ]);
+    return next;
+  });
+
+  const { added, changed, texts, pictures, newTexts } = edition;
+  if (added + changed > 0) notices.show({ key: 'serial.updated', values: { added, changed } });
+  const kept = new Set(keysOf([...texts, ...pictures]));
+  const replaced = keysOf([...known.files.texts, ...known.files.pictures]).filter((key) => !kept.has(key));
+  if (replaced.length > 0) stores.background.follow(discardUnusedBooks(stores, replaced));
+  return openedAt(stores, id, texts, newTexts[arrival.openedIndex].index);
+}

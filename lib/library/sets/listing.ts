@@ -1,0 +1,112 @@
+import { fileEntry, worksIn, type FileSet } from '@/engine/source/fileSet';
+import { isPictureName } from '@/engine/source/mentionedPictures';
+import { pictureFinder } from '@/engine/source/pictures';
+import type { SequenceMode } from '@/engine/source/sequence';
+import { storedBookFile, type BookEntry, type BookFile } from '../bookFile';
+import { fileFields } from '../fileLists';
+import type { BookSet, StoredFile } from '../records';
+import type { Stores } from '../stores';
+
+/** The files of one set, in memory. */
+export class Listing {
+  private readonly files = new Map<string, StoredFile>();
+  /** The files as they were picked, until all of them are stored. */
+  private picked: { archive: FileSet<BookFile> | null; entries: Map<string, BookEntry> } | null = null;
+  private readonly grouped = new Map<SequenceMode, string[][]>();
+
+  constructor(
+    private readonly stores: Stores,
+    readonly setId: string,
+    files: readonly StoredFile[],
+  ) {
+    for (const file of files) this.files.set(file.name, file);
+  }
+
+  get isPicked(): boolean {
+    return this.picked !== null;
+  }
+
+  all(): StoredFile[] {
+    return [...this.files.values()];
+  }
+
+  file(path: string): StoredFile | undefined {
+    return this.files.get(path);
+  }
+
+  /** A picked folder is slow to tell sizes, so each is asked for only when it is shown or copied. */
+  sizeOf(path: string): number {
+    return (this.picked?.entries.get(path) ?? this.files.get(path))?.size ?? 0;
+  }
+
+  canOpen(path: string): boolean {
+    return Boolean(this.picked?.entries.has(path) || this.files.get(path)?.key);
+  }
+
+  /** Adds a file, or changes what is known of it. */
+  note(path: string, changes: Partial<StoredFile>): void {
+    if (!this.files.has(path) && !isPictureName(path)) this.grouped.clear();
+    this.files.set(path, {
+      name: path,
+      size: 0,
+      key: null,
+      entry: null,
+      ...this.files.get(path),
+      ...changes,
+    });
+  }
+
+  /** Takes in a pick. Files that it lacks stay. */
+  takePick(set: FileSet<BookFile>, choices: readonly BookEntry[]): void {
+    const entries = new Map(set.entries.map((entry) => [entry.name, entry]));
+    this.picked = { archive: set.archive ? set : null, entries };
+    for (const { name } of choices) if (!this.files.has(name)) this.note(name, {});
+  }
+
+  releasePick(): void {
+    this.picked = null;
+  }
+
+  /** The paths of each work in the set, in natural order. */
+  works(mode: SequenceMode): string[][] {
+    const works =
+      this.grouped.get(mode) ??
+      worksIn(this.asPlainFiles(null), mode).map((members) => members.map(({ name }) => name));
+    this.grouped.set(mode, works);
+    return works;
+  }
+
+  /** The set, ready to be opened. Rejects with a `Refusal` if its archive is gone. */
+  async open({ isArchive, fileName, setName }: BookSet): Promise<FileSet<BookFile>> {
+    if (!isArchive) return this.asPlainFiles(setName);
+    if (this.picked?.archive) return this.picked.archive;
+    const [{ key }] = this.files.values();
+    const { set } = await this.stores.books.archive(key ?? '');
+    return { ...set, name: setName, archive: storedBookFile(this.stores.files, fileName, key) };
+  }
+
+  /** Writes the set's record with these files. */
+  async save(changes: Partial<BookSet> = {}): Promise<boolean> {
+    const { catalogue, documents } = this.stores;
+    const set = catalogue.findSet(this.setId);
+    return (
+      set !== null &&
+      catalogue.put([{ ...set, ...fileFields(documents, this.all(), set.fileLists), ...changes }])
+    );
+  }
+
+  /** Shows what has been noted, and stores it too unless the set's files are not stored yet. */
+  async publish(): Promise<void> {
+    if (this.isPicked) this.stores.catalogue.announce();
+    else await this.save();
+  }
+
+  private asPlainFiles(name: string | null): FileSet<BookFile> {
+    const picked = this.picked?.entries;
+    const stored = this.all()
+      .filter((file) => !picked?.has(file.name))
+      .map((file) => fileEntry(storedBookFile(this.stores.files, file.name, file.key), file.name));
+    const entries = [...(picked?.values() ?? []), ...stored];
+    return { name, archive: null, entries, findPicture: pictureFinder(() => entries) };
+  }
+}

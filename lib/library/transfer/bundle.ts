@@ -1,0 +1,26 @@
+import { z } from 'zod';
+import { bookmarkSchema, highlightSchema, NO_MARKS } from '@/lib/bookmarks/schema';
+import { readFiles } from '../fileLists';
+import { isWork, itemSchema, storedFileSchema, type Item } from '../records';
+import type { Stores } from '../stores';
+
+/** A work or a set with all that its documents hold, so that it can move to another library. */
+export const bundleSchema = z
+  .object({
+    item: itemSchema,
+    files: z.array(storedFileSchema).min(1),
+    bookmarks: z.array(bookmarkSchema).readonly(),
+    highlights: z.array(highlightSchema).readonly(),
+  })
+  .refine(({ item }) => !isWork(item) || item.textCount > 0);
+
+export type Bundle = z.infer<typeof bundleSchema>;
+
+/** Null for a set whose list of files cannot be read. A work in that state keeps its first text. */
+export async function bundleOf({ documents, marks }: Stores, item: Item): Promise<Bundle | null> {
+  const files = await readFiles(documents, item).catch(() => (isWork(item) ? [item.source] : null));
+  if (!files) return null;
+  if (!isWork(item)) return { item: { ...item, fileLists: [] }, files, ...NO_MARKS };
+  const { bookmarks, highlights } = await marks.read(item.marks);
+  return { item: { ...item, fileLists: [], marks: [] }, files, bookmarks, highlights };
+}

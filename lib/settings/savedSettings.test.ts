@@ -1,0 +1,44 @@
+import { MemoryStorage, picked, startLibrary } from '@/test/library';
+import { solidPng } from '@/test/books';
+import { bytesOf } from '@/test/sourceFiles';
+import { DEFAULT_SETTINGS } from './schema';
+
+const CHOSEN = Uint8Array.from(solidPng(2, 2, [9, 9, 9, 255]));
+
+test('a setting that is out of range or missing falls back alone', async () => {
+  const storage = new MemoryStorage();
+  const data = {
+    bodySize: 49,
+    rubySize: 24,
+    textColor: 'red',
+    rotation: 'up',
+    margins: { top: 65, left: 0 },
+    followsSystemColors: true,
+  };
+  storage.items.set('settings', JSON.stringify({ version: 2, data }));
+  expect((await startLibrary(storage)).settings.get()).toEqual({
+    ...DEFAULT_SETTINGS,
+    rubySize: 24,
+    margins: { ...DEFAULT_SETTINGS.margins, left: 0 },
+  });
+});
+
+test('a background is kept only while the settings name it', async () => {
+  const storage = new MemoryStorage();
+  const { backgrounds, settings } = await startLibrary(storage);
+  await backgrounds.add(picked('tried.png', solidPng(1, 1, [0, 0, 0, 255])));
+  const bgImageUri = await backgrounds.add(picked('chosen.png', CHOSEN));
+  await settings.save({ bgImageUri });
+  await (await startLibrary(storage)).idle();
+  expect([storage.keysIn('backgrounds'), await backgrounds.read(bgImageUri)]).toEqual([[bgImageUri], CHOSEN]);
+});
+
+test.each([
+  ['no picture', bytesOf('words')],
+  ['cut short', CHOSEN.subarray(0, -20)],
+])('a background that is %s is refused', async (_name, bytes) => {
+  const storage = new MemoryStorage();
+  const { backgrounds } = await startLibrary(storage);
+  await expect(backgrounds.add(picked('a.png', bytes))).rejects.toMatchObject({ reason: 'notPicture' });
+  expect(storage.files.size).toBe(0);
+});
