@@ -60,8 +60,9 @@ export class Lookahead {
     }
   }
 
-  /** Whether the 《《 at `at` has text and then 》》 after it. */
+  /** Whether 《《 stands at `at`, with text and then 》》 after it. */
   opensDots(at: number): boolean {
+    if (!this.source.startsWith('《《', at)) return false;
     ENDS_DOTTED.lastIndex = at + 2;
     const end = ENDS_DOTTED.exec(this.source);
     return end?.[0] === '》》' && end.index > at + 2;

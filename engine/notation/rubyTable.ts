@@ -3,6 +3,7 @@ import type { Ruby } from './section';
 
 const ASIDE = 1;
 const WRAPS = 2;
+const NEAR_UNITS = 256;
 
 /** A section's rubies, packed. As objects, those of a fully glossed work would outweigh its text. */
 export class RubyTable {
@@ -10,9 +11,9 @@ export class RubyTable {
   private readonly bounds: Int32Array;
   private readonly flags: Uint8Array;
   private readonly texts: string;
-  /** Lines are mostly measured in order, so the ruby wanted is usually this one or the next. */
+  /** Kept so that the units of one base, asked for in turn, get the same object. */
   private recent: Ruby | null = null;
-  private recentIndex = -1;
+  private recentIndex = 0;
 
   constructor(rubies: Ruby[]) {
     const bounds = (this.bounds = new Int32Array(3 * rubies.length));
@@ -31,11 +32,14 @@ export class RubyTable {
 
   /** The ruby of a unit that is known to be in a base. */
   holding(unit: number): Ruby {
-    const { bounds, recent } = this;
+    const { recent } = this;
     if (recent && unit >= recent.start && unit < recent.end) return recent;
-    const at = 3 * ++this.recentIndex;
-    if (!(unit >= bounds[at] && unit < bounds[at + 1])) this.recentIndex = this.firstEndingAfter(unit);
-    return (this.recent = this.unpack(this.recentIndex));
+    return (this.recent = this.unpack(this.seek(unit)));
+  }
+
+  textLengthAt(unit: number): number {
+    const at = 3 * this.seek(unit);
+    return this.bounds[at + 2] - (at === 0 ? 0 : this.bounds[at - 1]);
   }
 
   touching(from: number, to: number): Ruby[] {
@@ -43,6 +47,16 @@ export class RubyTable {
     for (let i = this.firstEndingAfter(from); from < to && this.bounds[3 * i] < to; i++)
       rubies.push(this.unpack(i));
     return rubies;
+  }
+
+  /** Lines are mostly measured in order, so the ruby wanted is seldom far past the last one. */
+  private seek(unit: number): number {
+    const { bounds } = this;
+    let index = this.recentIndex;
+    const start = bounds[3 * index];
+    if (unit < start || unit > start + NEAR_UNITS) index = this.firstEndingAfter(unit);
+    while (bounds[3 * index + 1] <= unit) index++;
+    return (this.recentIndex = index);
   }
 
   private firstEndingAfter(unit: number): number {

@@ -14,11 +14,14 @@ import { readReference, readTag, type Enclosed, type Tag } from './webTags';
 const MAX_NESTING = 8;
 const STEP_CHARACTERS = 8192;
 const LONGEST_BAR_BASE = 20;
-const MAY_HOLD_MARKUP = /[［[｜|《／〔<&\0-\x1f]/;
+const MARKUP_STARTS = '［[｜|《／〔<&\\0-\\x1f';
+const MAY_HOLD_MARKUP = new RegExp(`[${MARKUP_STARTS}]`);
+const PLAIN_READING = new RegExp(`《[^》${MARKUP_STARTS}]+》`, 'y');
 const ANNOTATION_OPENER = /^.[ \u3000]*[＃#]/;
 const REPEAT_MARK = /／([″”]?)＼/y;
 const VOICEABLE = /[ぁ-ゖァ-ヺーι]/;
-const VOICING_MARK = 0x309b;
+const VOICING_MARK = '゛'.charCodeAt(0);
+const READING_OPENER = '《'.charCodeAt(0);
 
 /** What only later text reveals, and a second scan of the same lines acts on. Keys are source offsets. */
 export interface Corrections {
@@ -112,11 +115,11 @@ export class Scanner {
   /** Each `read…` returns where to go on, or 0 if what stands at `at` is only text. */
   private readMarkup(at: number): number {
     const { source } = this;
+    // Most markup is readings, and without a JIT a code is much cheaper to compare than a string.
+    if (source.charCodeAt(at) === READING_OPENER)
+      return this.readReading(at) || this.readDotsStart(at) || this.readCharacter(at);
     let next = 0;
     switch (source[at]) {
-      case '《':
-        next = source[at + 1] === '《' ? this.readDotsStart(at) : this.readReading(at);
-        break;
       case '\r':
       case '\n':
       case '\u2028':
@@ -235,11 +238,14 @@ export class Scanner {
   }
 
   private readReading(at: number): number {
-    const end = this.ahead.readingEnd(at);
+    PLAIN_READING.lastIndex = at;
+    const isPlain = this.accentsEnd < 0 && PLAIN_READING.test(this.source);
+    const end = isPlain ? PLAIN_READING.lastIndex : this.ahead.readingEnd(at);
     if (!end) return 0;
     const barAt = this.barAt;
     this.barAt = -1;
-    return this.writer.addRuby(this.plainText(this.source.slice(at + 1, end - 1)), barAt) ? end : 0;
+    const typed = this.source.slice(at + 1, end - 1);
+    return this.writer.addRuby(isPlain ? typed : this.plainText(typed), barAt) ? end : 0;
   }
 
   private readBar(at: number): number {

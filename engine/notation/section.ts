@@ -1,7 +1,7 @@
 import type { PictureSize } from '../source/textPart';
 import { offsetOfUnit, sourceRangesOf, unitAtOffset, type SourceRanges } from './anchors';
 import type { Indentation } from './blocks';
-import { CLASS_BITS, IN_RUBY, JOINED, PARAGRAPH_END, takesDot } from './charClasses';
+import { CLASS_BITS, IN_RUBY, JOINED, PARAGRAPH_END, RUBY_REST, takesDot } from './charClasses';
 import { DOT_KIND_LIST, type DotKind } from './dotKinds';
 import { LINE_KIND_LIST, type LineKind } from './lineKinds';
 import { rangeAt } from './ranges';
@@ -212,6 +212,20 @@ export class Section {
   /** The reading or the aside on a unit's right. */
   rubyAt(unit: number): Ruby | null {
     return this.classes[unit] & IN_RUBY ? this.content.rubies.holding(unit) : null;
+  }
+
+  /** The length of the ruby base that starts at a unit, or 0 unless each of its units is just one cell. */
+  plainBaseLength(start: number): number {
+    const { classes } = this;
+    let end = start;
+    do if ((classes[end++] & ~IN_RUBY) >= JOINED) return 0;
+    while (classes[end] & RUBY_REST);
+    return end - start;
+  }
+
+  /** The length of the text that `rubyAt` would give. Counting pages asks this of every ruby. */
+  rubyTextLength(unit: number): number {
+    return this.content.rubies.textLengthAt(unit);
   }
 
   /** The rubies on the right whose bases touch a range. */

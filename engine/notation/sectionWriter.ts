@@ -64,7 +64,7 @@ export class SectionWriter {
     const start = from >= 0 ? floor : findRubyBase(buffer, floor, this.gaiji, text, this.context.hasLegend);
     if (start >= end) return false;
     flagRubyBase(buffer.classes, start, end);
-    this.paragraphs.keepFrom(start);
+    if (from >= 0) this.paragraphs.keepFrom(start);
     this.rubies.push({ start, end, text, isAside: false, wraps: start < this.spelledOutEnd });
     this.lastBaseEnd = end;
     return true;

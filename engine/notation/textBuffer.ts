@@ -62,18 +62,16 @@ export class TextBuffer implements DisplayedText {
     const { units, classes } = this;
     const table = SCAN_CLASS;
     const markup = MARKUP;
-    const shift = this.length - from;
     let at = from;
-    for (; at < to; at++) {
+    let unit = this.length;
+    for (; at < to; at++, unit++) {
       const code = source.charCodeAt(at);
-      const kind = table[code];
-      if (kind >= markup) break;
-      units[at + shift] = code;
-      classes[at + shift] = kind;
+      if ((classes[unit] = table[code]) >= markup) break;
+      units[unit] = code;
     }
     if (at > from) {
       this.anchor(base + from);
-      this.length = at + shift;
+      this.length = unit;
     }
     return at;
   }
