@@ -1,30 +1,44 @@
 import { Skia } from '@shopify/react-native-skia';
+import { LRUCache } from 'lru-cache';
 import { useEffect, useMemo, useState } from 'react';
-import { readBackgroundBytes } from '@/lib/settings/background';
+import { useLibrary } from '@/lib/library/context';
+import type { Library } from '@/lib/library/library';
 import type { Settings } from '@/lib/settings/schema';
 import { usePageColors } from '@/lib/settings/usePageColors';
 import { threadPacer } from '@/lib/threadPacer';
-import { decodePicture } from '@/paint/images';
 import { PageBackground } from '@/paint/pageBackground';
 import { PagePainter } from '@/paint/pagePainter';
 import { PictureCache } from '@/paint/pictureCache';
+import { decodeInBackground } from './pictureDecoder';
 import type { ReadingFonts } from './readingFonts';
 
-let lastBackground: { key: string; image: PageBackground | null } | null = null;
+/** A picture's key is a digest of its bytes, so the Reader and the sample page can share one decoding. */
+const decoded = new LRUCache<string, PageBackground, Library['backgrounds']>({
+  max: 1,
+  async fetchMethod(key, _earlier, { context: backgrounds }) {
+    const bytes = await backgrounds.read(key);
+    const image = bytes && (await decodeInBackground(bytes));
+    return image ? new PageBackground(Skia, image) : undefined;
+  },
+});
 
+/** Null while it loads, and if it cannot be read: the page is then plain. */
 function useBackground(key: string | null): PageBackground | null {
-  const [background, setBackground] = useState(lastBackground);
-  const isLoaded = background?.key === key;
+  const { backgrounds } = useLibrary();
+  const [loaded, setLoaded] = useState(() => ({
+    key,
+    background: key === null ? undefined : decoded.get(key),
+  }));
   useEffect(() => {
-    if (key === null || isLoaded) return;
+    if (key === null) return;
     let isWanted = true;
-    void readBackgroundBytes(key).then((bytes) => {
-      const image = bytes && decodePicture(Skia, bytes);
-      if (isWanted) setBackground((lastBackground = { key, image: image && new PageBackground(Skia, image) }));
-    });
+    void decoded
+      .fetch(key, { context: backgrounds })
+      .catch(() => undefined)
+      .then((background) => isWanted && setLoaded({ key, background }));
     return () => void (isWanted = false);
-  }, [key, isLoaded]);
-  return isLoaded ? background.image : null;
+  }, [key, backgrounds]);
+  return (loaded.key === key && loaded.background) || null;
 }
 
 /** A painter for one work's pages, in the colours of the settings. */
@@ -32,7 +46,7 @@ export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): 
   const { bold, showRuby } = settings;
   const { textColor, bgColor } = usePageColors(settings);
   const background = useBackground(settings.bgImageUri);
-  const [pictures] = useState(() => new PictureCache(Skia, threadPacer()));
+  const [pictures] = useState(() => new PictureCache(Skia, threadPacer(), decodeInBackground));
   const painter = useMemo(
     () =>
       fonts &&

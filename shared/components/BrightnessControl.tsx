@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { useLibrary, useSettings } from '@/lib/library/context';
 import { SETTING_RANGES } from '@/lib/settings/schema';
-import { saveSettings, useSettings } from '@/lib/settings/store';
 import { GAP } from '@/theme/measures';
 import { AppText } from './AppText';
 import { Chip } from './Chip';
@@ -13,10 +13,11 @@ const RESTING_LEVEL = 0.5;
 
 /** The reading brightness, with the way back to the system's. */
 export function BrightnessControl() {
+  const { settings } = useLibrary();
   const { brightness } = useSettings();
   const followsSystem = brightness === null;
   const valueText = followsSystem ? t('overlay.system') : `${Math.round(brightness * 100)}%`;
-  const setLevel = (level: number | null) => saveSettings({ brightness: level });
+  const setLevel = (level: number | null) => settings.save({ brightness: level });
   return (
     <View style={styles.row}>
       <View aria-hidden style={styles.level}>

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { useLibrary, useSettings } from '@/lib/library/context';
 import { PAGE_COLORS } from '@/lib/settings/schema';
-import { saveSettings, useSettings } from '@/lib/settings/store';
 import type { PageColors } from '@/lib/settings/usePageColors';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
@@ -42,6 +42,7 @@ function Swatch({ label, pages, chosen, onPress }: SwatchProps) {
 
 /** The page's colour schemes. None is marked while the page has colours of the reader's own. */
 export function SchemePicker() {
+  const { settings } = useLibrary();
   const { followsSystemColors, textColor, bgColor } = useSettings();
   return (
     <View role="radiogroup" aria-label={t('settings.scheme.label')} style={styles.choices}>
@@ -49,7 +50,7 @@ export function SchemePicker() {
         label={t('settings.scheme.system')}
         pages={[PAGE_COLORS.light, PAGE_COLORS.dark]}
         chosen={followsSystemColors}
-        onPress={() => saveSettings({ followsSystemColors: true })}
+        onPress={() => settings.save({ followsSystemColors: true })}
       />
       {NAMES.map((name) => {
         const scheme = PAGE_COLORS[name];
@@ -59,7 +60,7 @@ export function SchemePicker() {
             label={t(`settings.scheme.${name}`)}
             pages={[scheme]}
             chosen={!followsSystemColors && scheme.textColor === textColor && scheme.bgColor === bgColor}
-            onPress={() => saveSettings({ ...scheme, followsSystemColors: false })}
+            onPress={() => settings.save({ ...scheme, followsSystemColors: false })}
           />
         );
       })}

@@ -3,7 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useLayoutEffect, useReducer, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
-import { useSettings } from '@/lib/settings/store';
+import { useSettings } from '@/lib/library/context';
 import { usePageColors } from '@/lib/settings/usePageColors';
 import { isDarkColor } from '@/paint/contrast';
 import { TONES, TonesContext } from '@/theme/tones';

@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { useLibrary, useSettings } from '@/lib/library/context';
 import { BUNDLED_FONTS, SETTING_RANGES } from '@/lib/settings/schema';
-import { saveSettings, useSettings } from '@/lib/settings/store';
 import { Chip } from '@/shared/components/Chip';
 import { SchemePicker } from '@/shared/components/SchemePicker';
 import { GAP } from '@/theme/measures';
@@ -12,6 +12,7 @@ const LINE_SPACINGS = { ...SETTING_RANGES.lineSpacing, step: 2 * SETTING_RANGES.
 
 /** The settings that are changed most, while the page stays in view. */
 export function QuickPane() {
+  const { settings } = useLibrary();
   const { bodySize, lineSpacing, fontId } = useSettings();
   return (
     <>
@@ -20,13 +21,13 @@ export function QuickPane() {
           label={t('settings.bodySize')}
           value={bodySize}
           range={SETTING_RANGES.bodySize}
-          onChange={(size) => saveSettings({ bodySize: size })}
+          onChange={(size) => settings.save({ bodySize: size })}
         />
         <AmountStepper
           label={t('settings.lineSpacing')}
           value={lineSpacing}
           range={LINE_SPACINGS}
-          onChange={(spacing) => saveSettings({ lineSpacing: spacing })}
+          onChange={(spacing) => settings.save({ lineSpacing: spacing })}
         />
       </View>
       <View role="radiogroup" aria-label={t('settings.font')} style={styles.pair}>
@@ -35,7 +36,7 @@ export function QuickPane() {
             key={id}
             label={t(`fonts.${style}`)}
             chosen={id === fontId}
-            onPress={() => saveSettings({ fontId: id })}
+            onPress={() => settings.save({ fontId: id })}
             style={styles.half}
           />
         ))}
