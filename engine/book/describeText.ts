@@ -1,13 +1,6 @@
-import { readFrontMatter } from '../notation/frontMatter';
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
-import {
-  chooseCharset,
-  decoderFor,
-  refuseUnlessText,
-  type Encoding,
-  type EncodingMode,
-} from '../source/encoding';
+import type { Encoding, EncodingMode } from '../source/encoding';
 import { baseNameOf, chapterNameOf, folderOf } from '../source/paths';
 import type { SetEntry } from '../source/sourceFile';
 import type { TextPart } from '../source/textPart';
@@ -59,7 +52,7 @@ export async function describeEntry(
  */
 export async function describeWork(
   parts: readonly TextPart[],
-  setName: string | null | undefined,
+  setName: string | null,
   mode: EncodingMode,
   pacer: Pacer,
 ): Promise<TextDescription> {
@@ -74,12 +67,4 @@ export async function describeWork(
       await pacer.breathe();
     }
   }
-}
-
-export function describeText(bytes: Uint8Array, fileName: string, mode: EncodingMode): TextDescription {
-  const charset = chooseCharset(bytes, mode);
-  const text = decoderFor(charset.label).decode(bytes.subarray(charset.firstByte, 8192));
-  refuseUnlessText(text);
-  const isBlank = bytes.length <= 8192 && !/[^\s\x1a]/.test(text);
-  return describe({ ...readFrontMatter(text), charset, byteLength: 0, isBlank }, fileName);
 }

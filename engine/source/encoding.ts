@@ -32,26 +32,6 @@ export function decoderFor(label: Charset['label']): TextDecoder {
   return label === 'utf-8' ? new TextDecoder(label, { ignoreBOM: true }) : new LegacyDecoder(label);
 }
 
-function isUtf8(bytes: Uint8Array): boolean {
-  let start = 0;
-  while (bytes[start] < 0x80) start++;
-  try {
-    // Streaming, because the sample may end inside a character.
-    const stream = start + SAMPLE_BYTES < bytes.length;
-    new TextDecoder('utf-8', { fatal: true }).decode(bytes.subarray(start, start + SAMPLE_BYTES), { stream });
-    return true;
-  } catch {
-    return false;
-  }
-}
-
-export function chooseCharset(bytes: Uint8Array, mode: EncodingMode): Charset {
-  const marked = MARKED.find(([mark]) => mark.every((byte, i) => bytes[i] === byte));
-  if (marked) return marked[1];
-  if (mode !== 'auto') return PLAIN[mode];
-  return isUtf8(bytes) ? PLAIN.utf8 : PLAIN.sjis;
-}
-
 async function firstNonAscii(read: RangeReader, pacer: Pacer): Promise<number> {
   for (let at = 0; ; at += STEP_BYTES) {
     const bytes = await read(at, at + STEP_BYTES, pacer);

@@ -9,7 +9,7 @@ import type { SetEntry, SourceFile } from './sourceFile';
 /** One pick, one folder or one archive. Sequences and pictures are looked for inside it, and nowhere else. */
 export interface FileSet<F extends SourceFile = SourceFile> {
   /** The folder's name, or the archive's without `.zip`. Null for a pick of files. */
-  name?: string | null;
+  name: string | null;
   /** Null for plain files. */
   archive: F | null;
   entries: readonly SetEntry<F>[];
@@ -41,8 +41,6 @@ export function setOfFiles<F extends SourceFile>(
   if (entries.length > LIMITS.entries) throw new Refusal('tooManyEntries');
   return { name, archive: null, entries, findPicture: pictureFinder(() => entries) };
 }
-
-export const [looseEntry, looseSet] = [fileEntry, setOfFiles];
 
 /** What a reader can open in a set, in natural order. A file picked alone is tried whatever its name. */
 export function choicesIn<F extends SourceFile>({ archive, entries }: FileSet<F>): SetEntry<F>[] {

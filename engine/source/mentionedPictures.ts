@@ -67,10 +67,3 @@ export function pictureMentions<T extends { name: string }>(pictures: readonly T
     return [...found];
   };
 }
-
-export const mentionedPictures = <T extends { name: string }>(
-  bytes: Uint8Array,
-  pictures: readonly T[],
-  pacer: Pacer,
-  mode: EncodingMode = 'auto',
-) => pictureMentions(pictures)(bytes, mode, pacer);

@@ -5,7 +5,7 @@ import { MAX_FILE_BYTES, MAX_TEXT_BYTES, WARNING_BYTES } from './limits';
 import { asParts, type Member } from './parts';
 import { folderOf, isTextName } from './paths';
 import { sequencesAmong, type SequenceMode } from './sequence';
-import type { ProgressListener, SetEntry, SourceFile } from './sourceFile';
+import type { SetEntry, SourceFile } from './sourceFile';
 import type { TextPart } from './textPart';
 import { archiveSet, isArchive } from './zip/archive';
 
@@ -31,7 +31,6 @@ export interface OpenedText<F extends SourceFile> {
   parts: TextPart[];
   /** Which of them was opened. */
   openedIndex: number;
-  large: boolean;
   warning: SizeWarning | null;
   /**
    * A long entry of an archive can be read before all of it is inflated. This inflates the rest, and rejects with
@@ -45,7 +44,6 @@ export type Opened<F extends SourceFile> = OpenedContents<F> | OpenedText<F>;
 export interface OpeningOptions {
   sequenceMode: SequenceMode;
   pacer: Pacer;
-  onProgress?: ProgressListener;
 }
 
 function textBytesWithinLimit(members: readonly SetEntry[]): number {
@@ -84,7 +82,6 @@ async function openText<F extends SourceFile>(
       set.findPicture,
     ),
     openedIndex: members.indexOf(entry),
-    large: isLarge,
     warning: isLarge ? 'large' : null,
     async verify(verifyPacer) {
       if (set.archive) await opened.read(verifyPacer);

@@ -6,6 +6,6 @@ const ENCODING_NAMES: Record<Encoding, string> = { sjis: 'Shift_JIS', utf8: 'UTF
 
 export function noticeFor(note: BookNote): Notice {
   return note.kind === 'skipped'
-    ? { key: 'partSkipped', values: { name: note.name } }
-    : { key: 'undecodable', values: { encoding: ENCODING_NAMES[note.encoding] } };
+    ? { key: 'note.partSkipped', values: { name: note.name } }
+    : { key: 'note.undecodable', values: { encoding: ENCODING_NAMES[note.encoding] } };
 }

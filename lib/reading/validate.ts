@@ -13,9 +13,6 @@ export function refuseUnlessPicture(bytes: Uint8Array): void {
   if (size instanceof Refusal) throw size;
 }
 
-export const isUsablePicture = (bytes: Uint8Array): boolean =>
-  !(inspectPicture(Skia, bytes) instanceof Refusal);
-
 export function isUsableFont(bytes: Uint8Array): boolean {
   try {
     refuseUnlessFont(bytes);

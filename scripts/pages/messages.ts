@@ -5,7 +5,7 @@ import { noticeFor } from '../../lib/reading/bookNotice';
 
 export function noteMessage(note: BookNote): string {
   const { key, values } = noticeFor(note);
-  return translate('en', `note.${key}`, values);
+  return translate('en', key, values);
 }
 
 export function refusalJson({ reason, detail }: Refusal): object {
