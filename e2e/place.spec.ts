@@ -1,6 +1,9 @@
 import { flowingProse, numberedPages, textOfPage } from '../test/books';
+import type { Colour } from '../test/ink';
 import { expect, test } from './support/fixtures';
 import { ReaderApp } from './support/readerApp';
+
+const VERMILION: Colour = [0xb5, 0x3a, 0x22];
 
 test('a reload keeps the place', async ({ app, page }) => {
   await app.read({ 'prose.txt': flowingProse() });
@@ -128,4 +131,41 @@ test('another member of a sequence opens at its start, and the place waits for a
   await app.leaveBook();
   await first.click();
   await app.expectPage(7);
+});
+
+test('the way back outlasts further jumps, a turn and a restart', async ({ app, page }) => {
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.tap('left');
+  await app.expectPage(2);
+  const second = await app.paintedPage(9);
+  await app.tap('centre');
+  await app.slide('Page', 30);
+  await app.button('Close menu').tap();
+  await app.goToPage(12);
+  await app.tap('left');
+  await app.expectPlaceStored(13);
+  await page.reload();
+  await app.expectPage(13);
+  await app.button('Back to page 2').tap();
+  await app.expectPage(2);
+  await app.expectSamePixels(second);
+});
+
+test('a bookmarked page shows a ribbon, also once a smaller size has put the bookmark mid-page', async ({
+  app,
+}) => {
+  const expectRibbon = (isShown: boolean) =>
+    app.expectInk((ink) => expect(ink.bounds({ colour: VERMILION }) !== null).toBe(isShown));
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.tap('left');
+  await app.addBookmark();
+  await expectRibbon(true);
+  await app.tap('right');
+  await expectRibbon(false);
+  await app.inSettings(() => app.slide('Body size', 12));
+  await app.expectPage(1);
+  await expectRibbon(true);
+  await app.chooseFromMenu('Bookmarked');
+  await app.button('Close menu').tap();
+  await expectRibbon(false);
 });

@@ -1,7 +1,10 @@
 import { numberedPages, textOfPage } from '../test/books';
+import { centreOf } from './support/finger';
 import { expect, test } from './support/fixtures';
+import { cellAt } from './support/pageCells';
 
 const SWIPE = 150;
+const SLOW_TAP_MS = 900;
 
 test.use({ contextOptions: { reducedMotion: 'no-preference' } });
 test.beforeEach(({ app }) => app.read({ 'book.txt': numberedPages(3) }));
@@ -73,4 +76,53 @@ test('with swipes alone, a tap anywhere opens the menu', async ({ app }) => {
   await app.button('Close menu').click();
   await app.swipe(app.pageText, SWIPE);
   await app.expectPage(2, textOfPage(2));
+});
+
+test('a slow tap, and one that drifts, are taps', async ({ app, page }) => {
+  const start = { x: 60, y: 400 };
+  await app.finger.down(start);
+  await page.waitForTimeout(SLOW_TAP_MS);
+  await app.finger.up();
+  await app.expectPage(2);
+  await app.finger.down(start);
+  await app.finger.moveTo({ x: start.x - 18, y: start.y + 9 }, 3);
+  await app.finger.up();
+  await app.expectPage(3);
+});
+
+test('a double tap on a book opens it and turns no page, and the next tap opens the menu', async ({
+  app,
+  page,
+}) => {
+  await app.leaveBook();
+  const { y } = await centreOf(app.fileRows);
+  // Time stands still, so that the second tap belongs to the first however slow the machine is.
+  await app.finger.down({ x: 60, y });
+  await page.evaluate(() => {
+    const { setTimeout } = window;
+    const held: (() => void)[] = [];
+    const holdLongTimers = (run: () => void, delay = 0) =>
+      delay > 100 ? -held.push(run) : setTimeout(run, delay);
+    Object.assign(window, { setTimeout: holdLongTimers });
+    addEventListener('resume', () => Object.assign(window, { setTimeout }) && held.forEach((run) => run()));
+  });
+  await app.finger.up();
+  await app.expectPage(1);
+  await page.touchscreen.tap(60, y);
+  await page.evaluate(() => dispatchEvent(new Event('resume')));
+  await app.tap('centre');
+  await expect(app.button('Close menu')).toBeVisible();
+  await app.expectPage(1);
+});
+
+test('the last page says 読了 below its text, and leads to the Library', async ({ app }) => {
+  await app.tap('left');
+  await app.tap('left');
+  await expect(app.text('読了')).toBeVisible();
+  const last = await app.paintedPage();
+  await app.tap('left');
+  await app.expectSamePixels(last);
+  expect((await app.text('読了').boundingBox())!.y).toBeGreaterThan(cellAt(0, 42).y);
+  await app.button(/Library/).tap();
+  await expect(app.fileRows).toContainText('3 / 3');
 });

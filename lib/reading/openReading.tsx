@@ -1,11 +1,12 @@
 import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import type { Reading, ReadingState } from '@/engine/book/reading';
+import type { TextRange } from '@/engine/layout/page';
 import { Observable, useObserved } from '@/lib/observable';
 
 /** A search whose matches are marked on the pages. */
 export interface ShownSearch {
   query: string;
-  matches: readonly { start: number; end: number }[];
+  matches: readonly TextRange[];
   /** Which match the reader has gone to. */
   index: number;
 }
@@ -18,7 +19,13 @@ export interface OpenReading {
 }
 
 /** One for each Reader in the stack, the topmost last. */
-const OpenReadings = createContext(new Observable<OpenReading[]>([]));
+const OpenReadings = createContext<Observable<OpenReading[]> | null>(null);
+
+function useOpenReadings(): Observable<OpenReading[]> {
+  const readings = use(OpenReadings);
+  if (!readings) throw new Error('An OpenReadingProvider must stand round the screens');
+  return readings;
+}
 
 export function OpenReadingProvider({ children }: { children: ReactNode }) {
   const [readings] = useState(() => new Observable<OpenReading[]>([]));
@@ -27,7 +34,7 @@ export function OpenReadingProvider({ children }: { children: ReactNode }) {
 
 /** Shares a work with the screens above its Reader, for as long as the caller is mounted. */
 export function useSharedReading(workId: string, reading: Reading): OpenReading {
-  const readings = use(OpenReadings);
+  const readings = useOpenReadings();
   const [search] = useState(() => new Observable<ShownSearch | null>(null));
   useEffect(() => {
     const open = { workId, reading, search };
@@ -38,7 +45,7 @@ export function useSharedReading(workId: string, reading: Reading): OpenReading 
 }
 
 export function useOpenReading(): OpenReading | null {
-  return useObserved(use(OpenReadings)).at(-1) ?? null;
+  return useObserved(useOpenReadings()).at(-1) ?? null;
 }
 
 export function useReadingState(reading: Reading): ReadingState {

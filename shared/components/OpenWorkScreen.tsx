@@ -1,14 +1,13 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import type { Reading } from '@/engine/book/reading';
-import { useWork } from '@/lib/library/works';
-import { useOpenReading } from '@/lib/reading/openReading';
+import { useWork } from '@/lib/library/context';
+import { useOpenReading, type OpenReading } from '@/lib/reading/openReading';
 import { ScreenFrame } from './ScreenFrame';
 import { TitleBar } from './TitleBar';
 
 interface Props {
   title: string;
-  children: (open: { workId: string; reading: Reading }) => ReactNode;
+  children: (open: OpenReading) => ReactNode;
 }
 
 /** A screen about the work that is open in the Reader beneath it. A reloaded browser tab has none. */

@@ -1,5 +1,7 @@
 import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { GAP, THUMB } from '@/theme/measures';
 import { InputBox } from './InputBox';
 import { InputError } from './InputError';
 import { PillButton } from './PillButton';
@@ -14,6 +16,8 @@ interface Props {
   /** In characters. */
   maxLength: number;
   multiline?: boolean;
+  /** Other controls, above the field. With any, the keyboard waits until the field is tapped. */
+  header?: ReactNode;
   onSave: (text: string) => void;
   /** Called after saving too. */
   onClose: () => void;
@@ -23,7 +27,18 @@ interface Props {
 
 /** Edits one text, and asks before it throws away what was typed. */
 export function TextEntrySheet(props: Props) {
-  const { title, hint, label, initialText, maxLength, multiline = false, onSave, onClose, children } = props;
+  const {
+    title,
+    hint,
+    label,
+    initialText,
+    maxLength,
+    multiline = false,
+    header,
+    onSave,
+    onClose,
+    children,
+  } = props;
   const [text, setText] = useState(initialText);
   const [isAsking, setIsAsking] = useState(false);
   // Not the field's `maxLength`, which counts a rare kanji twice and cuts into text that is still being converted.
@@ -46,14 +61,16 @@ export function TextEntrySheet(props: Props) {
   }
   return (
     <Sheet title={title} hint={hint} onDismiss={text === initialText ? onClose : () => setIsAsking(true)}>
+      {header}
       <InputBox
         label={label}
         placeholder={label}
         value={text}
         invalid={isTooLong}
-        autoFocus
+        autoFocus={!header}
         multiline={multiline}
         enterKeyHint={multiline ? 'enter' : 'done'}
+        style={multiline && styles.lines}
         onChangeText={setText}
         onSubmitEditing={multiline ? undefined : save}
       />
@@ -63,3 +80,7 @@ export function TextEntrySheet(props: Props) {
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  lines: { height: 2 * THUMB, paddingVertical: GAP.x2, textAlignVertical: 'top' },
+});

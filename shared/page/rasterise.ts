@@ -1,33 +1,24 @@
 import { AlphaType, ColorType, Skia, type SkSurface } from '@shopify/react-native-skia';
-import type { PageCanvasProps } from './usePageResources';
+import { LRUCache } from 'lru-cache';
+import { drawPage, type PageDrawing } from './usePageDrawing';
 
-/** One for the Reader's pages and one for the preview's. Making a surface costs a third of painting it. */
-const MOST_SURFACES = 2;
-const surfaces = new Map<string, SkSurface>();
-
-function surfaceOf(width: number, height: number): SkSurface {
-  const key = `${width}x${height}`;
-  const surface = surfaces.get(key) ?? Skia.Surface.Make(width, height)!;
-  surfaces.delete(key);
-  surfaces.set(key, surface);
-  for (const [oldKey, old] of surfaces) {
-    if (surfaces.size <= MOST_SURFACES) break;
-    old.dispose();
-    surfaces.delete(oldKey);
-  }
-  return surface;
-}
+/** By size: one for the Reader's pages and one for the preview's. Making a surface costs a third of painting it. */
+const surfaces = new LRUCache<string, SkSurface, { width: number; height: number }>({
+  max: 2,
+  memoMethod: (_key, _stale, { context }) => Skia.Surface.Make(context.width, context.height)!,
+  dispose: (surface) => surface.dispose(),
+});
 
 /** Has Skia paint a page in memory, at `scale` pixels a dp. */
-export function rasterise({ painter, page, width, height }: PageCanvasProps, scale: number): ImageData {
+export function rasterise(drawing: PageDrawing, scale: number): ImageData {
   const size = {
-    width: Math.max(1, Math.round(width * scale)),
-    height: Math.max(1, Math.round(height * scale)),
+    width: Math.max(1, Math.round(drawing.width * scale)),
+    height: Math.max(1, Math.round(drawing.height * scale)),
   };
-  const canvas = surfaceOf(size.width, size.height).getCanvas();
+  const canvas = surfaces.memo(`${size.width}x${size.height}`, { context: size }).getCanvas();
   canvas.save();
   canvas.scale(scale, scale);
-  painter.paint(canvas, page, width, height);
+  drawPage(canvas, drawing);
   canvas.restore();
   const pixels = canvas.readPixels(0, 0, {
     ...size,

@@ -1,24 +1,47 @@
 import { useState } from 'react';
-import type { Reading } from '@/engine/book/reading';
-import { deleteBookmark, useBookmarks, type Bookmark } from '@/lib/bookmarks/store';
+import { MAX_LABEL_LENGTH, type Bookmark } from '@/lib/bookmarks/schema';
 import { t } from '@/lib/i18n/strings';
-import { goBack } from '@/lib/navigation';
-import { useReadingState } from '@/lib/reading/openReading';
+import { useBookmarks, useLibrary } from '@/lib/library/context';
+import type { OpenReading } from '@/lib/reading/openReading';
+import { AppText } from '@/shared/components/AppText';
 import { Footnote } from '@/shared/components/Footnote';
+import { Icon } from '@/shared/components/Icon';
 import { Message } from '@/shared/components/Message';
 import { PanelList } from '@/shared/components/PanelList';
-import { BookmarkEntry } from './BookmarkEntry';
-import { RenameSheet } from './RenameSheet';
+import { PillButton } from '@/shared/components/PillButton';
+import { TextEntrySheet } from '@/shared/components/TextEntrySheet';
+import { deleteBookmarks } from '@/shared/marks/deleteWithUndo';
+import { PlaceRow } from './PlaceRow';
 
-export function BookmarkList({ workId, reading }: { workId: string; reading: Reading }) {
+export function BookmarkList({ workId, reading }: OpenReading) {
+  const library = useLibrary();
   const bookmarks = useBookmarks(workId);
   const [renamed, setRenamed] = useState<Bookmark | null>(null);
-  // Page numbers fill in as the page index grows.
-  useReadingState(reading);
 
-  function jumpTo({ charOffset }: Bookmark) {
-    reading.goToPosition(charOffset);
-    goBack();
+  function remove(bookmark: Bookmark) {
+    deleteBookmarks(library, workId, [bookmark]);
+    setRenamed(null);
+  }
+
+  function rowOf(bookmark: Bookmark) {
+    const { auto, snippet, charOffset } = bookmark;
+    const label = bookmark.label || (auto ? t('bookmarks.auto') : '');
+    return (
+      <PlaceRow
+        reading={reading}
+        position={charOffset}
+        mark={bookmark}
+        icon={<Icon name={auto ? 'clock' : 'bookmark'} tone={auto ? 'inkFaint' : 'vermilion'} />}
+        editLabel={t('bookmarks.rename')}
+        onEdit={() => setRenamed(bookmark)}
+        onDelete={() => remove(bookmark)}
+      >
+        {!!label && <AppText kind="action">{label}</AppText>}
+        <AppText kind="book" tone={snippet ? 'inkStrong' : 'inkQuiet'}>
+          {snippet || t('reader.blankPage')}
+        </AppText>
+      </PlaceRow>
+    );
   }
 
   if (bookmarks.length === 0) {
@@ -28,19 +51,27 @@ export function BookmarkList({ workId, reading }: { workId: string; reading: Rea
     <>
       <PanelList
         items={bookmarks}
-        keyOf={(bookmark) => bookmark.id}
-        renderRow={(bookmark) => (
-          <BookmarkEntry
-            bookmark={bookmark}
-            page={reading.pageOf(bookmark.charOffset)}
-            onOpen={() => jumpTo(bookmark)}
-            onRename={() => setRenamed(bookmark)}
-            onDelete={() => deleteBookmark(workId, bookmark.id)}
-          />
-        )}
+        keyOf={({ id }) => id}
+        renderRow={rowOf}
         ListFooterComponent={<Footnote>{t('bookmarks.hint')}</Footnote>}
       />
-      {renamed && <RenameSheet bookmark={renamed} onClose={() => setRenamed(null)} />}
+      {renamed && (
+        <TextEntrySheet
+          title={t('bookmarks.rename')}
+          label={t('bookmarks.label')}
+          initialText={renamed.label}
+          maxLength={MAX_LABEL_LENGTH}
+          onSave={(label) => library.bookmarks.rename(workId, renamed.id, label)}
+          onClose={() => setRenamed(null)}
+        >
+          <PillButton
+            look="quiet"
+            icon="trash-2"
+            label={t('common.delete')}
+            onPress={() => remove(renamed)}
+          />
+        </TextEntrySheet>
+      )}
     </>
   );
 }

@@ -1,16 +1,19 @@
 import { act, fireEvent, press, screen, settle } from '@/test/screens';
-import { Modal } from 'react-native';
+import { Share } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { addBookmark, loadBookmarks } from '@/lib/bookmarks/store';
 import { showOverlay } from '@/test/overlay';
 
 async function showOneBookmark() {
   const open = await showOverlay();
   await act(() =>
-    addBookmark(open.workId, { charOffset: 1100, pageAtSave: 3, snippet: '雨やみを待っていた' }),
+    open.library.bookmarks.add(open.workId, {
+      charOffset: 1100,
+      pageAtSave: 3,
+      snippet: '雨やみを待っていた',
+    }),
   );
   await press('Bookmarks');
-  return { ...open, stored: () => loadBookmarks(open.workId) };
+  return { ...open, stored: () => open.library.bookmarks.load(open.workId) };
 }
 
 function startRenaming(label: string) {
@@ -36,11 +39,14 @@ test.each([
   expect(await stored()).toHaveLength(left);
 });
 
-test('a screen reader can delete', async () => {
-  await showOneBookmark();
+test('a screen reader can delete, and undo that', async () => {
+  const { stored } = await showOneBookmark();
+  const before = await stored();
   fireEvent(screen.getByText('p. 12'), 'accessibilityAction', { nativeEvent: { actionName: 'delete' } });
   await settle();
   expect(screen.getByText('No bookmarks in this work')).toBeTruthy();
+  await press('Undo');
+  expect(await stored()).toEqual(before);
 });
 
 test('a label holds 40 characters, a rare kanji counting as one', async () => {
@@ -56,7 +62,7 @@ test('a label holds 40 characters, a rare kanji counting as one', async () => {
 
 test('a typed label is not lost without a question', async () => {
   const { stored } = await showOneBookmark();
-  const dismiss = () => fireEvent(screen.UNSAFE_getByType(Modal), 'requestClose');
+  const dismiss = () => fireEvent.press(screen.getByTestId('sheet-outside', { includeHiddenElements: true }));
   startRenaming('名場面');
   dismiss();
   await press('Keep editing');
@@ -64,4 +70,39 @@ test('a typed label is not lost without a question', async () => {
   dismiss();
   await press('Discard');
   expect(await stored()).toMatchObject([{ label: '' }]);
+});
+
+describe('a highlight', () => {
+  async function showOneHighlight() {
+    const open = await showOverlay();
+    const highlight = { start: 1100, end: 1105, color: 'pink', text: '雨やみ', note: '冒頭' };
+    await act(() => open.library.highlights.add(open.workId, highlight));
+    await press('Bookmarks');
+    await press('Highlights', 'radio');
+    return { ...open, stored: () => open.library.highlights.load(open.workId) };
+  }
+
+  test('is listed with its note and its page, and a tap goes there', async () => {
+    const { page } = await showOneHighlight();
+    await press(/雨やみ.*冒頭.*p\. 12/);
+    expect(page()).toBe(12);
+  });
+
+  test('is deleted from its sheet, and comes back whole', async () => {
+    const { stored } = await showOneHighlight();
+    const before = await stored();
+    fireEvent(screen.getByText('雨やみ'), 'longPress');
+    await press('Delete');
+    expect(await stored()).toEqual([]);
+    await press('Undo');
+    expect(await stored()).toEqual(before);
+  });
+
+  test('is exported through the share sheet, and a failure is shown', async () => {
+    const share = jest.spyOn(Share, 'share').mockRejectedValue(new Error('Failed to open share dialog'));
+    await showOneHighlight();
+    await press('Export as text');
+    expect(share.mock.calls[0][0]).toEqual({ title: '作品', message: '作品\n作者\n\n雨やみ\nNote: 冒頭\n' });
+    expect(screen.getByText('The highlights could not be exported')).toBeTruthy();
+  });
 });

@@ -1,38 +1,52 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
 import { useIsInForeground } from '@/lib/device/useIsInForeground';
+import { useLibrary } from '@/lib/library/context';
+import type { Work } from '@/lib/library/records';
 import { Observable, useObserved } from '@/lib/observable';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
-import { openSession, type TextSettings } from '../lib/openSession';
+import { openSession, type TextOptions } from '../lib/openSession';
 import { PlaceKeeper } from '../lib/placeKeeper';
 
 interface Options {
-  workId: string;
+  work: Work;
   startAt: number | null;
   fonts: ReadingFonts | null;
-  settings: TextSettings;
+  settings: TextOptions;
   geometry: PageGeometry;
 }
 
+/** A work keeps its own encoding. The setting reaches it only by being changed while the work is open. */
+function useEncodingChanges(workId: string, setting: TextOptions['encodingMode']): void {
+  const { works } = useLibrary();
+  const lastSetting = useRef(setting);
+  useEffect(() => {
+    if (setting !== lastSetting.current) void works.setEncoding(workId, setting);
+    lastSetting.current = setting;
+  }, [works, workId, setting]);
+}
+
 /** Keeps the work open in the current settings, and its place saved. Throws if it cannot be opened. */
-export function useSession({ workId, startAt, fonts, settings, geometry }: Options): ReadingSession | null {
-  const { encodingMode, autoTcy, showImages } = settings;
-  const [keeper] = useState(() => new PlaceKeeper(workId, startAt));
-  // React renders a change of a store at once, where one of state would leave an empty frame before the page.
+export function useSession({ work, startAt, fonts, settings, geometry }: Options): ReadingSession | null {
+  const library = useLibrary();
+  const { id: workId, encodingMode, edition } = work;
+  const { autoTcy, showImages } = settings;
+  useEncodingChanges(workId, settings.encodingMode);
+
+  const [keeper] = useState(() => new PlaceKeeper(library, work, startAt));
+  // React renders a change of a store at once. A change of state would leave an empty frame before the page.
   const [opened] = useState(() => new Observable<{ session?: ReadingSession; error?: unknown }>({}));
-  const shapeIn = useEffectEvent(({ typefaces, fontKey }: ReadingFonts) => ({
-    geometry,
-    measure: typefaces.measure,
-    fontKey,
+  const startIn = useEffectEvent(({ typefaces, fontKey }: ReadingFonts) => ({
+    place: keeper.placeIn(work),
+    shape: { geometry, measure: typefaces.measure, fontKey },
   }));
 
   useEffect(() => {
     if (!fonts) return;
     let isWanted = true;
     let session: ReadingSession | undefined;
-    const start = () => ({ place: keeper.place, shape: shapeIn(fonts) });
-    openSession(workId, { encodingMode, autoTcy, showImages }, fonts, start).then(
+    openSession(library, workId, { encodingMode, autoTcy, showImages }, fonts, () => startIn(fonts)).then(
       (started) => {
         if (!isWanted) return started.close();
         keeper.follow((session = started));
@@ -44,13 +58,13 @@ export function useSession({ workId, startAt, fonts, settings, geometry }: Optio
       isWanted = false;
       session?.close();
     };
-  }, [workId, keeper, opened, fonts, encodingMode, autoTcy, showImages]);
+  }, [library, workId, edition, encodingMode, autoTcy, showImages, fonts, keeper, opened]);
 
   const { session = null, error } = useObserved(opened);
   useEffect(() => session?.reshape(geometry), [session, geometry]);
 
   const isInForeground = useIsInForeground();
-  useEffect(() => (isInForeground ? () => void keeper.putDown() : undefined), [keeper, isInForeground]);
+  useEffect(() => (isInForeground ? () => void keeper.leave() : undefined), [keeper, isInForeground]);
 
   if (error) throw error;
   return session;

@@ -1,45 +1,36 @@
 import { Book } from '@/engine/book/book';
 import { ReadingSession, type PageShape } from '@/engine/book/session';
-import { writeWorkCache } from '@/lib/files/workCache';
-import { findWork, markOpened } from '@/lib/library/works';
-import { notify } from '@/lib/notices';
+import type { Library } from '@/lib/library/library';
 import { afterDrawing } from '@/lib/reading/afterDrawing';
 import { noticeFor } from '@/lib/reading/bookNotice';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
-import { takeSources } from '@/lib/reading/workSources';
 import type { Settings } from '@/lib/settings/schema';
 import { threadPacer } from '@/lib/threadPacer';
 
-/** The settings that change what is parsed, and so need a new session. */
-export type TextSettings = Pick<Settings, 'encodingMode' | 'autoTcy' | 'showImages'>;
+/** What decides how a work's text is read, so that a change needs a new session. */
+export type TextOptions = Pick<Settings, 'encodingMode' | 'autoTcy' | 'showImages'>;
 
-/** Moves the work to the top of the Library. Read in another encoding, it has another title too. */
-function noteOpened(workId: string, book: Book): void {
-  const { description } = book.readers[0];
-  const isReread = description !== null && description.encoding !== findWork(workId)?.encoding;
-  void markOpened(workId, isReread ? description : {});
-}
-
-/** Rejects with a `Refusal` if the work's files are gone. */
+/** Rejects with a `Refusal` if the work's files are gone. `start` is asked once they have been read. */
 export async function openSession(
+  { works, notices }: Library,
   workId: string,
-  settings: TextSettings,
+  options: TextOptions,
   { typefaces }: ReadingFonts,
   start: () => { place: number; shape: PageShape },
 ): Promise<ReadingSession> {
-  const [parts, savedOutline] = await takeSources(workId);
+  const [parts, savedIndex] = await Promise.all([works.parts(workId), works.readPageIndex(workId)]);
   const book = new Book(parts, {
-    ...settings,
+    ...options,
     canDraw: typefaces.canDraw,
     pacer: threadPacer(),
     // A lone file that cannot be read is an error, not a note.
-    onNote: (note) => (note.kind !== 'skipped' || parts.length > 1) && notify(noticeFor(note)),
+    onNote: (note) => (note.kind !== 'skipped' || parts.length > 1) && notices.show(noticeFor(note)),
   });
-  const saveOutline = (outline: string): void => void writeWorkCache(workId, outline);
-  const session = new ReadingSession(book, { ...start(), savedOutline, saveOutline, afterDrawing });
+  const saveIndex = (index: string): void => void works.savePageIndex(workId, index);
+  const session = new ReadingSession(book, { ...start(), savedIndex, saveIndex, afterDrawing });
   const stop = session.subscribe(() => {
     stop();
-    if (session.getState().current) void afterDrawing().then(() => noteOpened(workId, book));
+    if (session.getState().current) void afterDrawing().then(() => works.markOpened(workId));
   });
   return session;
 }

@@ -1,62 +1,89 @@
-import type { ReadingSession } from '@/engine/book/session';
-import { replaceAutoBookmark } from '@/lib/bookmarks/store';
-import { findWork, recordPlace } from '@/lib/library/works';
-import { currentSettings } from '@/lib/settings/store';
-
-const SAVE_DELAY_MS = 250;
+import type { ReadingSession, SessionState } from '@/engine/book/session';
+import type { Library } from '@/lib/library/library';
+import type { Work } from '@/lib/library/records';
+import type { ReachedPlace } from '@/lib/library/storedWorks';
+import { bookmarkedPlace } from './bookmarkedPlace';
+import { wayBackAfterMove } from './wayBack';
 
 /** Saves the reader's place through one visit, which may span several sessions as the settings change. */
 export class PlaceKeeper {
-  /** Where the next session opens. */
-  place: number;
-  /** Opening somewhere else leaves the saved place alone until the reader moves. */
-  private savedPlace: number;
+  private readonly workId: string;
+  /** A position holds only within one edition: an update or another encoding moves the text under it. */
+  private edition: number;
+  /** The place on screen. If the work was opened elsewhere than at its saved place, that stays until a move. */
+  private place: number;
   private session: ReadingSession | null = null;
-  private timer: ReturnType<typeof setTimeout> | undefined;
-  private recorded = '';
 
   constructor(
-    private readonly workId: string,
+    private readonly library: Library,
+    work: Work,
     startAt: number | null,
   ) {
-    this.savedPlace = findWork(workId)?.lastCharOffset ?? 0;
-    this.place = startAt ?? (currentSettings().restoreOnResume ? this.savedPlace : 0);
+    this.workId = work.id;
+    this.edition = work.edition;
+    this.place = startAt ?? (library.settings.get().restoreOnResume ? work.lastCharOffset : 0);
+  }
+
+  /** Where a new session on the work opens. */
+  placeIn(work: Work): number {
+    if (work.edition !== this.edition) {
+      this.edition = work.edition;
+      this.place = work.lastCharOffset;
+      this.session = null;
+    }
+    return this.place;
   }
 
   follow(session: ReadingSession): void {
     this.session = session;
+    let before = session.getState();
     session.subscribe(() => {
-      const { place, moves } = session.getState();
-      this.place = place;
-      if (moves > 0) this.savedPlace = place;
-      this.timer ??= setTimeout(() => this.save(), SAVE_DELAY_MS);
+      const state = session.getState();
+      const work = this.workShownBy(session);
+      if (work && state.moves > before.moves) this.recordMove(session, work, before);
+      else if (work) this.recordPageNumbers(session, work);
+      before = state;
     });
   }
 
-  /** For leaving the Reader or the app. */
-  async putDown(): Promise<void> {
-    const { session, place } = this;
-    this.save();
-    if (!session?.getState().current || place !== this.savedPlace || !currentSettings().restoreOnResume)
-      return;
-    // The snippet may need a section that can no longer be read, and the bookmark matters more.
-    const snippet = await session.snippetAt(place).catch(() => '');
-    const pageAtSave = session.pageOf(place) ?? findWork(this.workId)?.lastPage ?? 1;
-    await replaceAutoBookmark(this.workId, { charOffset: place, pageAtSave, snippet });
+  /** For leaving the Reader or the app: saves the automatic bookmark, and on the last page finishes the work. */
+  async leave(): Promise<void> {
+    const { session, place, library } = this;
+    if (!session || this.workShownBy(session)?.lastCharOffset !== place) return;
+    if (session.getState().isLastPage) this.record(session, { charOffset: place, isAtEnd: true });
+    if (library.settings.get().restoreOnResume)
+      await library.bookmarks.replaceAutomatic(this.workId, await bookmarkedPlace(session));
   }
 
-  private save(): void {
-    clearTimeout(this.timer);
-    this.timer = undefined;
-    const { session, savedPlace } = this;
-    if (!session?.getState().current) return;
-    const record = {
-      charOffset: savedPlace,
-      page: session.pageOf(savedPlace),
-      totalPages: session.getState().totalPages,
-    };
-    if (JSON.stringify(record) === this.recorded) return;
-    this.recorded = JSON.stringify(record);
-    void recordPlace(this.workId, record).then((isStored) => isStored || (this.recorded = ''));
+  /** Null while there is no page, after a failure, and once the work has a newer edition. */
+  private workShownBy(session: ReadingSession): Work | null {
+    const work = this.library.works.find(this.workId);
+    const { current, error } = session.getState();
+    return current && !error && work?.edition === this.edition ? work : null;
+  }
+
+  private recordMove(session: ReadingSession, work: Work, before: SessionState): void {
+    const state = session.getState();
+    this.place = state.place;
+    this.record(session, {
+      charOffset: state.place,
+      wayBack: wayBackAfterMove(work.wayBack, work.lastCharOffset, before, state),
+      // A slider that touches the end finishes nothing.
+      isAtEnd: state.isLastPage && state.turns > before.turns,
+    });
+  }
+
+  /** The saved place gets its page number as the count reaches it, and another after a relayout. */
+  private recordPageNumbers(session: ReadingSession, work: Work): void {
+    const { lastCharOffset: charOffset } = work;
+    const { totalPages, isLastPage } = session.getState();
+    if (session.pageOf(charOffset) === work.lastPage && totalPages === work.totalPages) return;
+    const isAtEnd = work.status === 'finished' && isLastPage && charOffset === this.place;
+    this.record(session, { charOffset, isAtEnd });
+  }
+
+  private record(session: ReadingSession, place: Omit<ReachedPlace, 'page' | 'totalPages'>): void {
+    const numbers = { page: session.pageOf(place.charOffset), totalPages: session.getState().totalPages };
+    void this.library.works.recordPlace(this.workId, { ...place, ...numbers });
   }
 }

@@ -3,19 +3,19 @@ import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFullScreen } from '@/lib/device/useFullScreen';
-import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
 import { useStayAwake } from '@/lib/device/useStayAwake';
-import { useWork } from '@/lib/library/works';
+import { useSettings } from '@/lib/library/context';
+import type { Work } from '@/lib/library/records';
 import { usePagePainter } from '@/lib/reading/usePagePainter';
 import { useReadingFonts } from '@/lib/reading/useReadingFonts';
-import { useSettings } from '@/lib/settings/store';
 import { usePageColors } from '@/lib/settings/usePageColors';
-import { isDarkColor } from '@/paint/contrast';
-import { OpeningNotice } from '../components/page/OpeningNotice';
+import { useReadingLight } from '@/shared/surface/Lighting';
 import { OpenPages } from '../components/page/OpenPages';
 import { ReaderBoundary } from '../components/page/ReaderBoundary';
+import { WaitingForPage } from '../components/page/WaitingForPage';
 import { useScreenAreas } from '../hooks/useScreenAreas';
 import { useSession } from '../hooks/useSession';
+import { useWorkToRead } from '../hooks/useWorkToRead';
 
 interface Props {
   workId: string;
@@ -23,7 +23,7 @@ interface Props {
   at?: string;
 }
 
-function OpenWork({ workId, at, title }: Props & { title: string }) {
+function OpenWork({ work, at }: Pick<Props, 'at'> & { work: Work }) {
   const settings = useSettings();
   const { bgColor } = usePageColors(settings);
   const isInFront = useIsFocused();
@@ -31,9 +31,8 @@ function OpenWork({ workId, at, title }: Props & { title: string }) {
   const fonts = useReadingFonts(settings.fontId);
   const painter = usePagePainter(fonts, settings);
   const startAt = at && /^\d+$/.test(at) ? Number(at) : null;
-  const session = useSession({ workId, startAt, fonts, settings, geometry: areas.geometry });
+  const session = useSession({ work, startAt, fonts, settings, geometry: areas.geometry });
 
-  useReaderBrightness(settings.brightness, isInFront);
   useStayAwake(settings.keepAwake && isInFront);
   useFullScreen(settings.fullScreen && isInFront);
 
@@ -45,24 +44,24 @@ function OpenWork({ workId, at, title }: Props & { title: string }) {
 
   return (
     <View style={[styles.reader, { backgroundColor: bgColor }]}>
-      {isInFront && (
-        <StatusBar style={isDarkColor(bgColor) ? 'light' : 'dark'} hidden={settings.fullScreen} />
-      )}
+      {isInFront && <StatusBar hidden={settings.fullScreen} />}
       {session && painter ? (
-        <OpenPages {...{ workId, title, session, painter, settings, areas, isInFront }} />
+        <OpenPages {...{ work, session, painter, settings, areas, isInFront }} />
       ) : (
-        <OpeningNotice />
+        <WaitingForPage />
       )}
     </View>
   );
 }
 
 export function ReadingView({ workId, at }: Props) {
-  const work = useWork(workId);
-  if (!work) return <Redirect href="/" />;
+  useReadingLight();
+  const work = useWorkToRead(workId);
+  if (work === 'loading') return <WaitingForPage />;
+  if (work === 'missing') return <Redirect href="/" />;
   return (
     <ReaderBoundary key={workId}>
-      <OpenWork workId={workId} at={at} title={work.title} />
+      <OpenWork work={work} at={at} />
     </ReaderBoundary>
   );
 }

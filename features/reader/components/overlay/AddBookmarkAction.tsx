@@ -1,23 +1,30 @@
 import { useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Reading } from '@/engine/book/reading';
-import { addBookmark, useBookmarks } from '@/lib/bookmarks/store';
 import { t } from '@/lib/i18n/strings';
+import { useBookmarks, useLibrary } from '@/lib/library/context';
 import { useReadingState } from '@/lib/reading/openReading';
+import { deleteBookmarks } from '@/shared/marks/deleteWithUndo';
+import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
+import { bookmarkedPlace } from '../../lib/bookmarkedPlace';
+import { bookmarksOn } from '../../lib/ranges';
 import { MenuAction } from './MenuAction';
 
-/** A place is bookmarked once, however often this is pressed. */
+/** Bookmarks the page, or takes its bookmarks away if it has any. */
 export function AddBookmarkAction({ workId, reading }: { workId: string; reading: Reading }) {
-  const { place, pageNumber } = useReadingState(reading);
-  const isMarked = useBookmarks(workId).some(({ auto, charOffset }) => !auto && charOffset === place);
+  const library = useLibrary();
+  const coverLastTouch = useCoverLastTouch();
+  const { pageRange } = useReadingState(reading);
+  const onPage = bookmarksOn(pageRange, useBookmarks(workId));
+  const isMarked = onPage.length > 0;
   const isAdding = useRef(false);
 
-  async function add() {
-    if (isMarked || isAdding.current) return;
+  async function toggle() {
+    coverLastTouch();
+    if (isAdding.current) return;
+    if (isMarked) return deleteBookmarks(library, workId, onPage);
     isAdding.current = true;
-    // The place is worth keeping even when its text cannot be read just now.
-    const snippet = await reading.snippetAt(place).catch(() => '');
-    await addBookmark(workId, { charOffset: place, pageAtSave: pageNumber, snippet });
+    await library.bookmarks.add(workId, await bookmarkedPlace(reading));
     isAdding.current = false;
     AccessibilityInfo.announceForAccessibility(t('overlay.bookmarked'));
   }
@@ -27,7 +34,7 @@ export function AddBookmarkAction({ workId, reading }: { workId: string; reading
       icon={isMarked ? 'check-circle' : 'plus-circle'}
       label={t(isMarked ? 'overlay.bookmarked' : 'overlay.addBookmark')}
       done={isMarked}
-      onPress={add}
+      onPress={toggle}
     />
   );
 }

@@ -1,22 +1,30 @@
-import { useCallback, useState, useSyncExternalStore } from 'react';
+import { useEffect, useMemo, useState, useSyncExternalStore } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Direction } from '@/engine/book/pageFinder';
 import type { ReadingSession } from '@/engine/book/session';
-import { usePageKeys } from '@/lib/device/usePageKeys';
-import { notify } from '@/lib/notices';
+import { PageKeys } from '@/lib/device/PageKeys';
+import { useBookmarks, useHighlights } from '@/lib/library/context';
+import type { Work } from '@/lib/library/records';
+import { useObserved } from '@/lib/observable';
 import { useSharedReading } from '@/lib/reading/openReading';
 import type { Settings } from '@/lib/settings/schema';
 import type { PagePainter } from '@/paint/pagePainter';
-import type { ScreenAreas } from '../../hooks/useScreenAreas';
-import { ReaderOverlay } from '../overlay/ReaderOverlay';
-import { CountingLine } from './CountingLine';
-import { OpeningNotice } from './OpeningNotice';
-import { Pager } from './Pager';
+import { HighlightSheet } from '@/shared/marks/HighlightSheet';
 import { RunningLines } from '@/shared/page/RunningLines';
+import { usePageTouches, type PageCover } from '../../hooks/usePageTouches';
+import type { ScreenAreas } from '../../hooks/useScreenAreas';
+import { pageActions } from '../../lib/pageActions';
+import { TextSelector } from '../../lib/textSelector';
+import { FooterLinks } from '../margins/FooterLinks';
+import { MatchStepper } from '../margins/MatchStepper';
+import { ReaderOverlay } from '../overlay/ReaderOverlay';
+import { PictureViewer } from '../picture/PictureViewer';
+import { SelectionTools } from '../selection/SelectionTools';
+import { CountingLine } from './CountingLine';
+import { Pager } from './Pager';
+import { WaitingForPage } from './WaitingForPage';
 
 interface Props {
-  workId: string;
-  title: string;
+  work: Work;
   session: ReadingSession;
   painter: PagePainter;
   settings: Settings;
@@ -24,37 +32,59 @@ interface Props {
   isInFront: boolean;
 }
 
-/** An open work: its pages, the lines above and below them, and the overlay when it is called for. */
-export function OpenPages({ workId, title, session, painter, settings, areas, isInFront }: Props) {
+/** An open work: its pages, what stands in their margins, and whatever has been opened over them. */
+export function OpenPages({ work, session, painter, settings, areas, isInFront }: Props) {
+  const { id: workId, title } = work;
+  const { width, header, footer } = areas;
   const state = useSyncExternalStore(session.subscribe, session.getState);
-  useSharedReading(workId, session);
-  const [isMenuOpen, setMenuOpen] = useState(false);
-  const onMenu = useCallback(() => setMenuOpen(true), []);
-  const onTurn = useCallback(
-    async (direction: Direction) => {
-      if (!(await session.turn(direction)) && direction === 'next') notify({ key: 'lastPage' });
-    },
-    [session],
-  );
-  usePageKeys(
-    { onNext: () => onTurn('next'), onPrevious: () => onTurn('previous'), onMenu },
-    isInFront && !isMenuOpen,
-  );
+  const shared = useSharedReading(workId, session);
+  const selector = useMemo(() => new TextSelector(session), [session]);
+  useEffect(() => selector.followPages(), [selector]);
+  const marks = {
+    bookmarks: useBookmarks(workId),
+    highlights: useHighlights(workId),
+    search: useObserved(shared.search),
+    selection: useObserved(selector.selection),
+  };
+  const { highlights, selection } = marks;
+
+  const [cover, setCover] = useState<PageCover | null>(null);
+  const onClose = () => setCover(null);
+  const touches = usePageTouches({ session, selector, highlights, settings, width, open: setCover });
+  const { onTurn } = touches;
 
   if (state.error) throw state.error;
-  if (!state.current) return <OpeningNotice />;
-  const { width, height, header, footer } = areas;
+  const page = state.current;
+  if (!page) return <WaitingForPage />;
+  const actions = pageActions(page, { selector, highlights, onTurn, open: setCover });
   return (
     <>
-      <View style={styles.pages} aria-hidden={isMenuOpen}>
-        <Pager {...{ state, painter, settings, width, height, onTurn, onMenu }} />
+      {/* A flattened view would remount its children, the pages' canvases too, each time that it is hidden. */}
+      <View testID="pages" collapsable={false} aria-hidden={cover !== null} style={styles.pages}>
+        <Pager {...{ state, painter, settings, areas, marks, touches, actions }} />
         <RunningLines {...{ title, state, settings, header, footer }} />
         {state.totalPages === null && (
           <CountingLine fraction={state.indexed} bottom={footer.y + footer.height} />
         )}
+        <MatchStepper {...shared} header={header} />
+        <FooterLinks work={work} reading={session} footer={footer} />
       </View>
-      {isMenuOpen && isInFront && (
-        <ReaderOverlay workId={workId} title={title} reading={session} onClose={() => setMenuOpen(false)} />
+      {isInFront && !cover && (
+        <>
+          <PageKeys
+            onNext={() => onTurn('next')}
+            onPrevious={() => onTurn('previous')}
+            onMenu={() => setCover({ kind: 'menu' })}
+          />
+          {selection && <SelectionTools {...{ shared, selector, selection, page, areas }} />}
+        </>
+      )}
+      {isInFront && cover?.kind === 'menu' && (
+        <ReaderOverlay workId={workId} title={title} reading={session} onClose={onClose} />
+      )}
+      {isInFront && cover?.kind === 'picture' && <PictureViewer picture={cover.picture} onClose={onClose} />}
+      {isInFront && cover?.kind === 'highlight' && (
+        <HighlightSheet workId={workId} highlightId={cover.id} onClose={onClose} />
       )}
     </>
   );

@@ -1,29 +1,26 @@
-import { useState } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import type { Page } from '@/engine/layout/page';
-import { PageCanvas } from '@/shared/page/PageCanvas';
-import type { PageCanvasProps } from '@/shared/page/usePageResources';
 
-interface Props extends Omit<PageCanvasProps, 'page'> {
+interface Props {
   /** Null while there is none, or it is still being laid out. */
   page: Page | null;
   /** The count of turns at which this page fills the screen. Later pages lie to the left. */
   turns: number;
   position: SharedValue<number>;
+  width: number;
+  children: (page: Page) => ReactNode;
 }
 
-export function SlidingPage({ turns, position, page, ...canvas }: Props) {
-  // The last page stays, unseen, because making a native canvas in the middle of a slide would stall it.
+export function SlidingPage({ turns, position, page, width, children }: Props) {
+  // With no page, the old one stays unseen: making a native canvas in the middle of a slide would stall it.
   const [kept, setKept] = useState(page);
   if (page && page !== kept) setKept(page);
-  const { width } = canvas;
   const offset = useAnimatedStyle(() => ({ transform: [{ translateX: (position.get() - turns) * width }] }));
   if (!kept) return null;
   return (
-    <Animated.View style={[styles.page, !page && styles.unseen, offset]}>
-      <PageCanvas page={kept} {...canvas} />
-    </Animated.View>
+    <Animated.View style={[styles.page, !page && styles.unseen, offset]}>{children(kept)}</Animated.View>
   );
 }
 

@@ -3,15 +3,20 @@ import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { clamp } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
-import type { Direction } from '@/engine/book/pageFinder';
 import type { SessionState } from '@/engine/book/session';
 import type { Settings } from '@/lib/settings/schema';
+import type { PageTouches } from '../../hooks/usePageTouches';
 import { slideTo, type Slide } from '../../hooks/useSlide';
 
 /** A drag turns the page if it would pass this share of the width, counting a moment more at its speed. */
-const TURN_SHARE = 0.15;
+const TURN_SHARE = 0.1;
 const FLING_SECONDS = 0.1;
-const SLOP = 12;
+/** A thumb rolls as it taps, so a touch is a tap until it has moved this far. */
+const TAP_DRIFT = 24;
+const HOLD_MS = 500;
+const HOLD_DRIFT = 10;
+/** A tap has no time limit, but the gesture needs one. */
+const LONGEST_TAP_MS = 60_000;
 /** How far a page follows the finger when there is none beyond it. */
 const END_GIVE = 0.2;
 
@@ -20,22 +25,22 @@ interface Props {
   settings: Settings;
   slide: Slide;
   width: number;
-  onTurn(direction: Direction): void;
-  onMenu(): void;
+  touches: PageTouches;
 }
 
-/** Lies over the pages, and takes the taps and swipes that turn them. */
-export function TurnGestures({ state, settings, slide, width, onTurn, onMenu }: Props) {
+/** Lies over the pages, and tells taps, swipes and long presses apart. */
+export function PageGestures({ state, settings, slide, width, touches }: Props) {
   const { turns } = state;
   const [hasNext, hasPrevious] = [state.next !== null, state.previous !== null];
   const { pageTurn, animSpeedMs: duration } = settings;
-  const { position, target } = slide;
 
   const gesture = useMemo(() => {
-    const pan = Gesture.Pan()
+    const { position, target } = slide;
+    const { onTurn, onTap, onHold, onHeldMove, onHeldLift } = touches;
+    const swipe = Gesture.Pan()
       .withTestId('page-swipe')
       .enabled(pageTurn !== 'tap')
-      .activeOffsetX([-SLOP, SLOP])
+      .activeOffsetX([-TAP_DRIFT, TAP_DRIFT])
       .onUpdate(({ translationX }) => {
         const isOpen = translationX > 0 ? hasNext : hasPrevious;
         position.set(turns + clamp(translationX / width, -1, 1) * (isOpen ? 1 : END_GIVE));
@@ -48,22 +53,27 @@ export function TurnGestures({ state, settings, slide, width, onTurn, onMenu }: 
         position.set(slideTo(target.get(), duration));
         if (step !== 0) scheduleOnRN(onTurn, step > 0 ? 'next' : 'previous');
       });
+    const hold = Gesture.Pan()
+      .withTestId('page-hold')
+      .runOnJS(true)
+      .activateAfterLongPress(HOLD_MS)
+      .failOffsetX([-HOLD_DRIFT, HOLD_DRIFT])
+      .failOffsetY([-HOLD_DRIFT, HOLD_DRIFT])
+      .onStart(onHold)
+      .onUpdate(onHeldMove)
+      .onEnd(onHeldLift);
     const tap = Gesture.Tap()
       .withTestId('page-tap')
       .runOnJS(true)
-      .maxDistance(SLOP)
-      .onEnd(({ x }, isTap) => {
-        const third = Math.floor((3 * x) / width);
-        if (!isTap) return;
-        if (third === 1 || pageTurn === 'swipe') onMenu();
-        else onTurn(third < 1 ? 'next' : 'previous');
-      });
-    return Gesture.Race(pan, tap);
-  }, [turns, width, duration, pageTurn, hasNext, hasPrevious, onTurn, onMenu, position, target]);
+      .maxDistance(TAP_DRIFT)
+      .maxDuration(LONGEST_TAP_MS)
+      .onEnd((point, isTap) => isTap && onTap(point));
+    return Gesture.Race(swipe, hold, tap);
+  }, [turns, width, duration, pageTurn, hasNext, hasPrevious, touches, slide]);
 
   return (
     <GestureDetector gesture={gesture}>
-      <View style={StyleSheet.absoluteFill} />
+      <View collapsable={false} style={StyleSheet.absoluteFill} />
     </GestureDetector>
   );
 }

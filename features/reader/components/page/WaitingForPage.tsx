@@ -8,7 +8,7 @@ import { useTones } from '@/theme/tones';
 import { useHasWaited } from '../../hooks/useHasWaited';
 
 /** Stands in for a page that is slow to come. */
-export function OpeningNotice() {
+export function WaitingForPage() {
   const tones = useTones();
   if (!useHasWaited()) return null;
   return (

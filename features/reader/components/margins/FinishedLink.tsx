@@ -1,0 +1,38 @@
+import { router } from 'expo-router';
+import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { t } from '@/lib/i18n/strings';
+import { useLibrary } from '@/lib/library/context';
+import type { EntryRow } from '@/lib/library/rows';
+import { AppText } from '@/shared/components/AppText';
+import { GAP } from '@/theme/measures';
+import { MarginLink } from './MarginLink';
+
+/** Says that the work is finished, and leads to the next text of its set, or else to the Library. */
+export function FinishedLink({ workId }: { workId: string }) {
+  const library = useLibrary();
+  const [next, setNext] = useState<EntryRow | null>();
+  useEffect(() => void library.sets.textAfter(workId).then(setNext, () => setNext(null)), [library, workId]);
+  if (next === undefined) return null;
+
+  async function goOn() {
+    const opened = next && (await library.openEntry(next.setId, next.path));
+    if (opened?.kind === 'work') router.replace({ pathname: '/reader/[id]', params: { id: opened.workId } });
+    else router.dismissTo('/');
+  }
+
+  const label = next ? t('reader.nextText', { title: next.head?.title ?? next.path }) : t('reader.toLibrary');
+  return (
+    <MarginLink label={label} onPress={goOn} style={styles.link}>
+      <AppText kind="book" tone="vermilion" maxFontSizeMultiplier={1.2} style={styles.seal}>
+        {t('reader.finished')}
+      </AppText>
+    </MarginLink>
+  );
+}
+
+const styles = StyleSheet.create({
+  // A long title stops short of the page number.
+  link: { maxWidth: '42%' },
+  seal: { fontSize: 13, lineHeight: 18, marginRight: GAP.x1, flexShrink: 0 },
+});
