@@ -62,10 +62,17 @@ export async function showApp(
 export async function showInLibrary(element: ReactElement, given?: Library) {
   const library = given ?? (await startLibrary());
   const { AppSurface } = jest.requireActual('@/shared/surface/AppSurface');
+  const { FileOpenerProvider } = jest.requireActual('@/shared/fileOpener/context');
+  const { FileOpenerSheet } = jest.requireActual('@/shared/fileOpener/FileOpenerSheet');
   const index = () => (
     <LibraryProvider library={library}>
       <OpenReadingProvider>
-        <AppSurface>{element}</AppSurface>
+        <FileOpenerProvider>
+          <AppSurface>
+            {element}
+            <FileOpenerSheet />
+          </AppSurface>
+        </FileOpenerProvider>
       </OpenReadingProvider>
     </LibraryProvider>
   );

@@ -1,6 +1,8 @@
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import type { ProgressListener, SourceFile } from '@/engine/source/sourceFile';
+import { batchesOf } from '@/lib/batches';
+import { progressCounter } from '@/lib/library/progressCounter';
 import { ZipWriter, type ByteSink } from './zipWriter';
 
 const PIECE_BYTES = 512 * 1024;
@@ -33,14 +35,14 @@ export async function writeBackup(
 ): Promise<void> {
   const zip = new ZipWriter(sink, pacer);
   const pieces = files.flatMap(piecesOf);
-  for (let done = 0; done < pieces.length; done += PIECES_AT_ONCE) {
-    const batch = pieces.slice(done, done + PIECES_AT_ONCE);
+  const count = progressCounter(pieces.length, onProgress);
+  for (const batch of batchesOf(pieces, PIECES_AT_ONCE)) {
     const contents = await Promise.all(batch.map(readPiece));
     for (const [index, { file, start }] of batch.entries()) {
       if (start === 0) zip.startEntry(file.name);
       await zip.write(contents[index]);
     }
-    onProgress?.((done + batch.length) / pieces.length);
+    count(batch.length);
   }
   await zip.end();
 }

@@ -1,27 +1,99 @@
+import type { ViewToken } from '@shopify/flash-list';
 import { Redirect } from 'expo-router';
+import { useCallback, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Pacer } from '@/engine/pacing';
+import { formatCount } from '@/lib/i18n/formatCount';
 import { t } from '@/lib/i18n/strings';
-import { useSetContents } from '@/lib/library/setContents';
+import { useLibrary } from '@/lib/library/context';
+import type { Item } from '@/lib/library/records';
+import type { EntryRow, Query } from '@/lib/library/rows';
+import { IconButton } from '@/shared/components/IconButton';
 import { PanelList } from '@/shared/components/PanelList';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { TitleBar } from '@/shared/components/TitleBar';
-import { ContentsEntry } from '../components/ContentsEntry';
+import { FindBar } from '@/shared/shelf/FindBar';
+import { ItemSheet } from '@/shared/shelf/ItemSheet';
+import { FEW_ROWS, isBlank, NO_QUERY } from '@/shared/shelf/query';
+import { QuerySummary } from '@/shared/shelf/QuerySummary';
+import { SavingProgress } from '@/shared/shelf/SavingProgress';
+import { SetEntryRow } from '@/shared/shelf/SetEntryRow';
+import { useShelfAnswer } from '@/shared/shelf/useShelfAnswer';
+import { GAP } from '@/theme/measures';
+import { JoiningChoice } from '../components/JoiningChoice';
+
+/** Undefined until the first answer, and null if there is no such set. Its `query` may lag behind the typing. */
+function useContents(setId: string, query: Query) {
+  const { sets } = useLibrary();
+  return useShelfAnswer(
+    useCallback(
+      async (pacer: Pacer) => {
+        const contents = await sets.contents(setId, query, pacer);
+        return contents && { ...contents, query };
+      },
+      [sets, setId, query],
+    ),
+  );
+}
 
 export function ContentsView({ setId }: { setId: string }) {
-  const contents = useSetContents(setId);
-  if (!contents) return <Redirect href="/" />;
-  const { archiveName, rows } = contents;
-  const count = t('contents.count', { count: rows.length });
+  const { sets } = useLibrary();
+  const [query, setQuery] = useState(NO_QUERY);
+  const [chosen, setChosen] = useState<Item | null>(null);
+  const contents = useContents(setId, query);
+  const readVisibleHeads = useCallback(
+    ({ viewableItems }: { viewableItems: ViewToken<EntryRow>[] }) =>
+      sets.readHeadsFirst(
+        setId,
+        viewableItems.map(({ item }) => item.path),
+      ),
+    [sets, setId],
+  );
+  if (contents === null) return <Redirect href="/" />;
+  if (!contents)
+    return (
+      <ScreenFrame>
+        <TitleBar title="" />
+      </ScreenFrame>
+    );
+
+  const { set, rows, hasSequences } = contents;
+  const isWhole = isBlank(contents.query);
   return (
     <ScreenFrame>
       <TitleBar
-        title={t(archiveName === null ? 'contents.loose' : 'contents.archive')}
-        subtitle={archiveName === null ? count : `${count} · ${archiveName}`}
+        title={t(set.isArchive ? 'contents.archive' : 'contents.files')}
+        subtitle={`${formatCount(set.workCount, 'work')} · ${set.title}`}
+        action={
+          <IconButton icon="more-horizontal" label={t('contents.actions')} onPress={() => setChosen(set)} />
+        }
       />
+      {(rows.length > FEW_ROWS || !isWhole) && (
+        <FindBar query={query} ownOrder={t('order.fileName')} onChange={setQuery} style={styles.find} />
+      )}
+      <SavingProgress item={set} style={styles.saving} />
       <PanelList
+        // A new query starts at the top.
+        key={JSON.stringify(contents.query)}
         items={rows}
         keyOf={(row) => row.path}
-        renderRow={(row) => <ContentsEntry setId={setId} row={row} />}
+        renderRow={(row) => <SetEntryRow row={row} onShowActions={setChosen} />}
+        onViewableItemsChanged={readVisibleHeads}
+        ListHeaderComponent={
+          <>
+            {isWhole && hasSequences && <JoiningChoice set={set} />}
+            {!isWhole && (
+              <QuerySummary query={contents.query} count={rows.length} onReset={() => setQuery(NO_QUERY)} />
+            )}
+          </>
+        }
       />
+      {chosen && <ItemSheet item={chosen} onClose={() => setChosen(null)} />}
     </ScreenFrame>
   );
 }
+
+const styles = StyleSheet.create({
+  find: { paddingLeft: GAP.x4, paddingRight: GAP.x1, paddingBottom: GAP.x2 },
+  saving: { paddingHorizontal: GAP.x4 + GAP.x1, paddingBottom: GAP.x2 },
+});

@@ -1,37 +1,48 @@
 import { useWindowDimensions } from 'react-native';
-import { pickBookFiles, pickFolder } from '@/lib/device/pickers';
+import { usePickers } from '@/lib/device/usePickers';
 import { t } from '@/lib/i18n/strings';
-import { importFiles } from '@/lib/library/importFiles';
+import { useLibrary } from '@/lib/library/context';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { PillButton } from '@/shared/components/PillButton';
-import { openBook } from '@/shared/opening/openBook';
-import { showRefusal } from '@/shared/opening/openingState';
+import { useFileOpener } from '@/shared/fileOpener/context';
 
 /** On a narrower screen the icons would push the buttons onto two lines. */
 const WIDTH_FOR_ICONS = 375;
 
-async function openFrom(pick: () => Promise<PickedFile[] | null>): Promise<void> {
-  const files = await pick().catch(showRefusal);
-  if (files) await openBook((options) => importFiles(files, options));
-}
-
-export function OpenButtons() {
+export function OpenButtons({ onPicked }: { onPicked: () => void }) {
+  const library = useLibrary();
+  const opener = useFileOpener();
+  const pickers = usePickers();
   const hasIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
+
+  function open(files: PickedFile[], folderName?: string) {
+    onPicked();
+    return opener.open((options) => library.openFiles(files, { ...options, folderName }));
+  }
+  async function openFiles() {
+    const files = await pickers.bookFiles().catch(opener.showRefusal);
+    if (files) await open(files);
+  }
+  async function openFolder() {
+    const folder = await pickers.folder().catch(opener.showRefusal);
+    if (folder) await open(folder.files, folder.name);
+  }
+
   return (
     <ActionBar>
       <PillButton
         wide
         icon={hasIcons ? 'file-text' : undefined}
         label={t('library.openFile')}
-        onPress={() => openFrom(pickBookFiles)}
+        onPress={openFiles}
       />
       <PillButton
         wide
         look="quiet"
         icon={hasIcons ? 'folder' : undefined}
         label={t('library.openFolder')}
-        onPress={() => openFrom(pickFolder)}
+        onPress={openFolder}
       />
     </ActionBar>
   );

@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router';
 import { OpenReadingProvider } from '@/lib/reading/openReading';
-import { OpeningSheet } from '@/shared/opening/OpeningSheet';
+import { FileOpenerProvider } from '@/shared/fileOpener/context';
+import { FileOpenerSheet } from '@/shared/fileOpener/FileOpenerSheet';
 import { PageWarmUp } from '@/shared/page/PageWarmUp';
 import { AppSurface } from '@/shared/surface/AppSurface';
 import { DeviceLinks } from '../components/DeviceLinks';
@@ -16,17 +17,19 @@ export function AppShell() {
   if (!isReady) return null;
   return (
     <OpenReadingProvider>
-      <AppSurface>
-        <Stack unstable_screenErrorBoundary={CrashView} screenOptions={{ headerShown: false }}>
-          <Stack.Screen name="index" />
-          <Stack.Screen name="reader/[id]" options={READER_OPTIONS} />
-          {/* From iOS 26 the back swipe starts anywhere, and would take drags from sliders. */}
-          <Stack.Screen name="settings" options={{ fullScreenGestureEnabled: false }} />
-        </Stack>
-        <DeviceLinks />
-        <OpeningSheet />
-        <PageWarmUp />
-      </AppSurface>
+      <FileOpenerProvider>
+        <AppSurface>
+          <Stack unstable_screenErrorBoundary={CrashView} screenOptions={{ headerShown: false }}>
+            <Stack.Screen name="index" />
+            <Stack.Screen name="reader/[id]" options={READER_OPTIONS} />
+            {/* From iOS 26 the back swipe starts anywhere, and would take drags from sliders. */}
+            <Stack.Screen name="settings" options={{ fullScreenGestureEnabled: false }} />
+          </Stack>
+          <DeviceLinks />
+          <FileOpenerSheet />
+          <PageWarmUp />
+        </AppSurface>
+      </FileOpenerProvider>
     </OpenReadingProvider>
   );
 }

@@ -5,8 +5,9 @@ import { CORNER } from '@/theme/measures';
 
 const STITCHES = ['14%', '38%', '62%', '86%'] as const;
 
-function clothFor(title: string): string {
-  const sum = Array.from(title).reduce((total, character) => total + character.charCodeAt(0), 0);
+/** A title always gets the same cloth. Each further volume gets the next one. */
+export function clothFor(title: string, volume = 0): string {
+  const sum = Array.from(title).reduce((total, character) => total + character.charCodeAt(0), volume);
   return BINDING_CLOTHS[sum % BINDING_CLOTHS.length];
 }
 

@@ -1,0 +1,45 @@
+import { format } from 'date-fns/format';
+import type { Pacer } from '@/engine/pacing';
+import type { ProgressListener } from '@/engine/source/sourceFile';
+import { pickZip } from '@/lib/device/pickZip';
+import { saveZip } from '@/lib/device/saveZip';
+import type { Library } from '@/lib/library/library';
+import { readBackup } from './readBackup';
+import { writeBackup } from './writeBackup';
+
+type Backup = Library['backup'];
+
+export interface Watcher {
+  /** Cancelling it makes the task reject with `Cancelled`. */
+  pacer: Pacer;
+  /** Called once the system's picker has closed and the work begins. */
+  onStart(): void;
+  onProgress: ProgressListener;
+}
+
+/** Saves the whole library as one ZIP, and resolves to its name. Null when the reader cancels the picker. */
+export async function saveBackup(
+  backup: Backup,
+  { pacer, onStart, onProgress }: Watcher,
+): Promise<string | null> {
+  const name = `reader-backup-${format(new Date(), 'yyyy-MM-dd-HHmmss')}.zip`;
+  const isSaved = await saveZip(name, async (sink) => {
+    onStart();
+    await writeBackup(await backup.entries(pacer), sink, pacer, onProgress);
+  });
+  return isSaved ? name : null;
+}
+
+/** Asks for a backup and merges it into the library. Null when the reader cancels the picker. */
+export async function restoreBackup(
+  backup: Backup,
+  { pacer, onStart, onProgress }: Watcher,
+): Promise<Awaited<ReturnType<Backup['restore']>> | null> {
+  const lend = await pickZip();
+  if (!lend) return null;
+  onStart();
+  return lend(async (file) => {
+    const listing = await readBackup(file, pacer);
+    return listing.kind === 'refused' ? listing : backup.restore(listing.entries, { pacer, onProgress });
+  });
+}
