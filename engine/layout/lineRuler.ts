@@ -13,7 +13,6 @@ import {
 import type { Ruby, Side, Warichu } from '../notation/section';
 import { allowsBreak } from './breakRules';
 import { lineBoundsOf } from './lineBounds';
-import { CELL } from './metrics';
 import { Ruler } from './ruler';
 import { divideWarichu, type WarichuRows } from './warichu';
 
@@ -97,9 +96,9 @@ export class LineRuler extends Ruler {
     const kind = this.section.kindAt(last);
     const canHang = last > this.start && (kind === STOP || isSpace(kind));
     if ((!canHang && kind !== CLOSER) || !this.isBare(last)) return 0;
-    const advance = this.advance(last);
     // The bottom margin has no room for a stop that is larger than the body text.
-    return kind === CLOSER || (kind === STOP && advance > CELL) ? this.blankOf(last) : advance;
+    const staysInLine = kind === CLOSER || (kind === STOP && this.section.scaleAt(last) > 1);
+    return staysInLine ? this.blankOf(last) : this.advance(last);
   }
 
   /** The blank that a unit can give up to a line that ends at `end`. */

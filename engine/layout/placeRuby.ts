@@ -27,7 +27,7 @@ function textOver({ start, end, text }: Ruby, from: number, to: number): string 
  * below the base and the neighbours that it may overhang. `meets` tells at which ends it reaches other ruby.
  */
 function roomFor(
-  { cells, ruler, limit }: SetLine,
+  { cells, ruler, foot }: SetLine,
   side: Side,
   { value: ruby, first, last }: Base,
   natural: number,
@@ -41,8 +41,7 @@ function roomFor(
   const above = first.row ? undefined : cells[cells.indexOf(first) - 1];
   const below = last.row ? undefined : cells[cells.indexOf(last) + 1];
   const before = above ? ruler.overhang(side, first.unit - 1, -1, above.advance) : 0;
-  const toFoot = limit + ruler.metrics.blank - endOf(last);
-  const after = below ? Math.min(toFoot, ruler.overhang(side, last.end, 1, below.advance)) : 0;
+  const after = below ? Math.min(foot - endOf(last), ruler.overhang(side, last.end, 1, below.advance)) : 0;
   const reach = Math.max(0, Math.min(natural - base, before + after));
   return {
     top: top - Math.min(before, Math.max(reach / 2, reach - after)),

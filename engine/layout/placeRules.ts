@@ -51,7 +51,7 @@ function bottomOf(cells: Cell[], pad: number): number {
 /** The boxes round characters of a line, each open where the line cuts it. */
 export function placeBoxes(line: SetLine): PageBox[] {
   const { section, x } = line;
-  const { boxPad, blank } = line.ruler.metrics;
+  const { boxPad } = line.ruler.metrics;
   const { bodySize } = line.geometry;
   /** A box round a part of a warichu keeps to its row, and is open towards the other. */
   const rowOf = ({ row, unit }: Cell): Side | null => {
@@ -71,8 +71,7 @@ export function placeBoxes(line: SetLine): PageBox[] {
       left: x,
       right: x,
       top: line.yOf(startOf(first)) + (starts ? outside : 0),
-      bottom:
-        line.yOf(Math.min(bottomOf(items, ends ? boxPad : 0), line.limit + blank)) - (ends ? outside : 0),
+      bottom: line.yOf(Math.min(bottomOf(items, ends ? boxPad : 0), line.foot)) - (ends ? outside : 0),
       isDrawn: { left: row !== 'right', right: row !== 'left', top: starts, bottom: ends },
       thickness: bodySize * HAIRLINE,
     };
@@ -84,7 +83,7 @@ export function placeBoxes(line: SetLine): PageBox[] {
 /** The stretch of the page that a line's text or dividing rule covers, if it has either. */
 function spanOf(line: SetLine): Span | null {
   if (line.cells.length === 0) return placeDivider(line);
-  const bottom = Math.min(line.bottom, line.limit + line.ruler.metrics.blank);
+  const bottom = Math.min(line.bottom, line.foot);
   return { top: line.yOf(line.top), bottom: line.yOf(bottom) };
 }
 

@@ -71,6 +71,11 @@ export class SetLine {
     this.dpPerTick = this.geometry.cellPitch / CELL;
   }
 
+  /** How far down anything may reach, in ticks: to the end of a hanging stop's ink. */
+  get foot(): number {
+    return this.limit + CELL / 2;
+  }
+
   yOf(ticks: number): number {
     return this.geometry.textBox.y + ticks * this.dpPerTick;
   }
