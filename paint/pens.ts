@@ -3,6 +3,8 @@ import { ROUND_JOIN, STROKE_STYLE, type SkiaApi } from './skia';
 
 /** In em. Skia's own emboldening throws on a phone, so bold is a fill with a stroke over it. */
 const BOLD_STROKE = 0.032;
+/** Any thicker, and the strokes of a dense kanji run together. */
+const MOST_STROKE = 0.06;
 
 /** The paints of one text colour. */
 export class Pens {
@@ -28,9 +30,11 @@ export class Pens {
     return paint;
   }
 
-  /** The passes that draw text of a size. `weight` counts the reasons for it to be bold. */
+  /** The passes that draw text of a size. `weight` is its steps of boldness. */
   forText(size: number, weight: number): SkPaint[] {
-    return weight > 0 ? [this.fill, this.stroke(size * BOLD_STROKE * Math.sqrt(weight))] : [this.fill];
+    return weight > 0
+      ? [this.fill, this.stroke(size * Math.min(MOST_STROKE, BOLD_STROKE * weight))]
+      : [this.fill];
   }
 
   private paint(): SkPaint {

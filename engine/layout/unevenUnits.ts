@@ -1,5 +1,5 @@
-import { IN_RUBY, isPunctuation, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
-import type { Ruby, Section, UnitRange } from '../notation/section';
+import { isPunctuation, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
+import type { Section, UnitRange } from '../notation/section';
 import { sharesBlank } from './breakRules';
 import { CELL } from './metrics';
 
@@ -19,12 +19,6 @@ export interface UnevenUnits extends UnitRange {
 /** The lists depend on no setting, so a change of size counts the pages again without making them again. */
 const listed = new WeakMap<Section, UnevenUnits[]>();
 
-/** The longest ruby em at which a ruby surely fits its base. */
-function fittingRubyEm(section: Section, { start, end, text }: Ruby): number {
-  for (let unit = start; unit < end; unit++) if ((section.traitsAt(unit) & ~IN_RUBY) >= JOINED) return 0;
-  return Math.floor(((end - start) * CELL) / (text.length || 1));
-}
-
 function list(section: Section, start: number): UnevenUnits {
   const last = Math.min(start + BLOCK_UNITS, section.length) - 1;
   const units = [];
@@ -32,11 +26,10 @@ function list(section: Section, start: number): UnevenUnits {
   for (let unit = start; (unit = section.skipPlain(unit, last)) < last; unit++) {
     const traits = section.traitsAt(unit) & ~RUBY_REST;
     if (traits < JOINED || (isPunctuation(traits) && !sharesBlank(section, unit, traits))) continue;
-    const ruby = traits & RUBY_START ? section.rubyAt(unit) : null;
-    const fitting = ruby ? fittingRubyEm(section, ruby) : 0;
+    const base = traits & RUBY_START ? section.plainBaseLength(unit) : 0;
     units.push(unit);
-    evenUpTo.push(fitting);
-    if (ruby && fitting > 0) unit = ruby.end - 1;
+    evenUpTo.push(base && Math.floor((base * CELL) / (section.rubyTextLength(unit) || 1)));
+    if (base > 0) unit += base - 1;
   }
   units.push(last);
   evenUpTo.push(0);
