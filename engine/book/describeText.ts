@@ -15,16 +15,12 @@ export interface TextDescription {
   encoding: Encoding;
 }
 
-export function describeHead(
-  { title, subtitle, author, charset }: TextHead,
+function describe(
+  { title, subtitle, author, charset, isBlank }: TextHead,
   fileName: string,
 ): TextDescription {
+  if (isBlank) throw new Refusal('empty');
   return { title: title ?? chapterNameOf(fileName), subtitle, author, encoding: charset.encoding };
-}
-
-function describe(head: TextHead, fileName: string): TextDescription {
-  if (head.isBlank) throw new Refusal('empty');
-  return describeHead(head, fileName);
 }
 
 /** Rejects with a `Refusal` if the text is empty, is no text or cannot be read. */

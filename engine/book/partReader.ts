@@ -6,7 +6,6 @@ import { lastAtMost } from '../binarySearch';
 import type { Encoding, EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';
-import { describeHead, type TextDescription } from './describeText';
 import { Lookups } from './lookups';
 import { PartBytes } from './partBytes';
 import { headOfPart, type TextHead } from './textHead';
@@ -61,8 +60,6 @@ export class PartReader {
   starts: SectionStart[] = [];
   /** Why the file cannot be read, once that is known. */
   failure: Refusal | null = null;
-  /** Known once the file has been opened. */
-  description: TextDescription | null = null;
   readonly pictures: Lookups<PictureSize | null>;
   private readonly glyphs: Lookups<boolean>;
   private readonly sections: Promise<Section>[] = [];
@@ -104,7 +101,6 @@ export class PartReader {
       const { encodingMode, pacer } = this.options;
       const head = await headOfPart(this.part, this.bytes.read, encodingMode, pacer);
       this.starts[0] = { byte: head.charset.firstByte, offset: 0, state: FILE_START };
-      this.description = describeHead(head, this.part.name);
       return head;
     } catch (error) {
       if (!(error instanceof Refusal)) throw error;

@@ -14,7 +14,10 @@ function lineEndIn(bytes: Uint8Array, { label }: Charset, from: number, to: numb
   const step = label === 'utf-16le' || label === 'utf-16be' ? 2 : 1;
   const low = label === 'utf-16be' ? 1 : 0;
   const codeAt = (i: number): number => (step === 2 && bytes[i + 1 - low] !== 0 ? -1 : bytes[i + low]);
-  for (let i = from; i < to; i += step) {
+  // A native search skips to the first byte that may end a line.
+  const [lf, cr] = [bytes.indexOf(LF, from), bytes.indexOf(CR, from)];
+  const first = Math.min(lf < 0 ? to : lf, cr < 0 ? to : cr);
+  for (let i = first - (first % step); i < to; i += step) {
     if (bytes[i + low] > CR) continue;
     const code = codeAt(i);
     if (code === CR && codeAt(i + step) === LF) return i + 2 * step;

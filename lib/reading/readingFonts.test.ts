@@ -3,7 +3,6 @@ import { readAsset } from './assetReader';
 import { loadFonts } from './readingFonts';
 
 jest.mock('./assetReader');
-jest.mock('@/lib/fonts/store', () => ({}));
 jest.mock('@expo-google-fonts/noto-sans-jp/400Regular', () => ({ NotoSansJP_400Regular: 'sans' }));
 
 const FONT = readFileSync('node_modules/@expo-google-fonts/noto-emoji/400Regular/NotoEmoji_400Regular.ttf');

@@ -4,7 +4,6 @@ import { NotoSansJP_400Regular } from '@expo-google-fonts/noto-sans-jp/400Regula
 import { NotoSerifJP_400Regular } from '@expo-google-fonts/noto-serif-jp/400Regular';
 import { Skia } from '@shopify/react-native-skia';
 import { LRUCache } from 'lru-cache';
-import { readFontBytes } from '@/lib/fonts/store';
 import { BUILTIN_FONT_ID, GOTHIC_FONT_ID } from '@/lib/settings/schema';
 import { Face } from '@/paint/face';
 import { Typefaces, type FallbackLoaders } from '@/paint/typefaces';
@@ -54,10 +53,7 @@ async function chosenFace(fontId: string, installed: InstalledFonts): Promise<Fa
 }
 
 /** Rejects only if the built-in font cannot be loaded. */
-export async function loadFonts(
-  fontId: string,
-  installed: InstalledFonts = { read: readFontBytes },
-): Promise<ReadingFonts> {
+export async function loadFonts(fontId: string, installed: InstalledFonts): Promise<ReadingFonts> {
   const known = loadedFonts(fontId);
   if (known) return known;
   const [builtIn, chosen] = await Promise.all([
