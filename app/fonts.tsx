@@ -1,5 +1,7 @@
+import { useLocalSearchParams } from 'expo-router';
 import { FontsView } from '@/features/fonts/views/FontsView';
 
 export default function FontsRoute() {
-  return <FontsView />;
+  const { added } = useLocalSearchParams<{ added?: string }>();
+  return <FontsView added={added} />;
 }

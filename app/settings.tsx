@@ -1,5 +1,5 @@
 import { SettingsScreen } from '@/features/settings/views/SettingsScreen';
 
-export default function PreferencesRoute() {
+export default function SettingsRoute() {
   return <SettingsScreen />;
 }

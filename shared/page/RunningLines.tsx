@@ -1,4 +1,4 @@
-import { StyleSheet, View, type TextStyle, type ViewStyle } from 'react-native';
+import { StyleSheet, View, type TextStyle } from 'react-native';
 import type { ReadingState } from '@/engine/book/reading';
 import type { Region } from '@/engine/layout/geometry';
 import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
@@ -7,6 +7,7 @@ import type { Settings } from '@/lib/settings/schema';
 import { usePageColors } from '@/lib/settings/usePageColors';
 import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
+import { placed } from './placed';
 
 const UNKNOWN = '…';
 
@@ -17,8 +18,6 @@ interface Props {
   header: Region;
   footer: Region;
 }
-
-const placed = ({ x, y, width, height }: Region): ViewStyle => ({ left: x, top: y, width, height });
 
 /** The title above the page, and the clock, page number and battery below it. */
 export function RunningLines({ title, state: { pageNumber, totalPages }, settings, header, footer }: Props) {

@@ -1,33 +1,32 @@
 import { useState } from 'react';
-import { Refusal } from '@/engine/refusal';
 import { CAN_LINK_FOLDER } from '@/lib/device/folders';
-import { pickFontFile } from '@/lib/device/pickers';
-import { linkFontFolder, useHasFontFolder } from '@/lib/fonts/linkedFolder';
-import { importFont } from '@/lib/fonts/store';
+import { usePickers } from '@/lib/device/usePickers';
 import { t } from '@/lib/i18n/strings';
-import { IncomingCopy } from '@/lib/library/incomingCopy';
-import type { PickedFile } from '@/lib/library/pickedFile';
-import { isUsableFont } from '@/lib/reading/validate';
+import { useLibrary } from '@/lib/library/context';
+import { useObserved } from '@/lib/observable';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { PillButton } from '@/shared/components/PillButton';
-import { showRefusal } from '@/shared/opening/openingState';
+import { useFileOpener } from '@/shared/fileOpener/context';
 
-async function importIfUsable(file: PickedFile): Promise<void> {
-  const bytes = await new IncomingCopy(file).bytes();
-  if (!isUsableFont(bytes)) throw new Refusal('notFont');
-  await importFont({ ...file, read: async () => bytes });
-}
-
-export function AddFontButtons() {
-  const hasFolder = useHasFontFolder();
+export function AddFontButtons({ onAdded }: { onAdded: (fontId: string) => void }) {
+  const { fonts, fontFolder } = useLibrary();
+  const pickers = usePickers();
+  const opener = useFileOpener();
+  const hasFolder = useObserved(fontFolder.isLinked);
   const [isImporting, setIsImporting] = useState(false);
+  const showRefusal = (error: unknown) => opener.showRefusal(error);
 
-  async function pickAndImport() {
-    const file = await pickFontFile().catch(showRefusal);
+  async function importFile() {
+    const file = await pickers.fontFile();
     if (!file) return;
     setIsImporting(true);
-    await importIfUsable(file).catch(showRefusal);
-    setIsImporting(false);
+    const { id } = await fonts.add(file).finally(() => setIsImporting(false));
+    onAdded(id);
+  }
+
+  async function linkFolder() {
+    const uri = await pickers.folderUri();
+    if (uri) await fontFolder.link(uri);
   }
 
   return (
@@ -37,7 +36,7 @@ export function AddFontButtons() {
         icon="plus"
         label={t(isImporting ? 'fonts.importing' : 'fonts.import')}
         disabled={isImporting}
-        onPress={pickAndImport}
+        onPress={() => importFile().catch(showRefusal)}
       />
       {CAN_LINK_FOLDER && (
         <PillButton
@@ -45,7 +44,7 @@ export function AddFontButtons() {
           look="quiet"
           icon="folder"
           label={t(hasFolder ? 'fonts.relink' : 'fonts.link')}
-          onPress={() => linkFontFolder().catch(showRefusal)}
+          onPress={() => linkFolder().catch(showRefusal)}
         />
       )}
     </ActionBar>

@@ -11,7 +11,7 @@ interface Props {
   detail: string;
   chosen: boolean;
   onChoose: () => void;
-  /** The built-in font has none. */
+  /** A bundled font has none. */
   onDelete?: () => void;
 }
 

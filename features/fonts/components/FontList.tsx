@@ -1,47 +1,49 @@
 import { useEffect, useState } from 'react';
-import { rescanFonts } from '@/lib/fonts/linkedFolder';
-import { deleteFont, useFontFiles, type FontFile } from '@/lib/fonts/store';
+import type { FontFile } from '@/lib/fonts/fonts';
 import { formatMoment } from '@/lib/i18n/formatMoment';
 import { t } from '@/lib/i18n/strings';
-import { BUILTIN_FONT_ID } from '@/lib/settings/schema';
-import { saveSettings, useSettings } from '@/lib/settings/store';
+import { useFontFiles, useLibrary } from '@/lib/library/context';
+import { BUNDLED_FONTS } from '@/lib/settings/schema';
+import { useChosenFont } from '@/lib/settings/useChosenFont';
 import { ConfirmSheet } from '@/shared/components/ConfirmSheet';
 import { Footnote } from '@/shared/components/Footnote';
 import { PanelList } from '@/shared/components/PanelList';
 import { FontEntry } from './FontEntry';
 
-const BUILT_IN = { id: BUILTIN_FONT_ID, name: t('fonts.builtIn') };
-
 export function FontList() {
-  const { fontId } = useSettings();
-  const fonts = useFontFiles();
-  const [doomed, setDoomed] = useState<FontFile | null>(null);
-  useEffect(() => void rescanFonts(), []);
-  const chosen = fonts.find((font) => font.id === fontId) ?? BUILT_IN;
+  const { settings, fonts, fontFolder } = useLibrary();
+  const files = useFontFiles();
+  const chosen = useChosenFont();
+  const [toDelete, setToDelete] = useState<FontFile | null>(null);
+  useEffect(() => void fontFolder.rescan(), [fontFolder]);
 
   return (
     <>
-      <PanelList<FontFile | typeof BUILT_IN>
-        items={[BUILT_IN, ...fonts]}
+      <PanelList
+        items={[...BUNDLED_FONTS, ...files]}
         keyOf={(font) => font.id}
         renderRow={(font) => (
           <FontEntry
             name={font.name}
-            detail={'addedAt' in font ? formatMoment(font.addedAt) : t('fonts.builtInHint')}
-            chosen={font === chosen}
-            onChoose={() => saveSettings({ fontId: font.id })}
-            onDelete={'addedAt' in font ? () => setDoomed(font) : undefined}
+            detail={
+              'addedAt' in font
+                ? formatMoment(font.addedAt)
+                : t('fonts.builtInStyle', { style: t(`fonts.${font.style}`) })
+            }
+            chosen={font.id === chosen.id}
+            onChoose={() => settings.save({ fontId: font.id })}
+            onDelete={'addedAt' in font ? () => setToDelete(font) : undefined}
           />
         )}
         ListFooterComponent={<Footnote>{t('fonts.hint')}</Footnote>}
       />
-      {doomed && (
+      {toDelete && (
         <ConfirmSheet
-          title={doomed.name}
+          title={toDelete.name}
           hint={t('fonts.deleteHint')}
           actionLabel={t('common.delete')}
-          onConfirm={() => deleteFont(doomed.id)}
-          onClose={() => setDoomed(null)}
+          onConfirm={() => fonts.remove(toDelete.id)}
+          onClose={() => setToDelete(null)}
         />
       )}
     </>

@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { t } from '@/lib/i18n/strings';
 import { SETTING_RANGES } from '@/lib/settings/schema';
-import { draftChange } from '../hooks/useDraft';
 import { NumberField } from './NumberField';
 
 const inEms = (value: number) => t('settings.em', { value: value.toFixed(2) });
@@ -28,7 +27,7 @@ export const AmountField = memo(function AmountField({ name, value }: Props) {
       value={value}
       valueText={VALUE_TEXT[name](value)}
       range={SETTING_RANGES[name]}
-      onChange={(amount) => draftChange({ [name]: amount })}
+      asSettings={(amount) => ({ [name]: amount })}
     />
   );
 });

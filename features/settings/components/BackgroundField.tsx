@@ -1,27 +1,32 @@
 import { StyleSheet, View } from 'react-native';
-import { pickPicture } from '@/lib/device/pickers';
+import { usePickers } from '@/lib/device/usePickers';
 import { t } from '@/lib/i18n/strings';
-import { storeBackground } from '@/lib/settings/background';
+import { useLibrary } from '@/lib/library/context';
 import { PillButton } from '@/shared/components/PillButton';
-import { showRefusal, showRefusalText } from '@/shared/opening/openingState';
+import { useFileOpener } from '@/shared/fileOpener/context';
 import { GAP } from '@/theme/measures';
-import { commitChange } from '../hooks/useDraft';
 import { Field } from './Field';
 
-async function chooseBackground(): Promise<void> {
-  const unchanged = t('settings.background.kept');
-  const file = await pickPicture().catch(() => showRefusalText(t('settings.background.refused'), unchanged));
-  if (!file) return;
-  try {
-    commitChange({ bgImageUri: await storeBackground(file) });
-  } catch (error) {
-    showRefusal(error, unchanged);
-  }
-}
-
 export function BackgroundField({ isSet }: { isSet: boolean }) {
+  const { settings, backgrounds } = useLibrary();
+  const pickers = usePickers();
+  const opener = useFileOpener();
+
+  async function chooseBackground() {
+    const unchanged = t('settings.background.kept');
+    const file = await pickers
+      .picture()
+      .catch(() => opener.showMessage(t('settings.background.refused'), unchanged));
+    if (!file) return;
+    try {
+      await settings.save({ bgImageUri: await backgrounds.add(file) });
+    } catch (error) {
+      opener.showRefusal(error, unchanged);
+    }
+  }
+
   return (
-    <Field label={t('settings.background.label')}>
+    <Field label={t('settings.background.label')} hint={t('settings.background.hint')}>
       <View style={styles.buttons}>
         <PillButton
           wide
@@ -35,7 +40,7 @@ export function BackgroundField({ isSet }: { isSet: boolean }) {
             wide
             look="quiet"
             label={t('settings.background.clear')}
-            onPress={() => commitChange({ bgImageUri: null })}
+            onPress={() => settings.save({ bgImageUri: null })}
           />
         )}
       </View>

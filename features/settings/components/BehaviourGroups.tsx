@@ -1,18 +1,23 @@
+import { formatSize } from '@/lib/i18n/formatSize';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
 import { BrightnessControl } from '@/shared/components/BrightnessControl';
+import { useSpaceUsed } from '@/shared/shelf/useSpaceUsed';
 import { AmountField } from './AmountField';
 import { ChoiceField } from './ChoiceField';
 import { Field } from './Field';
 import { Group } from './Group';
+import { LinkField } from './LinkField';
 import { SwitchField } from './SwitchField';
 
 /** How the Reader, the screen and files behave. */
 export function BehaviourGroups({ settings }: { settings: Settings }) {
+  const space = useSpaceUsed();
   return (
     <>
       <Group title={t('settings.group.reading')}>
         <ChoiceField name="pageTurn" value={settings.pageTurn} />
+        <ChoiceField name="hand" value={settings.hand} hint={t('settings.handHint')} />
         <AmountField name="animSpeedMs" value={settings.animSpeedMs} />
         <SwitchField name="showImages" value={settings.showImages} />
         <SwitchField
@@ -32,6 +37,7 @@ export function BehaviourGroups({ settings }: { settings: Settings }) {
       <Group title={t('settings.group.files')}>
         <ChoiceField name="encodingMode" value={settings.encodingMode} />
         <ChoiceField name="sequenceMode" value={settings.sequenceMode} hint={t('settings.sequenceHint')} />
+        <LinkField label={t('storage.title')} value={space && formatSize(space.total)} screen="/storage" />
       </Group>
     </>
   );

@@ -2,10 +2,10 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
 import type { StringKey } from '@/lib/i18n/translate';
+import { useLibrary } from '@/lib/library/context';
 import { SETTING_CHOICES } from '@/lib/settings/schema';
 import { Chip } from '@/shared/components/Chip';
 import { GAP } from '@/theme/measures';
-import { commitChange } from '../hooks/useDraft';
 import { Field } from './Field';
 
 interface Props {
@@ -15,6 +15,7 @@ interface Props {
 }
 
 export const ChoiceField = memo(function ChoiceField({ name, value, hint }: Props) {
+  const { settings } = useLibrary();
   const label = t(`settings.${name}.label`);
   const choices = SETTING_CHOICES[name];
   return (
@@ -25,8 +26,8 @@ export const ChoiceField = memo(function ChoiceField({ name, value, hint }: Prop
             key={choice}
             label={t(`settings.${name}.${choice}` as StringKey)}
             chosen={choice === value}
-            onPress={() => commitChange({ [name]: choice })}
-            style={choices.length > 3 ? styles.half : styles.third}
+            onPress={() => settings.save({ [name]: choice })}
+            style={choices.length === 3 ? styles.third : styles.half}
           />
         ))}
       </View>

@@ -5,23 +5,27 @@ import { InputBox } from '@/shared/components/InputBox';
 import { InputError } from '@/shared/components/InputError';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
-import { commitChange } from '../hooks/useDraft';
 import { parseColor } from '../lib/parseColor';
 import { Field } from './Field';
 
+interface Props {
+  label: string;
+  value: string;
+  onChange: (color: string) => void;
+}
+
 /** A colour is saved the moment it is whole. Anything else stays in the field, with its error once typing ends. */
-export function ColorField({ name, value }: { name: 'textColor' | 'bgColor'; value: string }) {
+export function ColorField({ label, value, onChange }: Props) {
   const tones = useTones();
   const [edit, setEdit] = useState<{ typed: string; savedColor: string; isFinished: boolean } | null>(null);
   // A colour scheme that changes the value replaces what was typed.
   if (edit && edit.savedColor !== value) setEdit(null);
   const isInvalid = edit !== null && edit.isFinished && parseColor(edit.typed) === null;
-  const label = t(`settings.${name}`);
 
   function type(typed: string) {
     const color = parseColor(typed);
     setEdit({ typed, savedColor: color ?? value, isFinished: false });
-    if (color) commitChange({ [name]: color });
+    if (color) onChange(color);
   }
   const finish = () =>
     setEdit(edit && parseColor(edit.typed) === null ? { ...edit, isFinished: true } : null);

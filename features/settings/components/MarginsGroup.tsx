@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { t } from '@/lib/i18n/strings';
 import { SETTING_RANGES, type Settings } from '@/lib/settings/schema';
-import { draftChange } from '../hooks/useDraft';
 import { Group } from './Group';
 import { NumberField } from './NumberField';
 
@@ -17,7 +16,7 @@ export const MarginsGroup = memo(function MarginsGroup({ margins }: Pick<Setting
           value={margins[side]}
           valueText={String(margins[side])}
           range={SETTING_RANGES.margin}
-          onChange={(margin) => draftChange({ margins: { ...margins, [side]: margin } })}
+          asSettings={(margin) => ({ margins: { ...margins, [side]: margin } })}
         />
       ))}
     </Group>

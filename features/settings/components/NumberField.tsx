@@ -1,38 +1,34 @@
+import { use } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '@/lib/i18n/strings';
-import { IconButton } from '@/shared/components/IconButton';
-import { RangeTrack, type RangeTrackProps } from '@/shared/components/RangeTrack';
+import { useLibrary } from '@/lib/library/context';
+import type { Settings } from '@/lib/settings/schema';
 import { AppText } from '@/shared/components/AppText';
+import { RangeTrack, type RangeTrackProps } from '@/shared/components/RangeTrack';
+import { StepButton } from '@/shared/components/StepButton';
 import { GAP } from '@/theme/measures';
+import { SetDraft } from '../hooks/useDraft';
 import { Field } from './Field';
 
-type Props = Pick<RangeTrackProps, 'label' | 'value' | 'valueText' | 'range' | 'onChange'>;
+interface Props extends Pick<RangeTrackProps, 'label' | 'value' | 'valueText' | 'range'> {
+  /** The settings that a value stands for. */
+  asSettings: (value: number) => Partial<Settings>;
+}
 
-/** A slider for the long way, between two buttons for one exact step. */
-export function NumberField(props: Props) {
-  const { label, value, valueText, range, onChange } = props;
-  function stepBy(steps: number) {
-    const stepped = Number((value + steps * range.step).toFixed(2));
-    onChange(Math.min(range.max, Math.max(range.min, stepped)));
+/** A slider, between two buttons for one exact step. */
+export function NumberField({ label, value, valueText, range, asSettings }: Props) {
+  const { settings } = useLibrary();
+  const setDraft = use(SetDraft);
+  function onChange(chosen: number) {
+    void settings.save(asSettings(chosen));
+    setDraft(null);
   }
+  const amount = { label, value, range, onChange };
   return (
     <Field label={label} beside={<AppText tone="inkQuiet">{valueText}</AppText>}>
       <View style={styles.controls}>
-        <IconButton
-          icon="minus"
-          size={18}
-          label={t('common.decrease', { name: label })}
-          disabled={value <= range.min}
-          onPress={() => stepBy(-1)}
-        />
-        <RangeTrack {...props} onDrag={onChange} />
-        <IconButton
-          icon="plus"
-          size={18}
-          label={t('common.increase', { name: label })}
-          disabled={value >= range.max}
-          onPress={() => stepBy(1)}
-        />
+        <StepButton direction="decrease" {...amount} />
+        <RangeTrack {...amount} valueText={valueText} onDrag={(passed) => setDraft(asSettings(passed))} />
+        <StepButton direction="increase" {...amount} />
       </View>
     </Field>
   );

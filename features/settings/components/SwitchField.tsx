@@ -1,9 +1,9 @@
 import { memo } from 'react';
 import { Platform, Pressable, Switch } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { useLibrary } from '@/lib/library/context';
 import type { Settings } from '@/lib/settings/schema';
 import { useTones } from '@/theme/tones';
-import { commitChange } from '../hooks/useDraft';
 import { Field } from './Field';
 
 type SwitchName = { [K in keyof Settings]: Settings[K] extends boolean ? K : never }[keyof Settings];
@@ -17,8 +17,9 @@ interface Props {
 /** The whole row takes a tap. Screen readers and the keyboard meet only the switch. */
 export const SwitchField = memo(function SwitchField({ name, value, hint }: Props) {
   const tones = useTones();
+  const { settings } = useLibrary();
   const label = t(`settings.${name}`);
-  const toggle = () => commitChange({ [name]: !value });
+  const toggle = () => void settings.save({ [name]: !value });
   return (
     <Pressable accessible={false} tabIndex={-1} onPress={toggle}>
       <Field

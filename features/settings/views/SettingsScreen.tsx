@@ -1,19 +1,21 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
 import { t } from '@/lib/i18n/strings';
+import { PreviewedScreen } from '@/shared/page/PreviewedScreen';
 import { GAP } from '@/theme/measures';
 import { AppearanceGroups } from '../components/AppearanceGroups';
 import { BehaviourGroups } from '../components/BehaviourGroups';
-import { PreviewedScreen } from '../components/PreviewedScreen';
-import { useDraft } from '../hooks/useDraft';
+import { SetDraft, useDraft } from '../hooks/useDraft';
 
 export function SettingsScreen() {
-  const settings = useDraft();
+  const { settings, setDraft } = useDraft();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
       <PreviewedScreen title={t('settings.title')} settings={settings}>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-          <AppearanceGroups settings={settings} />
-          <BehaviourGroups settings={settings} />
+          <SetDraft value={setDraft}>
+            <AppearanceGroups settings={settings} />
+            <BehaviourGroups settings={settings} />
+          </SetDraft>
         </ScrollView>
       </PreviewedScreen>
     </KeyboardAvoidingView>

@@ -1,8 +1,6 @@
 import { act, fireEvent, press, screen, settle } from '@/test/screens';
 import { BackHandler, Keyboard } from 'react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { loadBookmarks } from '@/lib/bookmarks/store';
-import { currentSettings } from '@/lib/settings/store';
 import { showOverlay } from '@/test/overlay';
 
 const isOpen = () => screen.queryByLabelText('Go to page') !== null;
@@ -88,19 +86,18 @@ test('a tap outside the quick pane steps back to the menu', async () => {
 });
 
 test('brightness follows the slider, and can be handed back to the system', async () => {
-  await showOverlay();
+  const { library } = await showOverlay();
   fireEvent(screen.getByLabelText('Brightness'), 'valueChange', Math.fround(0.3));
-  expect(currentSettings().brightness).toBe(0.3);
+  expect(library.settings.get().brightness).toBe(0.3);
   await press('Use system brightness', 'checkbox');
-  expect(currentSettings().brightness).toBeNull();
+  expect(library.settings.get().brightness).toBeNull();
 });
 
-test('a place is bookmarked once, however often the button is pressed', async () => {
-  const { workId } = await showOverlay({ place: 1100, pageNumber: 12 });
+test('two quick presses add one bookmark', async () => {
+  const { workId, library } = await showOverlay({ place: 1100, pageNumber: 12 });
   fireEvent.press(screen.getByRole('button', { name: 'Add bookmark' }));
   await press('Add bookmark');
-  await press('Bookmarked');
-  expect(await loadBookmarks(workId)).toMatchObject([
+  expect(await library.bookmarks.load(workId)).toMatchObject([
     { charOffset: 1100, pageAtSave: 12, snippet: '本文1100' },
   ]);
 });

@@ -1,22 +1,22 @@
 import { useMemo, useState } from 'react';
 import { View } from 'react-native';
 import { divideScreen } from '@/engine/layout/chrome';
-import { RunningLines } from '@/shared/page/RunningLines';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
-import { PagePreview } from '@/shared/page/PagePreview';
+import { PagePreview } from './PagePreview';
+import { RunningLines } from './RunningLines';
 
 const TITLE = '港の朝';
-/** It shows digits, dots, readings and punctuation within its first few lines. */
+/** Its very first character has a reading, so one shows at any size. Digits, dots and punctuation soon follow. */
 const TEXT = [
-  '第12話　霧［＃「霧」に傍点］',
-  '　夜明けの港《みなと》は、まだ眠っている。',
+  '霧《きり》の12番地',
+  '　港《みなと》は、まだ［＃「まだ」に傍点］眠っている。',
   '　灯台守《とうだいもり》の娘は、石段をひとつずつ数えながら下りていった。' +
     '沖のほうで汽笛が低く二度鳴り、かもめがいっせいに防波堤《ぼうはてい》を離れた。今日もきっと、よく晴れるだろう。',
 ].join('\n');
 const FIRST_PAGE = { pageNumber: 1, totalPages: 480 };
 
-/** The Reader in small: its own page, header and footer under the given settings. */
+/** The Reader in small: its own page, header and footer under the given settings, always with readings. */
 export function SamplePage({ settings, height }: { settings: Settings; height: number }) {
   const [width, setWidth] = useState(0);
   const { header, footer } = divideScreen({ x: 0, y: 0, width, height }, settings);
@@ -24,7 +24,7 @@ export function SamplePage({ settings, height }: { settings: Settings; height: n
   const withBands = useMemo(() => {
     const { margins } = settings;
     const [top, bottom] = [margins.top + header.height, margins.bottom + footer.height];
-    return { ...settings, margins: { ...margins, top, bottom } };
+    return { ...settings, showRuby: true, margins: { ...margins, top, bottom } };
   }, [settings, header.height, footer.height]);
 
   return (
