@@ -31,3 +31,12 @@ test('a work is said to have none only once all of it has been read', async () =
   act(() => reading.change({ totalPages: 50 }));
   expect(screen.getByText('No headings in this work')).toBeTruthy();
 });
+
+test('of several headings on a page, the one that was gone to is marked', async () => {
+  await showOverlay({ headings: [...headings, { level: 3, text: '夕', charOffset: 950 }] });
+  await press('Headings');
+  await press('朝, p. 10');
+  await press(/^menu$/i);
+  await press('Headings');
+  expect(screen.getByRole('button', { selected: true })).toHaveTextContent('朝10');
+});
