@@ -201,6 +201,10 @@ test('an indent and a raise both carry over from section to section', async () =
   expect(starts).toEqual([...Array(3000).fill(19), ...Array(3000).fill(2)]);
 });
 
+test('a raise that starts inside a cell takes the whole cell', async () => {
+  expect((await typeset('あ1［＃地付き］2い', { chars: 2 })).lineTexts).toEqual(['あ', '12い']);
+});
+
 test('raised text that does not fit after the rest is no wrapped line', async () => {
   const { lines } = await typeset(`${'あ'.repeat(38)}［＃地付き］いうえ`);
   expect(lines.map(({ continues }) => continues)).toEqual([false, true, false]);
