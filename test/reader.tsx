@@ -8,7 +8,7 @@ import { openWork, startLibrary } from './library';
 
 jest.mock('@/lib/reading/assetReader', () => {
   const font = require.resolve('@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf');
-  return { assetReader: () => async () => new Uint8Array(require('node:fs').readFileSync(font)) };
+  return { readAsset: async () => new Uint8Array(require('node:fs').readFileSync(font)) };
 });
 
 export const pageView = () => screen.getByTestId('page-text', { includeHiddenElements: true });

@@ -6,17 +6,22 @@ const DISTANCE = 24;
 
 type Size = Pick<Region, 'width' | 'height'>;
 
-const within = (value: number, least: number, most: number): number => Math.max(least, Math.min(value, most));
+/** The first choice that lies between the bounds, or else the nearest to `fallback` that does. */
+const firstWithin = (least: number, most: number, choices: number[], fallback: number): number =>
+  choices.find((choice) => choice >= least && choice <= most) ?? Math.max(least, Math.min(fallback, most));
 
 /**
- * Where a menu stands beside the boxes of selected lines, inside `room`. Readings are on a line's right, so the
- * left is tried first. A selection too wide for either side has it over its own middle lines.
+ * Where a menu stands beside the boxes of selected lines, inside `room`. Readings are on a line's right, so the left
+ * is tried first. With no room on either side it lies over the selection, below or above both ends or between them.
  */
 export function placeBeside(boxes: Region[], menu: Size, room: Region): Point {
   const [first, last] = [boxes[0], boxes[boxes.length - 1]];
-  const [leastX, mostX] = [room.x, room.x + room.width - menu.width];
-  const [onLeft, onRight] = [last.x - DISTANCE - menu.width, first.x + first.width + DISTANCE];
-  const x = [onLeft, onRight].find((side) => side >= leastX && side <= mostX) ?? (onLeft + onRight) / 2;
-  const y = (first.y + last.y + last.height - menu.height) / 2;
-  return { x: within(x, leastX, mostX), y: within(y, room.y, room.y + room.height - menu.height) };
+  const sides = [last.x - DISTANCE - menu.width, first.x + first.width + DISTANCE];
+  const x = firstWithin(room.x, room.x + room.width - menu.width, sides, (sides[0] + sides[1]) / 2);
+
+  const ends = [first.y, last.y + last.height];
+  const pastEnds = [Math.max(...ends) + DISTANCE, Math.min(...ends) - DISTANCE - menu.height];
+  const level = (ends[0] + ends[1] - menu.height) / 2;
+  const y = firstWithin(room.y, room.y + room.height - menu.height, sides.includes(x) ? [] : pastEnds, level);
+  return { x, y };
 }

@@ -84,6 +84,25 @@ test('a changed encoding decodes the open work anew and no other, and changing i
   expect(shownText()).toBe(textOfPage(2));
 });
 
+test("an archive that fails its check after the first page shows the refusal in its place, and records nothing", async () => {
+  const { library } = await showReader(NUMBERED);
+  act(() => router.back());
+  const zip = zipOf({ 'long.txt': numberedPages(4000) }, { level: 0 });
+  zip[zip.length - 1000] ^= 1;
+  const { workId } = await act(() => library.openFiles([picked('long.zip', zip)]));
+  act(() => router.navigate(`/reader/${workId}`));
+  await act(async () => {});
+  expect(shownText()).toBe(textOfPage(1));
+
+  jest.spyOn(console, 'error').mockImplementation(() => {});
+  await settle();
+  await settle();
+  expect(screen.queryByTestId('page-text')).toBeNull();
+  expect(screen.getByText('No text file in archive')).toBeTruthy();
+  expect(screen.getByText('The archive is damaged.')).toBeTruthy();
+  expect(library.works.find(workId)).toBeNull();
+});
+
 describe('the last page', () => {
   test('says so, and leads to the Library', async () => {
     const { app } = await showReader(NUMBERED);

@@ -5,19 +5,21 @@ import { t } from '@/lib/i18n/strings';
 import { useLibrary } from '@/lib/library/context';
 import type { EntryRow } from '@/lib/library/rows';
 import { AppText } from '@/shared/components/AppText';
+import { useFileOpener } from '@/shared/fileOpener/context';
+import { goInstead } from '@/shared/fileOpener/fileOpener';
 import { GAP } from '@/theme/measures';
 import { MarginLink } from './MarginLink';
 
 /** Says that the work is finished, and leads to the next text of its set, or else to the Library. */
 export function FinishedLink({ workId }: { workId: string }) {
   const library = useLibrary();
+  const opener = useFileOpener();
   const [next, setNext] = useState<EntryRow | null>();
   useEffect(() => void library.sets.textAfter(workId).then(setNext, () => setNext(null)), [library, workId]);
   if (next === undefined) return null;
 
-  async function goOn() {
-    const opened = next && (await library.openEntry(next.setId, next.path));
-    if (opened?.kind === 'work') router.replace({ pathname: '/reader/[id]', params: { id: opened.workId } });
+  function goOn() {
+    if (next) void opener.open((options) => library.openEntry(next.setId, next.path, options), goInstead);
     else router.dismissTo('/');
   }
 
