@@ -24,7 +24,7 @@ test.each([
 
 test.each([
   '<ruby>高い山<rt>やま</rt></ruby>',
-  '<RUBY lang="ja"><rb>高い山</rb><rp>（</rp><rt>やま</rt><rp>）</rp></RUBY>',
+  '<RUBY lang="ja"><rb>高い山</rb><rp>（</rp><rt class="a">やま</rt><rp>）</rp></RUBY>',
   '<ruby>高い&#x5C71;<rt>や&#x307E;</ruby>',
   '[[rb:高い山 > やま]]',
   '[[rb: 高い山&gt;やま ]]',

@@ -47,9 +47,9 @@ const readRubyElement: TagReader = (element) => {
   const enclosed: Enclosed[] = [];
   let unread = 0;
   for (const { 1: tag, 2: text, index } of element[0].matchAll(/(<[^>]*>)([^<]*)/g)) {
-    const name = tag.toLowerCase();
-    if (name === '<rt>' && unread < enclosed.length) enclosed[unread++].reading = text;
-    else if (name !== '<rp>' && text.trim()) enclosed.push(trimmed(text, element.index + index + tag.length));
+    const name = tag.slice(1, 3).toLowerCase();
+    if (name === 'rt' && unread < enclosed.length) enclosed[unread++].reading = text;
+    else if (name !== 'rp' && text.trim()) enclosed.push(trimmed(text, element.index + index + tag.length));
   }
   return { enclosed };
 };
@@ -59,9 +59,12 @@ const placeholder: TagReader = () => ({ directives: [{ type: 'picture', path: nu
 /** Each pattern stops at the next opening bracket, so a line of unclosed tags is read in linear time. */
 const TAGS: Record<string, [RegExp, TagReader][]> = {
   '<': [
-    [/<img\s[^<>\r\n]*>/iy, readImage],
-    [/<ruby(?:\s[^<>\r\n]*)?>[^<\r\n]*(?:<\/?r[btp]>[^<\r\n]*){0,200}<\/ruby>/iy, readRubyElement],
-    [/<a\s[^<>\r\n]*>/iy, ([tag]) => (attributeOf(tag, 'href') === null ? null : {})],
+    [/<img[^\S\r\n][^<>\r\n]*>/iy, readImage],
+    [
+      /<ruby(?:[ \t][^<>\r\n]*)?>[^<\r\n]*(?:<\/?r[btp](?: [^<>\r\n]*)?>[^<\r\n]*){0,200}<\/ruby>/iy,
+      readRubyElement,
+    ],
+    [/<a[ \t][^<>\r\n]*>/iy, ([tag]) => (attributeOf(tag, 'href') === null ? null : {})],
     [/<\/a>/iy, () => ({})],
     [/<i\d+\|\d+>/y, placeholder],
   ],
