@@ -153,7 +153,15 @@ export class ReaderApp {
 
   /** Waits until the place has reached the browser's storage, as it does shortly after each turn. */
   async expectPlaceStored(pageNumber: number): Promise<void> {
-    const stored = () => this.page.evaluate(() => Object.values(localStorage).join());
+    const stored = () =>
+      this.page.evaluate(async () => {
+        const resultOf = (request) =>
+          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const records = await resultOf(indexedDB.open('vertical-text-book-reader-records'));
+        const values = await resultOf(records.transaction('values').objectStore('values').getAll());
+        records.close();
+        return values.join();
+      });
     await expect.poll(stored).toMatch(new RegExp(`"lastPage":${pageNumber}\\b`));
   }
 
