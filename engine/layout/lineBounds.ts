@@ -16,7 +16,8 @@ export interface LineBounds {
 /** Caps each amount at half the line, and leaves every line at least one cell. */
 export function lineBoundsOf(format: ParagraphFormat, charsPerLine: number): LineBounds {
   const capped = (cells: number): number => Math.min(cells, charsPerLine >> 1) * CELL;
-  const [firstIndent, wrappedIndent] = [capped(format.first), capped(format.wrapped)];
+  const firstIndent = capped(format.first);
+  const wrappedIndent = capped(format.wrapped);
   const deepestIndent = Math.max(firstIndent, wrappedIndent);
   const byLength = Math.min(firstIndent, wrappedIndent) + (format.longest ?? charsPerLine) * CELL;
   const limit = Math.max(deepestIndent + CELL, Math.min(charsPerLine * CELL - capped(format.foot), byLength));

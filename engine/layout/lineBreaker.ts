@@ -7,7 +7,6 @@ import {
   OPENER,
   PARAGRAPH_END,
   RUBY_REST,
-  WIDE_SPACE,
 } from '../notation/charClasses';
 import { allowsBreak } from './breakRules';
 import { LineRuler } from './lineRuler';
@@ -53,7 +52,7 @@ export class LineBreaker extends LineRuler {
 
   /** How far the line would run past its room if it ended at `end`, given the sum of its advances. */
   private excess(end: number, advances: number): number {
-    if (this.section.traitsAt(end - 1) < WIDE_SPACE) return advances - this.room;
+    if (this.section.traitsAt(end - 1) <= KANA) return advances - this.room;
     return advances + this.lostOverhang(end) - this.spareAtEnd(end) - this.room;
   }
 
@@ -95,7 +94,9 @@ export class LineBreaker extends LineRuler {
         if (rubyEm <= evenUpTo[i]) continue;
         length += (next - unit) * CELL;
         if (section.traitsAt(next) === PARAGRAPH_END) {
-          return length + this.lostOverhang(next) <= room ? next : this.settleEnd(next, length);
+          // Ending a line costs ruby no more than its overhang, on each side.
+          const surelyFits = length + 2 * rubyEm <= room;
+          return surelyFits || this.excess(next, length) <= 0 ? next : this.settleEnd(next, length);
         }
         const advance = this.advanceInLine(next);
         if (length + advance > room) return this.settleEnd(next, length);

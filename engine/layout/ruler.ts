@@ -125,10 +125,11 @@ export class Ruler {
   spread(side: Side, ruby: Ruby, startsLine: boolean, endsLine: boolean, longest: number): number {
     const { start, end } = ruby;
     const base = this.lengthOf(start, end, longest);
-    if (ruby.text.length * this.metrics.rubyEm <= base || base >= longest) return 0;
-    if (ruby.wraps || this.section.warichuAt(start)) return 0;
-    const before = startsLine ? 0 : this.overhang(side, start - 1, -1);
+    const atMost = ruby.text.length * this.metrics.rubyEm;
+    if (atMost <= base || base >= longest || ruby.wraps) return 0;
     const after = endsLine ? 0 : this.overhang(side, end, 1);
+    if (atMost <= base + after || this.section.warichuAt(start)) return 0;
+    const before = startsLine ? 0 : this.overhang(side, start - 1, -1);
     return Math.max(0, Math.min(this.rubyLength(ruby) - before - after, longest) - base);
   }
 
