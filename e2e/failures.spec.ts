@@ -1,5 +1,6 @@
 import { numberedPages, textOfPage } from '../test/books';
 import { expect, test } from './support/fixtures';
+import { expectSaved } from './support/shelf';
 
 const BOOK = { 'book.txt': numberedPages(9) };
 
@@ -11,14 +12,14 @@ test('a work whose file has vanished says so, and opening the file again restore
   await app.goToPage(4);
   await app.addBookmark();
   await app.leaveBook();
-  await expect.poll(() => page.evaluate(() => localStorage.works)).toContain('book.txt');
+  await expectSaved(app);
   await app.start();
   await page.evaluate(() => void indexedDB.deleteDatabase('vertical-text-book-reader'));
   await app.start();
 
-  await app.fileRows.click();
+  await app.fileRows.tap();
   await expect(app.text(/file is missing/)).toBeVisible();
-  await app.button('Back to Library').click();
+  await app.button('Back to Library').tap();
   await app.pick(BOOK);
   await app.expectPage(4, textOfPage(4));
   await app.chooseFromMenu('Bookmarks');
@@ -41,9 +42,9 @@ test('an unexpected error in the Reader shows a message and a way back, and lose
     };
   });
 
-  await app.fileRows.click();
+  await app.fileRows.tap();
   await expect(app.text('Something went wrong while showing this book')).toBeVisible();
-  await app.button('Back to Library').click();
-  await app.fileRows.click();
+  await app.button('Back to Library').tap();
+  await app.fileRows.tap();
   await app.expectPage(4, textOfPage(4));
 });

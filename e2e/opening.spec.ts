@@ -31,7 +31,7 @@ test.describe('with one work in the Library', () => {
     for (const [files, ...message] of refused) {
       await app.pick(files);
       for (const line of message) await expect(app.text(line)).toBeVisible();
-      await app.button('OK').click();
+      await app.button('OK').tap();
       await expect(app.fileRows).toHaveText([/kept\.txt/]);
     }
     await page.reload();
@@ -44,7 +44,7 @@ test.describe('with one work in the Library', () => {
     truncateSync(huge, 201 * 1024 * 1024);
     await (await app.chooserOf('Open file')).setFiles(huge);
     await expect(app.text('This file is over the limit of 200 MB')).toBeVisible();
-    await app.button('OK').click();
+    await app.button('OK').tap();
     await expect(app.fileRows).toHaveText([/kept\.txt/]);
   });
 
@@ -92,15 +92,19 @@ test('going back from the Reader finds the contents where they were, with the pr
     `題${index + 1}\n\n本文。`,
   ]);
   await app.pick({ 'tales.zip': zipOf(Object.fromEntries(entries)) });
-  await app.button(/tale 2 of/).hover();
-  await page.mouse.wheel(0, 100_000);
-  const row = app.button(/tale 55 of/);
-  await row.click();
-  await app.expectPage(1, '題55本文。');
+  const row = app.button(/tale 25 of/);
+  await expect(async () => {
+    await app.finger.down({ x: 200, y: 700 });
+    await app.finger.moveTo({ x: 200, y: 200 });
+    await app.finger.up();
+    expect(await row.count()).toBe(1);
+  }).toPass();
+  await row.tap();
+  await app.expectPage(1, '題25本文。');
 
   await app.leaveBook();
   await expect(row).toBeInViewport();
-  await expect(row).toHaveText(/題55.*1 \/ 1/);
+  await expect(row).toHaveText(/題25.*1 \/ 1/);
 });
 
 test('a folder is one set: its chapters join, and its pictures are found', async ({ app }) => {
@@ -115,7 +119,7 @@ test('a folder is one set: its chapters join, and its pictures are found', async
     writeFileSync(join(folder, name), content);
   }
   await (await app.chooserOf('Open folder')).setFiles(folder);
-  await app.button(/01_序/).click();
+  await app.button(/01_序/).tap();
   await app.expectPage(1, '序。');
   await app.tap('left');
   await app.expectInk((ink) => expect(ink.bounds({ colour: RED })).not.toBeNull());

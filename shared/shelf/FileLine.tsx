@@ -1,18 +1,17 @@
 import { StyleSheet, View } from 'react-native';
-import { formatSize } from '@/lib/i18n/formatSize';
 import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 
-/** The name of a file or a folder on one line, with its length in bytes if that is given. */
-export function FileLine({ name, size }: { name: string; size?: number }) {
+/** The name of a file or a folder on one line, with how much it holds at the far end. */
+export function FileLine({ name, extent }: { name: string; extent?: string }) {
   return (
     <View style={styles.line}>
       <AppText kind="detail" tone="inkQuiet" numberOfLines={1} ellipsizeMode="middle" style={styles.name}>
         {name}
       </AppText>
-      {size !== undefined && (
+      {!!extent && (
         <AppText kind="detail" tone="inkQuiet">
-          {formatSize(size)}
+          {extent}
         </AppText>
       )}
     </View>

@@ -17,9 +17,10 @@ import { ShelfRow, TILE_WIDTH } from './ShelfRow';
 const RAISED_TILE_WIDTH = 84;
 
 function WorkFacts({ work, raised }: { work: Work; raised: boolean }) {
-  const { lastPage, totalPages } = work;
+  const { fileName, textCount, lastPage, totalPages } = work;
   return (
     <>
+      <FileLine name={fileName} extent={textCount > 1 ? formatCount(textCount, 'file') : undefined} />
       {raised && (
         <View style={styles.progress}>
           <ProgressLine leftward fraction={lastPage && totalPages ? lastPage / totalPages : 0} />
@@ -31,7 +32,12 @@ function WorkFacts({ work, raised }: { work: Work; raised: boolean }) {
 }
 
 function SetFacts({ set }: { set: BookSet }) {
-  return <FactLine fact={formatCount(set.workCount, 'work')} aside={useMoment(set.lastOpenedAt)} />;
+  return (
+    <>
+      {set.fileName !== set.title && <FileLine name={set.fileName} />}
+      <FactLine fact={formatCount(set.workCount, 'work')} aside={useMoment(set.lastOpenedAt)} />
+    </>
+  );
 }
 
 interface Props {
@@ -58,7 +64,6 @@ export const ItemRow = memo(function ItemRow({ item, raised = false, onShowActio
       }
       onShowActions={() => onShowActions(item)}
     >
-      {item.fileName !== item.title && <FileLine name={item.fileName} />}
       {isWork ? <WorkFacts work={item} raised={raised} /> : <SetFacts set={item} />}
       <SavingProgress item={item} />
     </ShelfRow>

@@ -1,5 +1,6 @@
 import { baseNameOf, chapterNameOf, folderOf } from '@/engine/source/paths';
 import { formatNumber } from '@/lib/i18n/formatCount';
+import { formatSize } from '@/lib/i18n/formatSize';
 import { t } from '@/lib/i18n/strings';
 import { useLibrary } from '@/lib/library/context';
 import type { Item } from '@/lib/library/records';
@@ -41,7 +42,7 @@ export function SetEntryRow({ row, namesSet = false, onShowActions }: Props) {
       onShowActions={work ? () => onShowActions(work) : undefined}
     >
       {!!place && <FileLine name={place} />}
-      <FileLine name={baseNameOf(path)} size={size} />
+      <FileLine name={baseNameOf(path)} extent={formatSize(size)} />
       {joined && (
         <AppText kind="detail" tone="inkBody">
           {t('contents.joinedAs', {

@@ -6,7 +6,7 @@ import type { Pacer } from '@/engine/pacing';
 import { formatCount } from '@/lib/i18n/formatCount';
 import { t } from '@/lib/i18n/strings';
 import { useLibrary } from '@/lib/library/context';
-import type { Item } from '@/lib/library/records';
+import type { BookSet, Item } from '@/lib/library/records';
 import type { EntryRow, Query } from '@/lib/library/rows';
 import { IconButton } from '@/shared/components/IconButton';
 import { PanelList } from '@/shared/components/PanelList';
@@ -36,6 +36,13 @@ function useContents(setId: string, query: Query) {
   );
 }
 
+function headingOf({ isArchive, title, workCount }: BookSet) {
+  const works = formatCount(workCount, 'work');
+  return isArchive
+    ? { title: t('contents.archive'), subtitle: `${works} · ${title}` }
+    : { title, subtitle: works, ofBook: true };
+}
+
 export function ContentsView({ setId }: { setId: string }) {
   const { sets } = useLibrary();
   const [query, setQuery] = useState(NO_QUERY);
@@ -62,16 +69,18 @@ export function ContentsView({ setId }: { setId: string }) {
   return (
     <ScreenFrame>
       <TitleBar
-        title={t(set.isArchive ? 'contents.archive' : 'contents.files')}
-        subtitle={`${formatCount(set.workCount, 'work')} · ${set.title}`}
+        {...headingOf(set)}
         action={
-          <IconButton icon="more-horizontal" label={t('contents.actions')} onPress={() => setChosen(set)} />
+          set.listed && (
+            <IconButton icon="more-horizontal" label={t('contents.actions')} onPress={() => setChosen(set)} />
+          )
         }
       />
       {(rows.length > FEW_ROWS || !isWhole) && (
         <FindBar query={query} ownOrder={t('order.fileName')} onChange={setQuery} style={styles.find} />
       )}
-      <SavingProgress item={set} style={styles.saving} />
+      {/* A set that holds a single work is neither listed nor stored. That work is, once it is opened. */}
+      {set.listed && <SavingProgress item={set} style={styles.saving} />}
       <PanelList
         // A new query starts at the top.
         key={JSON.stringify(contents.query)}
