@@ -15,6 +15,10 @@ describe.each(Object.entries(TONES))('by %s', (_, tones) => {
     }
   });
 
+  test("the main button's label is readable", () => {
+    expect(contrastRatio(tones.onButton, tones.button)).toBeGreaterThanOrEqual(READABLE_CONTRAST);
+  });
+
   test('the outlines of controls reach 3 to 1', () => {
     for (const ground of [tones.canvas, tones.surface]) {
       expect(contrastRatio(tones.inkFaint, ground)).toBeGreaterThanOrEqual(3);

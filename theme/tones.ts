@@ -11,8 +11,11 @@ const day = {
   /** For chevrons and outlines. Too pale for text. */
   inkFaint: '#8A857C',
   vermilion: '#B53A22',
-  /** On a fill of `inkStrong` or `vermilion`. */
+  /** On a fill of `vermilion`. */
   onFill: '#FFFFFF',
+  /** The main button. A light one would glare at night. */
+  button: '#1A1918',
+  onButton: '#FFFFFF',
   knob: '#FFFFFF',
   veil: '#1A191866',
 };
@@ -30,6 +33,8 @@ const night: Tones = {
   inkFaint: '#7D786F',
   vermilion: '#EE8469',
   onFill: '#171513',
+  button: '#55504A',
+  onButton: '#F1EDE6',
   knob: '#F1EDE6',
   veil: '#00000099',
 };
@@ -37,7 +42,7 @@ const night: Tones = {
 export const TONES = { day, night };
 
 export const TEXT_TONES = ['inkStrong', 'inkBody', 'inkQuiet', 'vermilion'] as const;
-export type TextTone = (typeof TEXT_TONES)[number] | 'onFill';
+export type TextTone = (typeof TEXT_TONES)[number] | 'onFill' | 'onButton';
 
 export const TonesContext = createContext(day);
 

@@ -6,7 +6,7 @@ import { Tappable, type TappableProps } from './Tappable';
 import { AppText } from './AppText';
 
 const LOOKS = {
-  main: { fill: 'inkStrong', rim: 'inkStrong', text: 'onFill' },
+  main: { fill: 'button', rim: 'button', text: 'onButton' },
   quiet: { fill: 'surface', rim: 'inkFaint', text: 'inkStrong' },
   destructive: { fill: 'vermilion', rim: 'vermilion', text: 'onFill' },
 } as const;

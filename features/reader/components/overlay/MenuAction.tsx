@@ -26,7 +26,7 @@ export function MenuAction({ icon, label, done = false, onPress }: Props) {
 const styles = StyleSheet.create({
   action: {
     flexGrow: 1,
-    minWidth: '17%',
+    minWidth: '16%',
     alignItems: 'center',
     gap: GAP.x1,
     paddingVertical: GAP.x1,

@@ -111,8 +111,8 @@ const styles = StyleSheet.create({
   outside: { flex: 1, minHeight: GAP.x4 },
   stacked: { gap: GAP.x3 },
   sideBySide: { flexDirection: 'row', gap: GAP.x3 },
-  brightnessBeside: { flex: 3 },
-  actionsBeside: { flex: 5, marginRight: -GAP.x2 },
+  brightnessBeside: { flex: 5 },
+  actionsBeside: { flex: 6, marginRight: -GAP.x2 },
   actionsBelow: {
     marginHorizontal: -GAP.x4,
     paddingHorizontal: GAP.x1,
