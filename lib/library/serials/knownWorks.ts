@@ -1,6 +1,6 @@
 import type { Pacer } from '@/engine/pacing';
 import { groupedBy } from '@/engine/source/groupedBy';
-import { baseNameOf } from '@/engine/source/paths';
+import { baseNameOf, chapterNameOf } from '@/engine/source/paths';
 import type { BookEntry } from '../bookFile';
 import { readFiles, splitFiles, type WorkFiles } from '../fileLists';
 import type { Arrival } from '../importing/arrival';
@@ -93,6 +93,8 @@ export class KnownWorks {
     }
     const continued = mayJoin && this.sequenceBefore(members[0].name);
     if (continued) return { work: continued, doubt: 'nextChapter' };
+    // Many serials begin with a file of the same name, so a title taken from that says nothing.
+    if (members.length > 1 && description.title === chapterNameOf(members[0].name)) return null;
     const namesake = this.works.find(
       ({ title, originalTitle, subtitle, author, textCount }) =>
         (originalTitle ?? title) === description.title &&

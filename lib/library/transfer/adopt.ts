@@ -116,7 +116,8 @@ class Adopter {
       .filter(({ id }) => !this.taken.has(id));
     if (candidates.length === 0) return null;
     const [best] = await this.known.ranked(candidates, await books.entriesOf(files));
-    if (!best?.isSameWork) return null;
+    // Either library may hold the earlier edition.
+    if (!best || !(best.isSameWork || best.shared * 2 > files.length)) return null;
     this.taken.add(best.work.id);
     return best;
   }
