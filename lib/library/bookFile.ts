@@ -16,6 +16,16 @@ export interface BookFile extends SourceFile {
 
 export type BookEntry = SetEntry<BookFile>;
 
+/** A set whose entries can be found by name. */
+export interface IndexedSet {
+  set: FileSet<BookFile>;
+  entries: Map<string, BookEntry>;
+}
+
+export function indexed(set: FileSet<BookFile>): IndexedSet {
+  return { set, entries: new Map(set.entries.map((entry) => [entry.name, entry])) };
+}
+
 /** Turns the refusal of a file that cannot be read into null. */
 export function unlessRefused<T>(attempt: Promise<T>): Promise<T | null> {
   return attempt.catch((error) => (error instanceof Refusal ? null : Promise.reject(error)));

@@ -20,8 +20,7 @@ import {
 const ITEMS_IN_ROOT = 24;
 const ITEMS_IN_VOLUME = 50;
 const VOLUMES_READ_AT_ONCE = 8;
-/** Opening a work writes the root, so a place only has to wait here until the next work is opened. */
-const LATEST_PLACES = 4;
+
 
 interface Root {
   items: readonly Item[];
@@ -51,7 +50,8 @@ function documentsOf(item: Item): string[] {
  */
 export class Catalogue {
   private readonly root: StoredRecord<Root>;
-  private readonly latestPlaces: StoredRecord<readonly Progress[]>;
+  /** The progress in the work last read, which overrides that work's record if it is the newer. */
+ private readonly place: StoredRecord<Progress | null>;
   private readonly volumes = new Map<string, Salvaged<readonly Item[]>>();
   private readonly volumeOf = new Map<string, string>();
   /** Items whose files are not stored yet. They are shown, but never written. */
@@ -66,7 +66,11 @@ export class Catalogue {
     private readonly home: RecordHome,
     private readonly documents: Documents,
   ) {
-    this.latestPlaces = new StoredRecord(home, 'latestPlaces', listShape(progressSchema));
+    this.place = new StoredRecord<Progress | null>(home, 'place', {
+ empty: null,
+ parse: (data) => ({ value: progressSchema.parse(data), isWhole: true }),
+ merge: (_stored, current) => current,
+ });
     this.root = new StoredRecord<Root>(home, 'catalogue', {
       empty: { items: [], volumes: [], setAside: [] },
       parse: (data) => {
@@ -86,7 +90,7 @@ export class Catalogue {
 
   /** Reads the latest items alone. */
   async loadRoot(): Promise<void> {
-    await this.latestPlaces.load();
+    await this.place.load();
     await this.root.load();
   }
 
@@ -183,15 +187,17 @@ export class Catalogue {
     return true;
   }
 
-  /** For a work that has just been opened, this writes a few hundred bytes however large the Library is. */
-  changeProgress(id: string, changes: Partial<Progress>): Promise<boolean> {
+  /** From the second turn in a work on, this writes a few hundred bytes however large the Library is. */
+ async changeProgress(id: string, changes: Partial<Progress>): Promise<boolean> {
     const root = this.root.state.get();
     const before = this.findWork(id);
     if (!before || !root.items.includes(before)) return this.change(id, changes);
     const work = this.revised({ ...before, ...changes });
     this.root.state.set({ ...root, items: unitedById([work], root.items) });
-    const progress = progressSchema.parse(work);
-    return this.latestPlaces.update((places) => unitedById([progress], places).slice(0, LATEST_PLACES));
+    // Another work's place must be in the root before this one is written over it.
+ const holdsAnother = (this.place.state.get()?.id ?? id) !== id;
+ if (holdsAnother && !(await this.put([]))) return false;
+ return this.place.update(() => progressSchema.parse(this.findWork(id) ?? work));
   }
 
   async remove(id: string): Promise<boolean> {
@@ -208,8 +214,8 @@ export class Catalogue {
   }
 
   private withLatestPlace(work: Work): Work {
-    const place = this.latestPlaces.state.get().find(({ id }) => id === work.id);
-    if (!place || place.revision <= work.revision) return work;
+    const place = this.place.state.get();
+ if (place?.id !== work.id || place.revision <= work.revision) return work;
     // A place in an edition that never reached storage means nothing in this one.
     return place.edition === work.edition ? { ...work, ...place } : { ...work, revision: place.revision };
   }

@@ -95,6 +95,7 @@ export class Shelf {
     await cache.discard((workId) => workId === id);
     // What cannot be deleted now is left to the clean-up.
     await discardUnusedBooks(this.stores, keys).catch(() => undefined);
+    catalogue.announce();
     return true;
   }
 
@@ -108,8 +109,9 @@ export class Shelf {
     };
   }
 
-  clearCache(): Promise<void> {
-    return this.stores.cache.discard(() => true);
+  async clearCache(): Promise<void> {
+    await this.stores.cache.discard(() => true);
+    this.stores.catalogue.announce();
   }
 
   private async keysOf(id: string): Promise<string[]> {

@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { fileEntry, type FileSet } from '@/engine/source/fileSet';
+import { fileEntry } from '@/engine/source/fileSet';
 import { isPictureName } from '@/engine/source/mentionedPictures';
 import { asParts, type Member } from '@/engine/source/parts';
 import { pictureFinder } from '@/engine/source/pictures';
@@ -7,29 +7,25 @@ import type { TextPart } from '@/engine/source/textPart';
 import { archiveSet } from '@/engine/source/zip/archive';
 import type { FileStore } from '@/lib/files/fileStore';
 import { threadPacer } from '@/lib/threadPacer';
-import { asStoredFile, storedBookFile, unlessRefused, type BookEntry, type BookFile } from './bookFile';
+import { asStoredFile, indexed, storedBookFile, unlessRefused, type BookEntry, type IndexedSet } from './bookFile';
 import type { WorkFiles } from './fileLists';
 import type { StoredFile } from './records';
 
 const CACHED_ARCHIVES = 4;
 
-interface StoredArchive {
-  set: FileSet<BookFile>;
-  byName: Map<string, BookEntry>;
-}
+
 
 /** Reads the texts and pictures that records name, whether they are plain files or entries of archives. */
 export class StoredBooks {
-  private readonly archives = new LRUCache<string, StoredArchive>({ max: CACHED_ARCHIVES });
+  private readonly archives = new LRUCache<string, IndexedSet>({ max: CACHED_ARCHIVES });
 
   constructor(private readonly files: FileStore) {}
 
   /** Rejects with a `Refusal`. */
-  async archive(key: string): Promise<StoredArchive> {
+  async archive(key: string): Promise<IndexedSet> {
     let archive = this.archives.get(key);
     if (!archive) {
-      const set = await archiveSet(storedBookFile(this.files, '', key), threadPacer());
-      archive = { set, byName: new Map(set.entries.map((entry) => [entry.name, entry])) };
+      archive = indexed(await archiveSet(storedBookFile(this.files, '', key), threadPacer()));
       this.archives.set(key, archive);
     }
     return archive;
@@ -39,7 +35,7 @@ export class StoredBooks {
   async entriesOf(files: readonly StoredFile[]): Promise<BookEntry[]> {
     const archives = await this.archivesOf(files);
     return files.map(({ name, size, key, entry }) => {
-      const inArchive = entry === null ? null : archives.get(key)?.byName.get(entry);
+      const inArchive = entry === null ? null : archives.get(key)?.entries.get(entry);
       const found =
         inArchive ?? fileEntry(storedBookFile(this.files, name, entry === null ? key : null), name);
       return { ...found, name, size };
@@ -69,8 +65,8 @@ export class StoredBooks {
   }
 
   /** Null for an archive that cannot be read. */
-  private async archivesOf(files: readonly StoredFile[]): Promise<Map<string | null, StoredArchive | null>> {
-    const archives = new Map<string | null, StoredArchive | null>();
+  private async archivesOf(files: readonly StoredFile[]): Promise<Map<string | null, IndexedSet | null>> {
+    const archives = new Map<string | null, IndexedSet | null>();
     for (const { key, entry } of files) {
       if (key === null || entry === null || archives.has(key)) continue;
       archives.set(key, await unlessRefused(this.archive(key)));

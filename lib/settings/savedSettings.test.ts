@@ -34,11 +34,11 @@ test('a background is kept only while the settings name it', async () => {
 });
 
 test.each([
-  ['no picture', bytesOf('words')],
-  ['cut short', CHOSEN.subarray(0, -20)],
-])('a background that is %s is refused', async (_name, bytes) => {
+  ['no picture', bytesOf('words'), { reason: 'notPicture' }],
+  ['cut short', CHOSEN.subarray(0, -20), { detail: 'cutShort' }],
+])('a background that is %s is refused', async (_name, bytes, refusal) => {
   const storage = new MemoryStorage();
   const { backgrounds } = await startLibrary(storage);
-  await expect(backgrounds.add(picked('a.png', bytes))).rejects.toMatchObject({ reason: 'notPicture' });
+  await expect(backgrounds.add(picked('a.png', bytes))).rejects.toMatchObject(refusal);
   expect(storage.files.size).toBe(0);
 });

@@ -14,7 +14,7 @@ import { readFiles, splitFiles } from '../fileLists';
 import type { OpenedWork, OpenOptions, OpenResult } from '../openResult';
 import type { PickedFile } from '../pickedFile';
 import type { Work } from '../records';
-import { compareWork, KnownWorks } from '../serials/knownWorks';
+import { compareWork, KnownWorks, type Recognition } from '../serials/knownWorks';
 import { updateWork } from '../serials/updateWork';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
@@ -74,7 +74,7 @@ export class Opener {
         work?.missingFiles === 0 && paths.every((member) => listing.file(member)?.workId === work.id);
       if (work && isWhole) return this.resume(work, path);
 
-      const files = await listing.open(set);
+      const files = await listing.open(set, paths);
       const entry = files.entries.find(({ name }) => name === path)!;
       const link = (workId: string): void => {
         for (const member of paths) listing.note(member, { workId });
@@ -152,30 +152,31 @@ export class Opener {
   private async place(arrival: Arrival, row: ChosenRow | null, options: PacedOptions): Promise<OpenResult> {
     await this.stores.catalogue.loadAll();
     const known = await new KnownWorks(this.stores, options.pacer).recognise(arrival);
-    const settle = async (workId: string | undefined, latest: PacedOptions): Promise<OpenedWork> => {
+    const settle = async (target: Recognition | null, latest: PacedOptions): Promise<OpenedWork> => {
       await latest.pacer.breathe();
       const result =
-        (workId && (await this.update(workId, arrival, latest))) || addWork(this.stores, arrival);
+        (target && (await this.update(target, arrival, latest))) ?? addWork(this.stores, arrival);
       row?.link(result.workId);
       return result;
     };
-    if (!known?.doubt) return settle(known?.work.id, options);
+    if (!known?.doubt) return settle(known, options);
     return {
       kind: 'question',
       reason: known.doubt,
       work: known.work,
       answer: (choice, given) =>
         this.answer(given, (latest) =>
-          this.inTurn(settle, choice === 'update' ? known.work.id : undefined, latest),
+          this.inTurn(settle, choice === 'update' ? known : null, latest),
         ),
     };
   }
 
   /** Null if the work has gone meanwhile. */
-  private async update(workId: string, arrival: Arrival, options: PacedOptions): Promise<OpenedWork | null> {
-    await this.stores.background.finish(workId);
-    const work = this.stores.catalogue.findWork(workId);
-    const known = work && (await compareWork(this.stores, work, arrival.members, options.pacer));
-    return known && updateWork(this.stores, known, arrival, options).catch(asNotStored);
+  private async update({ work: { id }, comparison }: Recognition, arrival: Arrival, options: PacedOptions): Promise<OpenedWork | null> {
+    await this.stores.background.finish(id);
+ const work = this.stores.catalogue.findWork(id);
+ if (!work) return null;
+ const known = comparison?.work === work ? comparison : await compareWork(this.stores, work, arrival.members, options.pacer);
+ return updateWork(this.stores, known, arrival, options).catch(asNotStored);
   }
 }

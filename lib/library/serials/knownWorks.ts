@@ -29,6 +29,8 @@ export interface Comparison {
 export interface Recognition {
   work: Work;
   doubt: UpdateQuestion['reason'] | null;
+  /** Present if it was recognised by its texts. */
+  comparison?: Comparison;
 }
 
 export async function compareWork(
@@ -88,8 +90,8 @@ export class KnownWorks {
     if (first) {
       const isAsLikely = ({ shared, isSameWork }: Comparison): boolean =>
         shared === first.shared && isSameWork === first.isSameWork;
-      const { work } = found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
-      return { work, doubt: first.isSameWork ? null : 'someChapters' };
+      const comparison = found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
+      return { work: comparison.work, comparison, doubt: first.isSameWork ? null : 'someChapters' };
     }
     const continued = mayJoin && this.sequenceBefore(members[0].name);
     if (continued) return { work: continued, doubt: 'nextChapter' };

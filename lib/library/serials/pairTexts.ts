@@ -76,7 +76,7 @@ async function sampleLines(text: BookEntry, pacer: Pacer): Promise<string[]> {
   return bytes ? [...new Set(strFromU8(bytes, true).match(/[^\r\n]+/g))] : [];
 }
 
-/** Pairs each new text with the old one that has at least half of its own lines in it. */
+/** Pairs texts that share at least half the lines of the shorter. A line that recurs among the old ones counts for none. */
 async function pairByLines(
   pairs: Pairs,
   before: readonly BookEntry[],
@@ -91,11 +91,12 @@ async function pairByLines(
   const free = new Set(olds);
   for (const index of news) {
     const votes = new Map<number, number>();
-    for (const line of await sampleLines(after[index], pacer)) {
+    const sample = await sampleLines(after[index], pacer);
+    for (const line of sample) {
       const [old, another] = holders.get(line) ?? [];
       if (free.has(old) && another === undefined) votes.set(old, (votes.get(old) ?? 0) + 1);
     }
-    const [old] = [...votes].find(([candidate, shared]) => shared * 2 >= lines.get(candidate)!.length) ?? [];
+    const [old] = [...votes].find(([candidate, shared]) => shared * 2 >= Math.min(sample.length, lines.get(candidate)!.length)) ?? [];
     if (old !== undefined && free.delete(old)) pairs.set(index, old);
   }
 }

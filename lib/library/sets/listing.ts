@@ -2,7 +2,7 @@ import { fileEntry, worksIn, type FileSet } from '@/engine/source/fileSet';
 import { isPictureName } from '@/engine/source/mentionedPictures';
 import { pictureFinder } from '@/engine/source/pictures';
 import type { SequenceMode } from '@/engine/source/sequence';
-import { storedBookFile, type BookEntry, type BookFile } from '../bookFile';
+import { indexed, storedBookFile, type BookEntry, type BookFile, type IndexedSet } from '../bookFile';
 import { fileFields } from '../fileLists';
 import type { BookSet, StoredFile } from '../records';
 import type { Stores } from '../stores';
@@ -11,7 +11,7 @@ import type { Stores } from '../stores';
 export class Listing {
   private readonly files = new Map<string, StoredFile>();
   /** The files as they were picked, until all of them are stored. */
-  private picked: { archive: FileSet<BookFile> | null; entries: Map<string, BookEntry> } | null = null;
+  private picked: IndexedSet | null = null;
   private readonly grouped = new Map<SequenceMode, string[][]>();
 
   constructor(
@@ -58,8 +58,7 @@ export class Listing {
 
   /** Takes in a pick. Files that it lacks stay. */
   takePick(set: FileSet<BookFile>, choices: readonly BookEntry[]): void {
-    const entries = new Map(set.entries.map((entry) => [entry.name, entry]));
-    this.picked = { archive: set.archive ? set : null, entries };
+    this.picked = indexed(set);
     for (const { name } of choices) if (!this.files.has(name)) this.note(name, {});
   }
 
@@ -71,18 +70,21 @@ export class Listing {
   works(mode: SequenceMode): string[][] {
     const works =
       this.grouped.get(mode) ??
-      worksIn(this.asPlainFiles(null), mode).map((members) => members.map(({ name }) => name));
+      worksIn(this.asPlainFiles([...this.files.keys()], null), mode).map((members) => members.map(({ name }) => name));
     this.grouped.set(mode, works);
     return works;
   }
 
-  /** The set, ready to be opened. Rejects with a `Refusal` if its archive is gone. */
-  async open({ isArchive, fileName, setName }: BookSet): Promise<FileSet<BookFile>> {
-    if (!isArchive) return this.asPlainFiles(setName);
-    if (this.picked?.archive) return this.picked.archive;
+  /** The set, with no other texts than these. Rejects with a `Refusal` if its archive is gone. */
+  async open({ isArchive, fileName, setName }: BookSet, paths: readonly string[]): Promise<FileSet<BookFile>> {
+    if (!isArchive) {
+      const pictures = [...this.files.keys(), ...(this.picked?.entries.keys() ?? [])].filter(isPictureName);
+      return this.asPlainFiles([...paths, ...new Set(pictures)], setName);
+    }
     const [{ key }] = this.files.values();
-    const { set } = await this.stores.books.archive(key ?? '');
-    return { ...set, name: setName, archive: storedBookFile(this.stores.files, fileName, key) };
+    const { set, entries } = this.picked ?? (await this.stores.books.archive(key ?? ''));
+    const archive = this.picked ? set.archive : storedBookFile(this.stores.files, fileName, key);
+    return { ...set, name: setName, archive, entries: paths.flatMap((path) => entries.get(path) ?? []) };
   }
 
   /** Writes the set's record with these files. */
@@ -101,12 +103,9 @@ export class Listing {
     else await this.save();
   }
 
-  private asPlainFiles(name: string | null): FileSet<BookFile> {
-    const picked = this.picked?.entries;
-    const stored = this.all()
-      .filter((file) => !picked?.has(file.name))
-      .map((file) => fileEntry(storedBookFile(this.stores.files, file.name, file.key), file.name));
-    const entries = [...(picked?.values() ?? []), ...stored];
+  private asPlainFiles(paths: readonly string[], name: string | null): FileSet<BookFile> {
+    const stored = (path: string): BookFile => storedBookFile(this.stores.files, path, this.file(path)?.key ?? null);
+    const entries = paths.map((path) => this.picked?.entries.get(path) ?? fileEntry(stored(path), path));
     return { name, archive: null, entries, findPicture: pictureFinder(() => entries) };
   }
 }

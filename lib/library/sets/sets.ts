@@ -38,6 +38,7 @@ function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
     missingFiles: choices.length,
     hasUnreadHeads: set.archive !== null,
     isArchive: set.archive !== null,
+ archiveSize: set.archive?.size ?? null,
     workCount: 1,
     isJoined: true,
   };
@@ -93,10 +94,9 @@ export class Sets {
     const loaded = await unlessRefused(this.load(id));
     if (!loaded) return false;
     const { set, listing } = loaded;
-    const workCount = listing.works(this.modeOf({ isJoined })).length;
-    if (workCount > 1 && this.isPassing(id))
-      this.remember(listing, await listing.open(set), set.missingFiles);
-    return this.stores.catalogue.change(id, { isJoined, workCount });
+    const works = listing.works(this.modeOf({ isJoined }));
+ if (works.length > 1 && this.isPassing(id)) this.remember(listing, await listing.open(set, works.flat()), works.length);
+ return this.stores.catalogue.change(id, { isJoined, workCount: works.length });
   }
 
   /** Finds or makes the set for a pick, and starts to store it if it holds several works. Resolves to its id. */
@@ -183,8 +183,9 @@ export class Sets {
   private async recognise(opened: OpenedContents<BookFile>, pacer: Pacer): Promise<BookSet | null> {
     const { catalogue, background } = this.stores;
     await catalogue.loadAll();
-    for (const { id, isArchive } of catalogue.all().filter(isSet)) {
-      if (isArchive !== (opened.set.archive !== null) || this.isPassing(id)) continue;
+    const size = opened.set.archive?.size ?? null;
+ for (const { id, isArchive, archiveSize } of catalogue.all().filter(isSet)) {
+      if (archiveSize !== size || this.isPassing(id)) continue;
       // An archive can be told from another only once it has its key.
       if (isArchive) await background.finish(id);
       const loaded = await unlessRefused(this.load(id));

@@ -91,10 +91,10 @@ export async function readHeads(
   pacer: Pacer,
 ): Promise<void> {
   const isUnread = (path: string): boolean => listing.canOpen(path) && listing.file(path)?.head === undefined;
-  const wanted = new Set(paths.filter(isUnread));
+  const wanted = paths.filter(isUnread);
   const record = stores.catalogue.findSet(listing.setId);
-  if (!record || wanted.size === 0) return;
-  const entries = (await listing.open(record)).entries.filter(({ name }) => wanted.has(name));
+  if (!record || wanted.length === 0) return;
+  const { entries } = await listing.open(record, wanted);
   for (const batch of batchesOf(entries, FILES_IN_LIST)) {
     if (!stores.catalogue.find(record.id)) return;
     await forEachFile(batch, pacer, async (entry) => {
