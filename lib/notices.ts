@@ -1,5 +1,3 @@
-import { useSyncExternalStore } from 'react';
-import { forwarded } from './library/forwarded';
 import type { StringKey, StringValues } from './i18n/translate';
 import { Observable } from './observable';
 
@@ -32,11 +30,3 @@ export class Notices {
     this.waiting.set(this.waiting.get().filter((other) => other !== notice));
   }
 }
-
-// Forwarders.
-export function notify({ key, values }: { key: string; values?: StringValues }): void {
-  forwarded.library.notices.show({ key: (key.includes('.') ? key : `note.${key}`) as StringKey, values });
-}
-export const dismissNotice = (notice: Notice): void => forwarded.library.notices.dismiss(notice);
-export const useNotice = (): Notice | null =>
-  useSyncExternalStore(forwarded.library.notices.subscribe, forwarded.library.notices.current);

@@ -1,7 +1,12 @@
+import { act, fireEvent, press, settle, showApp } from './screens';
 import { readFileSync } from 'node:fs';
+import { Skia } from '@shopify/react-native-skia';
+import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
+import { settle as runRealTasks } from './appState';
 import { numberedPages, textOfPage } from './books';
-import type { Device } from './doubles/device';
+import { offerToPicker } from './documentPicker';
 import { heightOf, Ink, widthOf } from './ink';
+import { MemoryStorage, startLibrary } from './library';
 import { inShiftJis } from './shiftJis';
 import { bytesOf } from './sourceFiles';
 
@@ -9,36 +14,24 @@ const SCREEN = { width: 390, height: 844 };
 const CELL = 18;
 const HANG_MS = 60_000;
 
-// The app is loaded afresh inside a test, where the testing library may not add hooks.
-process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
-
 // Jest makes every asset the same number, so both bundled faces are read from the built-in one's file.
 const mockFont = readFileSync(
   require.resolve('@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf'),
 );
 jest.mock('@/lib/reading/assetReader', () => ({ assetReader: () => async () => new Uint8Array(mockFont) }));
 
-/** Starts the whole app, real Reader included, with nothing in memory and whatever `stored` holds on its device. */
-async function launch(stored?: Pick<Device, 'values' | 'files'>) {
-  // React's scheduler keeps the timer that it finds as it loads, and the last launch's fake one is stopped.
-  jest.useRealTimers();
-  jest.resetModules();
-  jest.requireActual('scheduler');
-  const { device } = jest.requireActual('./deviceStorage');
-  Object.assign(device, stored);
-  const { showApp, press, settle, fireEvent, act } = jest.requireActual('./screens');
-  const { settle: runRealTasks } = jest.requireActual('./appState');
-  const { offerToPicker } = jest.requireActual('./documentPicker');
-  const { Skia } = jest.requireMock('@shopify/react-native-skia');
-  const { fireGestureHandler, getByGestureTestId } = jest.requireActual(
-    'react-native-gesture-handler/jest-utils',
+/** Starts the whole app, real Reader included, on what a storage holds. */
+async function launch(storage = new MemoryStorage()) {
+  const app = await showApp(
+    '/',
+    jest.requireActual('@/app/reader/[id]').default,
+    await startLibrary(storage),
   );
-  const app = await showApp('/', jest.requireActual('@/app/reader/[id]').default);
   const insets = { top: 24, bottom: 16, left: 0, right: 0 };
   const nativeEvent = { frame: { x: 0, y: 0, ...SCREEN }, insets };
   fireEvent(app.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', { nativeEvent });
 
-  /** The router fakes the clock, but pages are counted on React's scheduler, which runs on the real one. */
+  /** The router fakes the clock, but React's scheduler runs on the real one. */
   async function until(check: () => void): Promise<void> {
     const giveUpAt = jest.getRealSystemTime() + HANG_MS;
     for (;;) {
@@ -55,10 +48,10 @@ async function launch(stored?: Pick<Device, 'values' | 'files'>) {
   return {
     app,
     press,
-    /** What a kill would leave, once the place has been saved as it is shortly after each turn. */
+    /** What a kill would leave, once the place has been saved. */
     async storageAtPage(number: number) {
-      await until(() => expect([...device.values.values()].join()).toContain(`"lastPage":${number}`));
-      return { values: new Map(device.values), files: new Map(device.files) };
+      await until(() => expect([...storage.items.values()].join()).toContain(`"lastPage":${number}`));
+      return storage.copy();
     },
     async open(name: string, bytes: Uint8Array) {
       offerToPicker({ [name]: bytes });

@@ -1,5 +1,6 @@
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
+import type { FileSet } from '@/engine/source/fileSet';
 import type { SetEntry, SourceFile } from '@/engine/source/sourceFile';
 import type { FileStore } from '@/lib/files/fileStore';
 import { keyForContent, sizeInKey } from '@/lib/files/keys';

@@ -21,7 +21,6 @@ const ITEMS_IN_ROOT = 24;
 const ITEMS_IN_VOLUME = 50;
 const VOLUMES_READ_AT_ONCE = 8;
 
-
 interface Root {
   items: readonly Item[];
   /** The keys of the documents that hold the older items. */
@@ -51,7 +50,7 @@ function documentsOf(item: Item): string[] {
 export class Catalogue {
   private readonly root: StoredRecord<Root>;
   /** The progress in the work last read, which overrides that work's record if it is the newer. */
- private readonly place: StoredRecord<Progress | null>;
+  private readonly place: StoredRecord<Progress | null>;
   private readonly volumes = new Map<string, Salvaged<readonly Item[]>>();
   private readonly volumeOf = new Map<string, string>();
   /** Items whose files are not stored yet. They are shown, but never written. */
@@ -67,10 +66,10 @@ export class Catalogue {
     private readonly documents: Documents,
   ) {
     this.place = new StoredRecord<Progress | null>(home, 'place', {
- empty: null,
- parse: (data) => ({ value: progressSchema.parse(data), isWhole: true }),
- merge: (_stored, current) => current,
- });
+      empty: null,
+      parse: (data) => ({ value: progressSchema.parse(data), isWhole: true }),
+      merge: (_stored, current) => current,
+    });
     this.root = new StoredRecord<Root>(home, 'catalogue', {
       empty: { items: [], volumes: [], setAside: [] },
       parse: (data) => {
@@ -188,16 +187,17 @@ export class Catalogue {
   }
 
   /** From the second turn in a work on, this writes a few hundred bytes however large the Library is. */
- async changeProgress(id: string, changes: Partial<Progress>): Promise<boolean> {
+  async changeProgress(id: string, changes: Partial<Progress>): Promise<boolean> {
     const root = this.root.state.get();
     const before = this.findWork(id);
     if (!before || !root.items.includes(before)) return this.change(id, changes);
     const work = this.revised({ ...before, ...changes });
     this.root.state.set({ ...root, items: unitedById([work], root.items) });
-    // Another work's place must be in the root before this one is written over it.
- const holdsAnother = (this.place.state.get()?.id ?? id) !== id;
- if (holdsAnother && !(await this.put([]))) return false;
- return this.place.update(() => progressSchema.parse(this.findWork(id) ?? work));
+    // The place in another work or edition must be in the root before this one is written over it.
+    const held = this.place.state.get() ?? work;
+    const holdsAnother = held.id !== id || held.edition !== work.edition;
+    if (holdsAnother && !(await this.put([]))) return false;
+    return this.place.update(() => progressSchema.parse(this.findWork(id) ?? work));
   }
 
   async remove(id: string): Promise<boolean> {
@@ -215,12 +215,12 @@ export class Catalogue {
 
   private withLatestPlace(work: Work): Work {
     const place = this.place.state.get();
- if (place?.id !== work.id || place.revision <= work.revision) return work;
+    if (place?.id !== work.id || place.revision <= work.revision) return work;
     // A place in an edition that never reached storage means nothing in this one.
     return place.edition === work.edition ? { ...work, ...place } : { ...work, revision: place.revision };
   }
 
-  private revised(item: Item): Item {
+  private revised<T extends Item>(item: T): T {
     if (!isWork(item)) return item;
     return { ...item, revision: Math.max(item.revision, this.findWork(item.id)?.revision ?? 0) + 1 };
   }

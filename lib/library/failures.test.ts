@@ -42,9 +42,9 @@ describe('whichever write fails', () => {
     const library = await startLibrary(start);
     spareId = await openWork(library, { 'spare.txt': '余り。' });
     serialId = await openWork(library, SERIAL);
-    await turnTo(library, serialId, await positionOf(library, serialId, '今読んで'));
     await mark(library, serialId, await positionOf(library, serialId, '栞のある'));
     await library.highlights.add(serialId, { start: 0, end: 3, color: 'pink', text: '二の巻' });
+    await turnTo(library, serialId, await positionOf(library, serialId, '今読んで'));
 
     const other = await startLibrary();
     await openWork(other, { 'set.zip': zipOf({ ...UPDATED, 'sea.txt': '海原。' }) });

@@ -6,14 +6,13 @@ import { Backgrounds } from '@/lib/settings/backgrounds';
 import type { KeyValueStore } from '@/lib/storage/keyValueStore';
 import { yieldThread } from '@/lib/threadPacer';
 import { cleanUp } from './cleanUp';
-import { forwarded } from './forwarded';
 import { Opener } from './importing/opener';
 import { Sets } from './sets/sets';
 import { Shelf } from './shelf';
-import { Works } from './storedWorks';
 import { Stores } from './stores';
 import { Backup } from './transfer/backup';
 import { migrateFormatOne } from './transfer/formatOne';
+import { Works } from './works';
 
 /** Builds the one object that owns the reader's records and files. It reads and writes nothing until `start`. */
 export function createLibrary(values: KeyValueStore, disk: Disk) {
@@ -36,7 +35,7 @@ export function createLibrary(values: KeyValueStore, disk: Disk) {
     background.follow(yieldThread().then(() => cleanUp(stores).finally(catchUp)));
   }
 
-  const library = {
+  return {
     notices,
     settings,
     fonts,
@@ -57,8 +56,6 @@ export function createLibrary(values: KeyValueStore, disk: Disk) {
     /** Resolves once nothing is being stored, read or cleaned up in the background. */
     idle: (): Promise<void> => background.idle(),
   };
-  Object.assign(forwarded, { library });
-  return library;
 }
 
 export type Library = ReturnType<typeof createLibrary>;

@@ -7,13 +7,18 @@ import type { TextPart } from '@/engine/source/textPart';
 import { archiveSet } from '@/engine/source/zip/archive';
 import type { FileStore } from '@/lib/files/fileStore';
 import { threadPacer } from '@/lib/threadPacer';
-import { asStoredFile, indexed, storedBookFile, unlessRefused, type BookEntry, type IndexedSet } from './bookFile';
+import {
+  asStoredFile,
+  indexed,
+  storedBookFile,
+  unlessRefused,
+  type BookEntry,
+  type IndexedSet,
+} from './bookFile';
 import type { WorkFiles } from './fileLists';
 import type { StoredFile } from './records';
 
 const CACHED_ARCHIVES = 4;
-
-
 
 /** Reads the texts and pictures that records name, whether they are plain files or entries of archives. */
 export class StoredBooks {

@@ -1,14 +1,162 @@
-import { forwarded } from '@/lib/library/forwarded';
-import { isWork } from './records';
-import type { ReachedPlace } from './storedWorks';
-export { useWork } from './context';
-export const allWorks = () => forwarded.library.shelf.recent().filter(isWork);
-export const findWork = (id: string) => forwarded.library.works.find(id);
-export const markOpened = (id: string, _found?: unknown) => forwarded.library.works.markOpened(id);
-export const removeFromList = (id: string) => forwarded.library.shelf.removeFromList(id);
-export const recordPlace = (id: string, p: ReachedPlace) => forwarded.library.works.recordPlace(id, p);
-export const worksRecord = {
-  get state() {
-    return forwarded.library.shelf;
-  },
-};
+import pLimit from 'p-limit';
+import { describeWork } from '@/engine/book/describeText';
+import { Refusal } from '@/engine/refusal';
+import type { EncodingMode } from '@/engine/source/encoding';
+import type { TextPart } from '@/engine/source/textPart';
+import { batchesOf } from '@/lib/batches';
+import { threadPacer } from '@/lib/threadPacer';
+import { unlessRefused } from './bookFile';
+import { keysOf, readFiles, splitFiles } from './fileLists';
+import {
+  isWork,
+  nextEdition,
+  placeOf,
+  withOwnTitle,
+  type ReadingStatus,
+  type WayBack,
+  type Work,
+} from './records';
+import type { Stores } from './stores';
+
+const HEADS_IN_ONE_WRITE = 100;
+
+export interface ReachedPlace {
+  charOffset: number;
+  /** Null while not yet known, which keeps the last known figure. */
+  page: number | null;
+  totalPages: number | null;
+  /** Whether the last page is on screen. */
+  isAtEnd?: boolean;
+  /** Left out, it stays as it is. */
+  wayBack?: WayBack | null;
+}
+
+/** What the Reader needs of a work. Each change resolves to whether it was stored. */
+export class Works {
+  private readonly redecoding = pLimit(1);
+
+  constructor(private readonly stores: Stores) {}
+
+  find(id: string): Work | null {
+    return this.stores.catalogue.findWork(id);
+  }
+
+  /** Like `find`, but also for an older work whose record is still being read. */
+  async load(id: string): Promise<Work | null> {
+    if (!this.find(id)) await this.stores.catalogue.loadAll();
+    return this.find(id);
+  }
+
+  /** A work's texts, none of them read yet. Rejects with the `Refusal` 'vanished' when its files are gone. */
+  async parts(id: string): Promise<TextPart[]> {
+    const { unstored, documents, files, books, cache } = this.stores;
+    const picked = unstored.get(id);
+    if (picked) return picked.parts;
+    const work = await this.load(id);
+    const all = work && (await readFiles(documents, work).catch(() => null));
+    if (work && all) {
+      const workFiles = splitFiles(work, all);
+      for (const key of new Set(keysOf(workFiles.texts))) {
+        if (await files.has(key)) return books.partsOf(workFiles, (entry) => cache.memberOf(id, entry));
+      }
+    }
+    throw new Refusal('vanished');
+  }
+
+  async readPageIndex(id: string): Promise<string | null> {
+    const work = this.find(id);
+    return work && !this.stores.catalogue.isDraft(id) ? this.stores.cache.readPageIndex(work) : null;
+  }
+
+  savePageIndex(id: string, text: string): void {
+    const work = this.find(id);
+    if (work) this.stores.cache.savePageIndex(work, text);
+  }
+
+  /** For when the first page is on screen. Moves the work to the top of the Library. */
+  markOpened(id: string): Promise<boolean> {
+    void this.stores.background.finish(id);
+    const status = this.find(id)?.status === 'finished' ? 'finished' : 'reading';
+    return this.stores.catalogue.change(id, { listed: true, status, lastOpenedAt: new Date().toISOString() });
+  }
+
+  setStatus(id: string, status: ReadingStatus): Promise<boolean> {
+    return this.stores.catalogue.change(id, { status });
+  }
+
+  /** Cheap enough to call after every page turn. */
+  async recordPlace(
+    id: string,
+    { charOffset, page, totalPages, isAtEnd, wayBack }: ReachedPlace,
+  ): Promise<boolean> {
+    const work = this.find(id);
+    if (!work) return false;
+    const now = new Date().toISOString();
+    const total = totalPages ?? work.totalPages;
+    const lastPage = (isAtEnd ? total : null) ?? page ?? work.lastPage;
+    return this.stores.catalogue.changeProgress(id, {
+      lastCharOffset: charOffset,
+      lastPage,
+      // A total from other settings may be less than the new page number.
+      totalPages: total !== null && total >= (lastPage ?? 0) ? total : null,
+      wayBack: wayBack === undefined ? work.wayBack : wayBack,
+      status: isAtEnd ? 'finished' : work.status,
+      lastOpenedAt: now,
+      movedAt: charOffset === work.lastCharOffset ? work.movedAt : now,
+    });
+  }
+
+  /** Decodes one work anew. A position means something else in each encoding, so each keeps its own place. */
+  setEncoding(id: string, encodingMode: EncodingMode): Promise<boolean> {
+    return this.redecoding(async () => {
+      if (this.find(id)?.encodingMode === encodingMode) return true;
+      const described = await this.describe(id, encodingMode);
+      const before = this.find(id);
+      if (!before) return false;
+      const after = described(before);
+      const places = { ...before.otherPlaces, [before.encoding]: placeOf(before) };
+      const { [after.encoding]: place, ...otherPlaces } = places;
+      return this.stores.catalogue.change(id, {
+        ...after,
+        ...place,
+        otherPlaces,
+        encodingMode,
+        edition: nextEdition(before),
+      });
+    });
+  }
+
+  /** Gives a subtitle to the works that were stored before there were any. */
+  async readUnreadHeads(): Promise<void> {
+    const { catalogue } = this.stores;
+    const waiting = catalogue
+      .all()
+      .filter(isWork)
+      .filter(({ hasUnreadHeads }) => hasUnreadHeads);
+    for (const batch of batchesOf(waiting, HEADS_IN_ONE_WRITE)) {
+      const pacer = threadPacer();
+      const changes = await pLimit(1).map(batch, async ({ id, encodingMode }) => {
+        await pacer.breathe();
+        return { id, encodingMode, described: await this.describe(id, encodingMode) };
+      });
+      const works = changes.flatMap(({ id, encodingMode, described }) => {
+        const work = this.find(id);
+        return work?.encodingMode === encodingMode ? described(work) : [];
+      });
+      if (!(await catalogue.put(works))) return;
+    }
+  }
+
+  /** Reads a work's head. The work may change meanwhile, so this gives a function to apply to its latest record. */
+  private async describe(id: string, mode: EncodingMode): Promise<(work: Work) => Work> {
+    const read = async () =>
+      describeWork(await this.parts(id), this.find(id)?.setName ?? null, mode, threadPacer());
+    const head = await unlessRefused(read());
+    return (work) => ({
+      ...work,
+      ...head,
+      ...(head && withOwnTitle(work, head.title)),
+      hasUnreadHeads: false,
+    });
+  }
+}

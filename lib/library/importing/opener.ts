@@ -165,18 +165,23 @@ export class Opener {
       reason: known.doubt,
       work: known.work,
       answer: (choice, given) =>
-        this.answer(given, (latest) =>
-          this.inTurn(settle, choice === 'update' ? known : null, latest),
-        ),
+        this.answer(given, (latest) => this.inTurn(settle, choice === 'update' ? known : null, latest)),
     };
   }
 
   /** Null if the work has gone meanwhile. */
-  private async update({ work: { id }, comparison }: Recognition, arrival: Arrival, options: PacedOptions): Promise<OpenedWork | null> {
+  private async update(
+    { work: { id }, comparison }: Recognition,
+    arrival: Arrival,
+    options: PacedOptions,
+  ): Promise<OpenedWork | null> {
     await this.stores.background.finish(id);
- const work = this.stores.catalogue.findWork(id);
- if (!work) return null;
- const known = comparison?.work === work ? comparison : await compareWork(this.stores, work, arrival.members, options.pacer);
- return updateWork(this.stores, known, arrival, options).catch(asNotStored);
+    const work = this.stores.catalogue.findWork(id);
+    if (!work) return null;
+    const known =
+      comparison?.work === work
+        ? comparison
+        : await compareWork(this.stores, work, arrival.members, options.pacer);
+    return updateWork(this.stores, known, arrival, options).catch(asNotStored);
   }
 }

@@ -90,7 +90,8 @@ export class KnownWorks {
     if (first) {
       const isAsLikely = ({ shared, isSameWork }: Comparison): boolean =>
         shared === first.shared && isSameWork === first.isSameWork;
-      const comparison = found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
+      const comparison =
+        found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
       return { work: comparison.work, comparison, doubt: first.isSameWork ? null : 'someChapters' };
     }
     const continued = mayJoin && this.sequenceBefore(members[0].name);

@@ -96,7 +96,10 @@ async function pairByLines(
       const [old, another] = holders.get(line) ?? [];
       if (free.has(old) && another === undefined) votes.set(old, (votes.get(old) ?? 0) + 1);
     }
-    const [old] = [...votes].find(([candidate, shared]) => shared * 2 >= Math.min(sample.length, lines.get(candidate)!.length)) ?? [];
+    const [old] =
+      [...votes].find(
+        ([candidate, shared]) => shared * 2 >= Math.min(sample.length, lines.get(candidate)!.length),
+      ) ?? [];
     if (old !== undefined && free.delete(old)) pairs.set(index, old);
   }
 }

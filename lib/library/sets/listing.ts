@@ -70,13 +70,18 @@ export class Listing {
   works(mode: SequenceMode): string[][] {
     const works =
       this.grouped.get(mode) ??
-      worksIn(this.asPlainFiles([...this.files.keys()], null), mode).map((members) => members.map(({ name }) => name));
+      worksIn(this.asPlainFiles([...this.files.keys()], null), mode).map((members) =>
+        members.map(({ name }) => name),
+      );
     this.grouped.set(mode, works);
     return works;
   }
 
   /** The set, with no other texts than these. Rejects with a `Refusal` if its archive is gone. */
-  async open({ isArchive, fileName, setName }: BookSet, paths: readonly string[]): Promise<FileSet<BookFile>> {
+  async open(
+    { isArchive, fileName, setName }: BookSet,
+    paths: readonly string[],
+  ): Promise<FileSet<BookFile>> {
     if (!isArchive) {
       const pictures = [...this.files.keys(), ...(this.picked?.entries.keys() ?? [])].filter(isPictureName);
       return this.asPlainFiles([...paths, ...new Set(pictures)], setName);
@@ -104,7 +109,8 @@ export class Listing {
   }
 
   private asPlainFiles(paths: readonly string[], name: string | null): FileSet<BookFile> {
-    const stored = (path: string): BookFile => storedBookFile(this.stores.files, path, this.file(path)?.key ?? null);
+    const stored = (path: string): BookFile =>
+      storedBookFile(this.stores.files, path, this.file(path)?.key ?? null);
     const entries = paths.map((path) => this.picked?.entries.get(path) ?? fileEntry(stored(path), path));
     return { name, archive: null, entries, findPicture: pictureFinder(() => entries) };
   }

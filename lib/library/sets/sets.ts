@@ -38,7 +38,7 @@ function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
     missingFiles: choices.length,
     hasUnreadHeads: set.archive !== null,
     isArchive: set.archive !== null,
- archiveSize: set.archive?.size ?? null,
+    archiveSize: set.archive?.size ?? null,
     workCount: 1,
     isJoined: true,
   };
@@ -95,8 +95,9 @@ export class Sets {
     if (!loaded) return false;
     const { set, listing } = loaded;
     const works = listing.works(this.modeOf({ isJoined }));
- if (works.length > 1 && this.isPassing(id)) this.remember(listing, await listing.open(set, works.flat()), works.length);
- return this.stores.catalogue.change(id, { isJoined, workCount: works.length });
+    if (works.length > 1 && this.isPassing(id))
+      this.remember(listing, await listing.open(set, works.flat()), works.length);
+    return this.stores.catalogue.change(id, { isJoined, workCount: works.length });
   }
 
   /** Finds or makes the set for a pick, and starts to store it if it holds several works. Resolves to its id. */
@@ -184,7 +185,7 @@ export class Sets {
     const { catalogue, background } = this.stores;
     await catalogue.loadAll();
     const size = opened.set.archive?.size ?? null;
- for (const { id, isArchive, archiveSize } of catalogue.all().filter(isSet)) {
+    for (const { id, isArchive, archiveSize } of catalogue.all().filter(isSet)) {
       if (archiveSize !== size || this.isPassing(id)) continue;
       // An archive can be told from another only once it has its key.
       if (isArchive) await background.finish(id);

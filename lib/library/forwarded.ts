@@ -1,3 +1,0 @@
-import type { Library } from './library';
-
-export const forwarded = {} as { library: Library };
