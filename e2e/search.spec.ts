@@ -11,7 +11,9 @@ test.beforeEach(async ({ app }) => {
   await app.read({ 'book.txt': BOOK });
 });
 
-test('a search lists old and new forms in their sentences, and a tap shows the match on its page', async ({ app }) => {
+test('a search lists old and new forms in their sentences, and a tap shows the match on its page', async ({
+  app,
+}) => {
   await app.goToPage(3);
   const unmarked = await app.paintedPage(2);
   await app.goToPage(1);
@@ -24,13 +26,21 @@ test('a search lists old and new forms in their sentences, and a tap shows the m
   await app.expectOtherPixels(unmarked);
 });
 
-test("an input method's unfinished text is searched, and stays unfinished", async ({ app, context, page }) => {
+test("an input method's unfinished text is searched, and stays unfinished", async ({
+  app,
+  context,
+  page,
+}) => {
   await app.chooseFromMenu('Search');
   const field = page.getByRole('textbox', { name: 'Search' });
   await expect(field).toBeFocused();
   const input = await context.newCDPSession(page);
   for (const text of ['み', 'みさ', 'みさｋ', 'みさき']) {
-    await input.send('Input.imeSetComposition', { text, selectionStart: text.length, selectionEnd: text.length });
+    await input.send('Input.imeSetComposition', {
+      text,
+      selectionStart: text.length,
+      selectionEnd: text.length,
+    });
     await expect(field).toHaveValue(text);
     await expect(app.text('1 match')).toBeVisible();
   }
