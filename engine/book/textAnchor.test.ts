@@ -55,10 +55,13 @@ test('text that has gone gives the nearest paragraph of its file', async () => {
   expect(await carry(before, range, ['短い章', '次の章'])).toEqual({ start: 0, end: 0, isFound: false });
 });
 
-test('a sentence is followed into another file', async () => {
+test('a sentence is followed into another file, past one that reads much like it', async () => {
   const sentence = '老いた船長は長い桟橋を歩いた。';
-  const found = await carry([`雨。${sentence}`, '鐘。'], { start: 5, end: 7 }, ['雨。', `${sentence}鐘。`]);
-  expect(found).toEqual({ start: 10, end: 12, isFound: true });
+  const found = await carry([`雨。${sentence}`, '鐘。'], { start: 5, end: 7 }, [
+    '若い船長は長い桟橋を歩いた。',
+    `${sentence}鐘。`,
+  ]);
+  expect(found).toEqual({ start: 46, end: 48, isFound: true });
 });
 
 test('in an unchanged book, any range keeps its text', async () => {

@@ -45,26 +45,35 @@ export async function anchorOf(book: Book, { start, end }: TextRange): Promise<T
   return { first, last: end > start ? await quoteBefore(book, end) : null, length: end - start };
 }
 
-/** What to look for, the surest first: all of a quote, its sentence with one side, that alone, then a part. */
-function cluesOf({ text, at }: Quote): Quote[] {
+/** What to look for, the surest first. */
+interface Clues {
+  /** The marked character's sentence, with less and less of the text round it. */
+  whole: Quote[];
+  /** Its words on each side of the character, for a sentence that has been revised. */
+  partial: Quote[];
+}
+
+function cluesOf({ text, at }: Quote): Clues {
   // A page often starts with an empty line or an indent, which belongs to the sentence after it.
   const visible = at + Math.max(0, text.slice(at).search(/\S/));
   const [start, end] = sentenceAround(text, visible);
   const lead = Math.min(at, start);
-  const spans = [
-    [0, text.length],
-    [lead, text.length],
-    [0, end],
-    [lead, end + DISTINCTIVE],
-    [lead - DISTINCTIVE, end],
-    [lead - 1, end],
-    [start, end],
-    [visible, visible + DISTINCTIVE],
-    [visible + 1 - DISTINCTIVE, visible + 1],
-  ];
-  return spans
-    .map(([from, to]) => ({ text: text.substring(from, to), at: Math.max(0, at - Math.max(0, from)) }))
-    .filter((clue) => clue.text.length > clue.at && clue.text.length >= Math.min(DISTINCTIVE, end - start));
+  const quotes = (...spans: [from: number, to: number][]): Quote[] =>
+    spans
+      .map(([from, to]) => ({ text: text.substring(from, to), at: Math.max(0, at - Math.max(0, from)) }))
+      .filter((clue) => clue.text.length > clue.at && clue.text.length >= Math.min(DISTINCTIVE, end - start));
+  return {
+    whole: quotes(
+      [0, text.length],
+      [lead, text.length],
+      [0, end],
+      [lead, end + DISTINCTIVE],
+      [lead - DISTINCTIVE, end],
+      [lead - 1, end],
+      [start, end],
+    ),
+    partial: quotes([visible, visible + DISTINCTIVE], [visible + 1 - DISTINCTIVE, visible + 1]),
+  };
 }
 
 /** The marked character of the surest clue that a range holds. Of several, the nearest to `near`. */
@@ -91,14 +100,17 @@ async function findClue(
   return nearest.find(Boolean) ?? null;
 }
 
-/** Looks in the file that holds `near`, and then for text that has moved to another. */
+/** Looks for a sentence in the file that holds `near`, then in the others, and only then for a part of it. */
 async function findQuote(book: Book, quote: Quote, near: number): Promise<TextRange | null> {
   const { charStart, size } = book.parts[book.partAt(near)];
-  const clues = cluesOf(quote);
-  const found = await findClue(book, clues, { start: charStart, end: charStart + size + 1 }, near);
-  if (found || book.parts.length === 1) return found;
-  const distinctive = clues.filter(({ text }) => text.length > DISTINCTIVE);
-  return findClue(book, distinctive, { start: 0, end: book.end }, near);
+  const file = { start: charStart, end: charStart + size + 1 };
+  const { whole, partial } = cluesOf(quote);
+  const distinctive = whole.filter(({ text }) => text.length >= DISTINCTIVE);
+  return (
+    (await findClue(book, whole, file, near)) ??
+    (await findClue(book, distinctive, { start: 0, end: book.end }, near)) ??
+    findClue(book, partial, file, near)
+  );
 }
 
 /** The paragraph at a position, or the last of its file if the position lies beyond the file's text. */
@@ -121,7 +133,8 @@ export async function findAnchor(book: Book, anchor: TextAnchor, near: number): 
   if (!last) return { start, end: start, isFound: found !== null };
   // Text may have been added inside the range, but a far match would be another passage.
   const reach = { start, end: start + 2 * length + CONTEXT };
-  const foundLast = found && (await findClue(book, cluesOf(last), reach, start + length - 1));
+  const { whole, partial } = cluesOf(last);
+  const foundLast = found && (await findClue(book, [...whole, ...partial], reach, start + length - 1));
   const end = foundLast?.end ?? Math.min(start + length, (await paragraphNear(book, start)).end);
   return { start, end, isFound: found !== null };
 }
