@@ -7,8 +7,6 @@ import { textIn } from './passages';
 import type { Direction } from './reading';
 import { cursorOf } from './rows';
 
-export type { Direction };
-
 /** This far into a file, cutting all the pages before a position takes about two frames on a phone. */
 const NEAR_FILE_START = 100_000;
 

@@ -27,6 +27,8 @@ export class Pagination {
   private collector: HeadingCollector;
   private readonly indexes = new LRUCache<string, PageIndex>({ max: REMEMBERED_SHAPES });
   private isRestored: boolean;
+  /** The shape whose complete count is in the saved index. */
+  private savedShapeKey: string | undefined;
 
   /** The book must not have been read yet if there is a saved index. */
   constructor(
@@ -37,6 +39,7 @@ export class Pagination {
     const count = restoreSavedIndex(book, savedIndex);
     if (count) this.indexes.set(count.shapeKey, new PageIndex(count.starts));
     this.isRestored = count !== null;
+    this.savedShapeKey = count?.shapeKey;
     this.collector = new HeadingCollector(book, count?.headings);
     this.finder = this.newFinder();
   }
@@ -51,6 +54,10 @@ export class Pagination {
 
   get isComplete(): boolean {
     return this.index.isComplete && this.collector.isComplete;
+  }
+
+  get isSaved(): boolean {
+    return this.isComplete && this.savedShapeKey === this.shapeKey;
   }
 
   /** The positions on a page. Null if the index has no such page yet. */
@@ -88,9 +95,12 @@ export class Pagination {
     }
   }
 
-  toSavedIndex(): string {
-    const count = { shapeKey: this.shapeKey, starts: this.index.starts, headings: this.headings };
-    return writeSavedIndex(this.book, this.isComplete ? count : null);
+  /** The text to store as the saved index. */
+  save(): string {
+    const { shapeKey, index, headings } = this;
+    const count = this.isComplete ? { shapeKey, starts: index.starts, headings } : null;
+    this.savedShapeKey = count?.shapeKey;
+    return writeSavedIndex(this.book, count);
   }
 
   /** The same for any two shapes that have the same pages, as when only a margin differs. */

@@ -86,6 +86,15 @@ describe.each([
   });
 });
 
+test('a jump within the page on screen moves the place and not the page', async () => {
+  const { session } = await open(NUMBERED, { place: NUMBERED.indexOf('第2900段') });
+  const { current } = session.getState();
+  session.goToPosition(current.end - 1);
+  await session.whenIdle();
+  expect(session.getState().current).toBe(current);
+  expect(session.getState()).toMatchObject({ place: current.end - 1, moves: 1, turns: 0 });
+});
+
 test('the last page is known before the count, and is then numbered as the total', async () => {
   const { session, release } = await open(NUMBERED, { place: NUMBERED.indexOf('第2993段'), held: true });
   expect(session.getState().isLastPage).toBe(false);
@@ -166,6 +175,16 @@ describe('a saved index', () => {
     session.reshape(shapeOf().geometry);
     await tick();
     expect(session.getState().totalPages).toBe(first.session.getState().totalPages);
+  });
+
+  test('is that of the shape in use, also after going back to an earlier one', async () => {
+    const { session, saves } = await open(text);
+    for (const chars of [19, 20]) {
+      session.reshape(shapeOf({ chars }).geometry);
+      await session.whenIdle();
+    }
+    session.close();
+    expect([saves.length, saves[2] === saves[0]]).toEqual([3, true]);
   });
 
   test('lets a large file reopen, and be read on, from the bytes round the place', async () => {

@@ -21,10 +21,8 @@ const REPORTED_BYTES = 512 * 1024;
 export interface SessionOptions {
   place: number;
   shape: PageShape;
-  savedIndex?: string | null;
-  saveIndex?(text: string): void;
-  savedOutline?: string | null;
-  saveOutline?(text: string): void;
+  savedIndex: string | null;
+  saveIndex(text: string): void;
   /** Resolves once the page just published has had its chance to be drawn. */
   afterDrawing(): Promise<void>;
 }
@@ -46,8 +44,8 @@ export class ReadingSession implements Reading {
     private readonly book: Book,
     private readonly options: SessionOptions,
   ) {
-    const { shape, savedIndex, savedOutline, place } = options;
-    this.pagination = new Pagination(book, shape, savedIndex ?? savedOutline);
+    const { shape, savedIndex, place } = options;
+    this.pagination = new Pagination(book, shape, savedIndex);
     const described = describePages(this.pagination, this.pages, place);
     this.state = { ...described, place, moves: 0, turns: 0, error: null };
     void this.enqueue(() => this.showPlace());
@@ -81,13 +79,15 @@ export class ReadingSession implements Reading {
 
   goToPage(pageNumber: number): void {
     const range = this.pagination.rangeOfPage(pageNumber);
-    if (range) this.goToPosition(range.start);
+    if (range) this.jump((moves) => this.showPlace({ place: range.start, moves }));
   }
 
+  /** The page on screen stays if it holds the position, as it often does for the next match of a search. */
   goToPosition(place: number): void {
-    const jump = ++this.latestJump;
-    void this.enqueue(async () => {
-      if (jump === this.latestJump) await this.showPlace({ place, moves: this.state.moves + 1 });
+    this.jump(async (moves) => {
+      const { pageRange } = this.state;
+      if (pageRange && pageRange.start <= place && place < pageRange.end) this.publish({ place, moves });
+      else await this.showPlace({ place, moves });
     });
   }
 
@@ -129,7 +129,7 @@ export class ReadingSession implements Reading {
     this.book.pacer.cancel();
     this.listeners.clear();
     // Even an unfinished count has found section starts, which make the next opening quick.
-    if (!this.pagination.isComplete && this.state.current) this.saveIndex();
+    if (this.state.current) this.saveIndex();
   }
 
   private enqueue<T>(task: () => Promise<T>): Promise<T | void> {
@@ -139,6 +139,14 @@ export class ReadingSession implements Reading {
   private fail = (error: unknown): void => {
     if (!(error instanceof Cancelled)) this.publish({ error });
   };
+
+  /** A jump that is still waiting when the next is asked for is never made. */
+  private jump(move: (moves: number) => Promise<void>): void {
+    const jump = ++this.latestJump;
+    void this.enqueue(async () => {
+      if (jump === this.latestJump) await move(this.state.moves + 1);
+    });
+  }
 
   private async showPlace(changes: Partial<SessionState> = {}): Promise<void> {
     const current = await this.pagination.finder.holding(changes.place ?? this.state.place);
@@ -151,7 +159,7 @@ export class ReadingSession implements Reading {
     this.showing = this.options.afterDrawing().then(async () => {
       if (this.pages.current !== pages.current) return;
       await this.enqueue(() => this.findNeighbours());
-      if (!this.pagination.isComplete) this.counting ??= this.count().catch(this.fail);
+      if (!this.pagination.isSaved) this.counting ??= this.count().catch(this.fail);
     });
   }
 
@@ -170,13 +178,13 @@ export class ReadingSession implements Reading {
 
   private async count(): Promise<void> {
     // A change of shape may come while the last report is being drawn.
-    while (!this.pagination.isComplete) {
+    do {
       await this.pagination.count(async () => {
         await this.showing;
         if (this.hasNews()) await this.enqueue(() => this.findNeighbours());
       });
       await this.options.afterDrawing();
-    }
+    } while (!this.pagination.isComplete);
     this.counting = null;
     this.saveIndex();
   }
@@ -190,7 +198,7 @@ export class ReadingSession implements Reading {
   }
 
   private saveIndex(): void {
-    (this.options.saveIndex ?? this.options.saveOutline)?.(this.pagination.toSavedIndex());
+    if (!this.pagination.isSaved) this.options.saveIndex(this.pagination.save());
   }
 
   private publish(changes: Partial<SessionState> = {}): void {
