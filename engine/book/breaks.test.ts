@@ -89,6 +89,14 @@ test.each([
   expect(await pagesOf(text.replaceAll('@', '章［＃「章」は中見出し］'))).toEqual(pages);
 });
 
+test.each(['medium', 'huge'])('a caption stays on the page of a %s picture', async (name) => {
+  for (let before = 0; before < 8; before++) {
+    const text = `${'あ\n'.repeat(before)}［＃（${name}.png）入る］\n図［＃「図」はキャプション］\nい`;
+    const { pages } = await typeset(text, { lines: 6 });
+    expect(pageText(pages.find(({ pictures }) => pictures.length > 0))).toContain('図');
+  }
+});
+
 test('a heading stays with its text wherever the text is cut into sections', async () => {
   for (let filler = 1340; filler < 1370; filler++) {
     const text = `${'山'.repeat(filler)}\n章［＃「章」は中見出し］\n${'い'.repeat(90)}`;

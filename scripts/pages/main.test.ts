@@ -40,6 +40,21 @@ test('prints the sample, which uses all nine dots, and paints the page asked for
   expect(new Set(dots.map(({ kind }) => kind))).toEqual(new Set(DOT_KIND_LIST));
 });
 
+test('prints the subtitle, the inferred chapters and what --find finds', () => {
+  writeFileSync(join(scratch, 'pass.txt'), '峠\n山の話\n山野みち\n\n一\n\n朝。\n［＃改段］\n二\n\n學校へ。');
+  expect(pages('--find', '学校', join(scratch, 'pass.txt')).books).toMatchObject([
+    {
+      subtitle: '山の話',
+      headings: [],
+      chapters: [
+        { text: '一', page: 1 },
+        { text: '二', page: 2 },
+      ],
+      found: [{ text: '學校', page: 2 }],
+    },
+  ]);
+});
+
 test('gives a refused file its own line and the status 1', () => {
   writeFileSync(join(scratch, 'empty.txt'), '');
   const { status, books } = pages(join(scratch, 'empty.txt'), 'samples/minato.txt');

@@ -25,7 +25,8 @@ export function QueryField(props: Props) {
   return (
     <View style={styles.field}>
       <InputBox
-        {...{ ...props, ref: input }}
+        {...props}
+        ref={input}
         invalid={false}
         autoCapitalize="none"
         enterKeyHint="search"
