@@ -1,5 +1,6 @@
 import { Directory, File } from 'expo-file-system';
 import { Platform } from 'react-native';
+import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import { LIMITS } from '@/engine/source/limits';
 import { readWholeFile } from '@/lib/files/wholeFile';
@@ -14,7 +15,7 @@ export const CAN_LINK_FOLDER = Platform.OS === 'android';
 const CANCELLED = ['ERR_PICKER_CANCELLED', 'ERR_FILE_PICKING_CANCELLED'];
 
 /** Every file under a folder that was picked, named by its path from there. */
-export async function filesInFolder(root: string): Promise<PickedFile[]> {
+export async function filesInFolder(root: string, pacer?: Pacer): Promise<PickedFile[]> {
   const source = folderSourceOf(root);
   const files: PickedFile[] = [];
   const folders = [{ uri: root, path: '' }];
@@ -25,6 +26,7 @@ export async function filesInFolder(root: string): Promise<PickedFile[]> {
       else files.push({ name: path, size, read: () => readWholeFile(new File(uri)) });
     }
     if (Math.max(files.length, folders.length) > LIMITS.entries) throw new Refusal('tooManyEntries');
+    await pacer?.breathe();
   }
   return files;
 }

@@ -1,11 +1,18 @@
+import type { Pacer } from '@/engine/pacing';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { folderSourceOf } from './folderEntries';
 import { filesInFolder, pickFolderUri } from './folders';
 
-/** Null when the reader cancels. Rejects with a `Refusal` when the folder holds too many entries. */
-export async function pickNamedFolder(): Promise<{ name: string; files: PickedFile[] } | null> {
+export interface PickedFolder {
+  name: string;
+  /** A step of its own, because it may take long. Rejects with a `Refusal` when there are too many entries. */
+  listFiles(pacer: Pacer): Promise<PickedFile[]>;
+}
+
+/** Null when the reader cancels. */
+export async function pickFolder(): Promise<PickedFolder | null> {
   const uri = await pickFolderUri();
   if (uri === null) return null;
   const { name } = await folderSourceOf(uri).describe(uri);
-  return { name, files: await filesInFolder(uri) };
+  return { name, listFiles: (pacer) => filesInFolder(uri, pacer) };
 }

@@ -1,7 +1,7 @@
 import { Refusal } from '@/engine/refusal';
 import { LIMITS } from '@/engine/source/limits';
-import type { PickedFile } from '@/lib/library/pickedFile';
 import { fromBrowserFile } from './browserFile';
+import type { PickedFolder } from './pickFolder';
 
 function askForFolder(): Promise<File[] | null> {
   const input = Object.assign(document.createElement('input'), {
@@ -17,14 +17,16 @@ function askForFolder(): Promise<File[] | null> {
   }).finally(() => input.remove());
 }
 
-export async function pickNamedFolder(): Promise<{ name: string; files: PickedFile[] } | null> {
+export async function pickFolder(): Promise<PickedFolder | null> {
   const files = await askForFolder();
   if (!files) return null;
-  if (files.length > LIMITS.entries) throw new Refusal('tooManyEntries');
   // The browser's paths begin with the picked folder's own name.
   const name = files.at(0)?.webkitRelativePath.split('/')[0] ?? '';
   return {
     name,
-    files: files.map((file) => fromBrowserFile(file, file.webkitRelativePath.slice(name.length + 1))),
+    async listFiles() {
+      if (files.length > LIMITS.entries) throw new Refusal('tooManyEntries');
+      return files.map((file) => fromBrowserFile(file, file.webkitRelativePath.slice(name.length + 1)));
+    },
   };
 }

@@ -2,6 +2,7 @@ import { device } from '@/test/deviceStorage';
 import { renderHook } from '@testing-library/react-native';
 import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
+import { Cancelled, Pacer } from '@/engine/pacing';
 import { LIMITS } from '@/engine/source/limits';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { cancelNextPick, failNextPick, offerToPicker } from '@/test/documentPicker';
@@ -67,7 +68,8 @@ describe('picking a folder', () => {
 
   test('gives the files at every depth, named by their path, and reads none', async () => {
     offerFolder('file:///books', ['序.txt', '上/1.txt', '上/挿絵/a.png']);
-    const { name, files } = await pickers.folder();
+    const { name, listFiles } = await pickers.folder();
+    const files = await listFiles(new Pacer());
     expect(name).toBe('books');
     expect(files.map(({ name }) => name)).toEqual(['序.txt', '上/1.txt', '上/挿絵/a.png']);
     expect(device.bytesRead).toBe(0);
@@ -78,7 +80,8 @@ describe('picking a folder', () => {
     const info = jest.fn();
     Object.assign(Directory.prototype, { info });
     offerFolder('content://downloads/tree/msf:本', ['msf:ch1.txt', 'msf:挿絵/msf:a.png']);
-    const { name, files } = await pickers.folder();
+    const { name, listFiles } = await pickers.folder();
+    const files = await listFiles(new Pacer());
     expect([name, ...files.map((file) => file.name)]).toEqual(['本', 'ch1.txt', '挿絵/a.png']);
     expect(info).not.toHaveBeenCalled();
   });
@@ -88,7 +91,17 @@ describe('picking a folder', () => {
       'file:///books',
       Array.from({ length: LIMITS.entries + 1 }, (_, index) => `${index}.txt`),
     );
-    await expect(pickers.folder()).rejects.toMatchObject({ reason: 'tooManyEntries' });
+    await expect((await pickers.folder()).listFiles(new Pacer())).rejects.toMatchObject({
+      reason: 'tooManyEntries',
+    });
+  });
+
+  test('stops listing when that is cancelled', async () => {
+    offerFolder('file:///books', ['上/1.txt']);
+    const pacer = new Pacer();
+    const listing = (await pickers.folder()).listFiles(pacer);
+    pacer.cancel();
+    await expect(listing).rejects.toBeInstanceOf(Cancelled);
   });
 
   test('gives null when cancelled, and rejects on any other failure', async () => {

@@ -2,10 +2,6 @@ import { getDocumentAsync } from 'expo-document-picker';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { fromPickedAsset } from './pickedAssets';
 
-import { pickNamedFolder } from './pickFolder';
-
-export const pickFolder = async () => (await pickNamedFolder())?.files ?? null;
-
 /** Providers label files inconsistently, so these are wide, and the import judges by the bytes. */
 const MEDIA_TYPES = {
   books: [

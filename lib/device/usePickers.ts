@@ -1,7 +1,7 @@
 import pLimit from 'p-limit';
 import { useState } from 'react';
 import { pickFolderUri } from './folders';
-import { pickNamedFolder } from './pickFolder';
+import { pickFolder } from './pickFolder';
 import { pickBookFiles, pickFontFile, pickPicture } from './pickers';
 
 function makePickers() {
@@ -12,7 +12,7 @@ function makePickers() {
       picking.activeCount + picking.pendingCount > 0 ? null : picking(pick);
   return {
     bookFiles: alone(pickBookFiles),
-    folder: alone(pickNamedFolder),
+    folder: alone(pickFolder),
     folderUri: alone(pickFolderUri),
     fontFile: alone(pickFontFile),
     picture: alone(pickPicture),

@@ -36,7 +36,10 @@ export class FileOpener {
   private running: Pacer | null = null;
 
   /** Takes the place of any attempt that is still running. */
-  async open(attempt: (options: OpenOptions) => Promise<OpenResult>, arrive = goTo): Promise<void> {
+  async open(
+    attempt: (options: OpenOptions & { pacer: Pacer }) => Promise<OpenResult>,
+    arrive = goTo,
+  ): Promise<void> {
     this.dismiss();
     const pacer = (this.running = threadPacer());
     let fraction: number | null = null;

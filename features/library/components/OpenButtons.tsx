@@ -2,7 +2,6 @@ import { useWindowDimensions } from 'react-native';
 import { usePickers } from '@/lib/device/usePickers';
 import { t } from '@/lib/i18n/strings';
 import { useLibrary } from '@/lib/library/context';
-import type { PickedFile } from '@/lib/library/pickedFile';
 import { ActionBar } from '@/shared/components/ActionBar';
 import { PillButton } from '@/shared/components/PillButton';
 import { useFileOpener } from '@/shared/fileOpener/context';
@@ -16,17 +15,19 @@ export function OpenButtons({ onPicked }: { onPicked: () => void }) {
   const pickers = usePickers();
   const hasIcons = useWindowDimensions().width >= WIDTH_FOR_ICONS;
 
-  function open(files: PickedFile[], folderName?: string) {
-    onPicked();
-    return opener.open((options) => library.openFiles(files, { ...options, folderName }));
-  }
   async function openFiles() {
     const files = await pickers.bookFiles().catch(opener.showRefusal);
-    if (files) await open(files);
+    if (!files) return;
+    onPicked();
+    await opener.open((options) => library.openFiles(files, options));
   }
   async function openFolder() {
     const folder = await pickers.folder().catch(opener.showRefusal);
-    if (folder) await open(folder.files, folder.name);
+    if (!folder) return;
+    onPicked();
+    await opener.open(async (options) =>
+      library.openFiles(await folder.listFiles(options.pacer), { ...options, folderName: folder.name }),
+    );
   }
 
   return (
