@@ -1,9 +1,8 @@
 import type { SkCanvas, SkData, SkImage } from '@shopify/react-native-skia';
 import type { Region } from '../engine/layout/geometry';
 import { Refusal } from '../engine/refusal';
-import { MAX_PICTURE_PIXELS } from '../engine/source/limits';
+import { inspectPicture } from '../engine/source/inspectPicture';
 import type { PictureSize } from '../engine/source/textPart';
-import { isCutShort } from '../engine/source/wholePicture';
 import { dataOf, LINEAR_FILTER, LINEAR_MIPMAP, type SkiaApi } from './skia';
 
 /** More than a phone's screen shows. */
@@ -18,26 +17,17 @@ export function paintImage(skia: SkiaApi, canvas: SkCanvas, image: SkImage, regi
   paint.dispose();
 }
 
-/** A picture's size, or why it can be neither imported nor drawn. No pixel is decoded. */
-export function inspectPicture(skia: SkiaApi, bytes: Uint8Array): PictureSize | Refusal {
-  if (isCutShort(bytes)) return new Refusal('unreadable', 'cutShort');
-  const encoded = skia.Image.MakeImageFromEncoded(dataOf(skia, bytes));
-  if (!encoded) return new Refusal('notPicture');
-  const [width, height] = [encoded.width(), encoded.height()];
-  encoded.dispose();
-  return width * height > MAX_PICTURE_PIXELS ? new Refusal('pictureTooLarge') : { width, height };
-}
-
 export function shrunkTo(longestSide: number, { width, height }: PictureSize): PictureSize {
   const scale = Math.min(1, longestSide / Math.max(width, height));
   return { width: Math.max(1, Math.round(width * scale)), height: Math.max(1, Math.round(height * scale)) };
 }
 
-/** Decodes a picture that has passed inspection. Left encoded, Skia would decode it again at each drawing. */
-export function decodeAtSize(skia: SkiaApi, data: SkData, size: PictureSize): SkImage {
+/** Null if Skia cannot read the picture. Left encoded, Skia would decode it again at each drawing. */
+export function decodeAtSize(skia: SkiaApi, data: SkData, size: PictureSize): SkImage | null {
   'worklet';
   const { width, height } = size;
-  const encoded = skia.Image.MakeImageFromEncoded(data)!;
+  const encoded = skia.Image.MakeImageFromEncoded(data);
+  if (!encoded) return null;
   const surface = skia.Surface.Make(width, height)!;
   surface.getCanvas().clear(skia.Color('transparent'));
   paintImage(skia, surface.getCanvas(), encoded, { x: 0, y: 0, width, height });
@@ -47,9 +37,9 @@ export function decodeAtSize(skia: SkiaApi, data: SkData, size: PictureSize): Sk
   return decoded;
 }
 
-/** Decodes on this thread. Null if the picture does not pass inspection. */
+/** Decodes on this thread. Null if the picture cannot be drawn. */
 export function decodePicture(skia: SkiaApi, bytes: Uint8Array): SkImage | null {
-  const size = inspectPicture(skia, bytes);
+  const size = inspectPicture(bytes);
   return size instanceof Refusal
     ? null
     : decodeAtSize(skia, dataOf(skia, bytes), shrunkTo(LONGEST_SIDE, size));

@@ -3,7 +3,7 @@ import { decoderFor, detectCharset, type EncodingMode } from './encoding';
 import { groupedBy } from './groupedBy';
 import { baseNameOf } from './paths';
 
-const PICTURE_EXTENSION = /\.(?:png|jpe?g|gif)/gi;
+const PICTURE_EXTENSION = /\.(?:png|jpe?g|gif|webp|bmp)/gi;
 const PICTURE_NAME = new RegExp(`${PICTURE_EXTENSION.source}$`, 'i');
 const LONGEST_EXTENSION = '.jpeg'.length;
 const SLICE_BYTES = 8 * 1024;

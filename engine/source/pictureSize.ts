@@ -7,6 +7,7 @@ const JPEG = { exif: 0xe1, startOfScan: 0xda, fill: 0xff };
 const NOT_FRAMES = [0xc4, 0xc8, 0xcc];
 const ORIENTATION_TAG = 0x0112;
 const FIRST_QUARTER_TURN = 5;
+const WEBP_SIDE = 0x3fff;
 
 /** Whether an Exif segment says that the picture is shown on its side, as the decoder will. */
 function isQuarterTurned(segment: Uint8Array): boolean {
@@ -39,7 +40,22 @@ function jpegSize(bytes: Uint8Array): PictureSize | null | 'more' {
   return 'more';
 }
 
-function declaredSize(bytes: Uint8Array): PictureSize | null | 'more' {
+/** Each of WebP's three layouts keeps the size in a place of its own. */
+function webpSize(bytes: Uint8Array): PictureSize {
+  const view = viewOfBytes(bytes);
+  const layout = bytes.subarray(12);
+  if (startsWithBytes(layout, 'VP8X')) {
+    return { width: (view.getUint32(23, true) >>> 8) + 1, height: (view.getUint32(26, true) >>> 8) + 1 };
+  }
+  if (startsWithBytes(layout, 'VP8L')) {
+    const packed = view.getUint32(21, true);
+    return { width: (packed & WEBP_SIDE) + 1, height: ((packed >>> 14) & WEBP_SIDE) + 1 };
+  }
+  return { width: view.getUint16(26, true) & WEBP_SIDE, height: view.getUint16(28, true) & WEBP_SIDE };
+}
+
+/** The size in a picture's header, or 'more' if the header goes on beyond these bytes. */
+export function declaredSize(bytes: Uint8Array): PictureSize | null | 'more' {
   const view = viewOfBytes(bytes);
   if (startsWithBytes(bytes, '\x89PNG\r\n\x1a\n') && bytes.length >= 24) {
     return { width: view.getUint32(16), height: view.getUint32(20) };
@@ -47,10 +63,14 @@ function declaredSize(bytes: Uint8Array): PictureSize | null | 'more' {
   if (startsWithBytes(bytes, 'GIF8') && bytes.length >= 10) {
     return { width: view.getUint16(6, true), height: view.getUint16(8, true) };
   }
+  if (startsWithBytes(bytes.subarray(8), 'WEBPVP8') && bytes.length >= 30) return webpSize(bytes);
+  if (startsWithBytes(bytes, 'BM') && bytes.length >= 26 && view.getUint32(6) === 0) {
+    return { width: view.getInt32(18, true), height: Math.abs(view.getInt32(22, true)) };
+  }
   return startsWithBytes(bytes, '\xff\xd8') ? jpegSize(bytes) : null;
 }
 
-/** Reads no more of a PNG, JPEG or GIF than its header. Null for anything else, and over the limit. */
+/** Reads no more of a picture than its header. Null for a file that is none, and over the limit. */
 export async function measurePicture(
   readStart: (length: number) => Promise<Uint8Array>,
 ): Promise<PictureSize | null> {

@@ -9,7 +9,7 @@ export interface PictureSize {
 export interface PictureFile {
   /** Its path in the set, which tells it from the work's other pictures. */
   name: string;
-  /** Reads the header alone. Null when it is no PNG, JPEG or GIF, cannot be read, or is over the limit. */
+  /** Reads the header alone. Null when it is no picture, cannot be read, or is over the limit. */
   measure(): Promise<PictureSize | null>;
   read(pacer: Pacer): Promise<Uint8Array>;
 }

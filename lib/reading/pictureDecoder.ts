@@ -1,7 +1,8 @@
 import { Skia, type SkImage } from '@shopify/react-native-skia';
 import { Dimensions } from 'react-native';
 import { Refusal } from '@/engine/refusal';
-import { decodeAtSize, inspectPicture, LONGEST_SIDE, shrunkTo } from '@/paint/images';
+import { inspectPicture } from '@/engine/source/inspectPicture';
+import { decodeAtSize, LONGEST_SIDE, shrunkTo } from '@/paint/images';
 import { dataOf } from '@/paint/skia';
 import { decodeOffThread } from './decodeOffThread';
 
@@ -18,7 +19,7 @@ export async function decodeInBackground(
   bytes: Uint8Array,
   longestSide = longestSideOfScreen(),
 ): Promise<SkImage | null> {
-  const full = inspectPicture(Skia, bytes);
+  const full = inspectPicture(bytes);
   if (full instanceof Refusal) return null;
   const size = shrunkTo(longestSide, full);
   if (full.width * full.height <= QUICK_PIXELS) return decodeAtSize(Skia, dataOf(Skia, bytes), size);

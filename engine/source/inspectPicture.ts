@@ -1,4 +1,8 @@
+import { Refusal } from '../refusal';
+import { MAX_PICTURE_PIXELS } from './limits';
+import { declaredSize } from './pictureSize';
 import { startsWithBytes, viewOfBytes } from './sourceFile';
+import type { PictureSize } from './textPart';
 
 const JPEG = { marker: 0xff, startOfScan: 0xda, endOfImage: 0xd9 };
 const GIF = { extension: 0x21, hasPalette: 0x80 };
@@ -36,17 +40,27 @@ function gifIsWhole(bytes: Uint8Array): boolean {
   return false;
 }
 
-const webpIsWhole = (bytes: Uint8Array): boolean =>
-  bytes.length >= 8 && bytes.length >= 8 + viewOfBytes(bytes).getUint32(4, true);
+/** WebP and BMP state, at `statedAt`, how many bytes follow `countedFrom`. */
+const hasStatedLength = (bytes: Uint8Array, statedAt: number, countedFrom: number): boolean =>
+  bytes.length >= statedAt + 4 && bytes.length >= countedFrom + viewOfBytes(bytes).getUint32(statedAt, true);
 
 const FORMATS: [signature: string, isWhole: (bytes: Uint8Array) => boolean][] = [
   ['\x89PNG', pngIsWhole],
   ['\xff\xd8', jpegIsWhole],
   ['GIF8', gifIsWhole],
-  ['RIFF', webpIsWhole],
+  ['RIFF', (bytes) => hasStatedLength(bytes, 4, 8)],
+  ['BM', (bytes) => hasStatedLength(bytes, 2, 0)],
 ];
 
 /** Whether a picture has lost its end, as an interrupted download has. Skia would draw the rest as blank. */
-export function isCutShort(bytes: Uint8Array): boolean {
+function isCutShort(bytes: Uint8Array): boolean {
   return FORMATS.some(([signature, isWhole]) => startsWithBytes(bytes, signature) && !isWhole(bytes));
+}
+
+/** A picture's size, or why it can be neither imported nor drawn. Nothing is decoded, so this is quick. */
+export function inspectPicture(bytes: Uint8Array): PictureSize | Refusal {
+  if (isCutShort(bytes)) return new Refusal('unreadable', 'cutShort');
+  const size = declaredSize(bytes);
+  if (size === null || size === 'more' || size.width * size.height <= 0) return new Refusal('notPicture');
+  return size.width * size.height > MAX_PICTURE_PIXELS ? new Refusal('pictureTooLarge') : size;
 }
