@@ -19,6 +19,9 @@ interface Props {
   onPress: () => void;
 }
 
+/** Two lines, as most sentences take, so that the list mounts no more rows than it will show. */
+const STAND_IN = '\u3000\n\u3000';
+
 /** Only the rows on screen ask for their sentences, so a match itself is just two numbers. */
 function useExcerpt(reading: Reading, match: TextRange): Excerpt {
   const [excerpt, setExcerpt] = useState(NO_EXCERPT);
@@ -49,7 +52,7 @@ export function MatchEntry({ reading, match, chapter, page, isCurrent, onPress }
     >
       <AppText kind="book" tone="inkBody">
         {before}
-        <Text style={[styles.match, { color: vermilion }]}>{text || ' '}</Text>
+        <Text style={[styles.match, { color: vermilion }]}>{text || STAND_IN}</Text>
         {after}
       </AppText>
       <View style={styles.place}>

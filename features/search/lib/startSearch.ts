@@ -4,9 +4,8 @@ import type { TextRange } from '@/engine/layout/page';
 /** Nobody steps through more, and a common character in a long work has hundreds of thousands. */
 const MOST_MATCHES = 10_000;
 const LONGEST_QUERY = 100;
-/** Until the screen is full each match is reported at once, and after that only at each step of progress. */
-const SCREENFUL = 12;
-const PROGRESS_STEP = 0.1;
+/** Drawing the list takes longer than searching a megabyte, so it is redrawn only a few times a second. */
+const REPORT_EVERY_MS = 200;
 /** The consonants that an input method shows after Japanese text until their vowel is typed, as in みさk. */
 const UNFINISHED_SYLLABLE = /(?<=[ぁ-鿿])[b-df-hj-np-tv-zｂ-ｄｆ-ｈｊ-ｎｐ-ｔｖ-ｚ]{1,2}$/;
 
@@ -33,20 +32,19 @@ export function startSearch(
   const controller = new AbortController();
   const { signal } = controller;
   const matches: TextRange[] = [];
-  let reportedProgress = 0;
+  let reportedAt = performance.now();
 
   function report(status: SearchResults['status'], progress: number): void {
     if (signal.aborted) return;
     if (status !== 'searching') controller.abort();
-    reportedProgress = progress;
+    reportedAt = performance.now();
     onResults({ query, matches: matches.slice(0, MOST_MATCHES), status, progress });
   }
 
   function onFound(found: TextRange[], progress: number): void {
-    const fillsScreen = found.length > 0 && matches.length < SCREENFUL;
     matches.push(...found);
     if (matches.length > MOST_MATCHES) report('tooMany', progress);
-    else if (fillsScreen || progress >= reportedProgress + PROGRESS_STEP) report('searching', progress);
+    else if (performance.now() - reportedAt >= REPORT_EVERY_MS) report('searching', progress);
   }
 
   async function run(): Promise<void> {
