@@ -8,7 +8,10 @@ import { openWork, startLibrary } from './library';
 
 jest.mock('@/lib/reading/assetReader', () => {
   const font = require.resolve('@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf');
-  return { readAsset: async () => new Uint8Array(require('node:fs').readFileSync(font)) };
+  return {
+    ...jest.requireActual('@/lib/reading/assetReader'),
+    readAsset: async () => new Uint8Array(require('node:fs').readFileSync(font)),
+  };
 });
 
 export const pageView = () => screen.getByTestId('page-text', { includeHiddenElements: true });

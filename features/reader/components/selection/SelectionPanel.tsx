@@ -73,7 +73,7 @@ const styles = StyleSheet.create({
     borderRadius: CORNER.field,
     overflow: 'hidden',
   },
-  unseen: { opacity: 0 },
+  unseen: { opacity: 0, pointerEvents: 'none' },
   reading: { paddingHorizontal: GAP.x3, paddingVertical: GAP.x2, textAlign: 'center' },
   action: {
     flexDirection: 'row',
