@@ -28,6 +28,12 @@ export async function showReader(files, settings = {}) {
   await library.settings.save(settings);
   const workId = await openWork(library, files);
   const app = await showApp('/', ReadingPage, library);
+  fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
+    nativeEvent: {
+      frame: { x: 0, y: 0, width: 320, height: 640 },
+      insets: { top: 0, right: 0, bottom: 0, left: 0 },
+    },
+  });
   await openInReader(workId);
   return { app, library, workId };
 }

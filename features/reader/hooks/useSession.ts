@@ -5,6 +5,7 @@ import { useIsInForeground } from '@/lib/device/useIsInForeground';
 import { useLibrary } from '@/lib/library/context';
 import type { Work } from '@/lib/library/records';
 import { Observable, useObserved } from '@/lib/observable';
+import { afterDrawing } from '@/lib/reading/afterDrawing';
 import type { ReadingFonts } from '@/lib/reading/readingFonts';
 import { openSession, type TextOptions } from '../lib/openSession';
 import { PlaceKeeper } from '../lib/placeKeeper';
@@ -50,7 +51,12 @@ export function useSession({ work, startAt, fonts, settings, geometry }: Options
       (started) => {
         if (!isWanted) return started.close();
         keeper.follow((session = started));
-        opened.set({ session });
+        // The former session's page stays on screen until this one has a page, or has failed.
+        const stop = started.subscribe(() => {
+          stop();
+          opened.set({ session });
+          if (started.getState().current) void afterDrawing().then(() => library.works.markOpened(workId));
+        });
       },
       (error) => isWanted && opened.set({ error }),
     );

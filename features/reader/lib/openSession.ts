@@ -27,10 +27,5 @@ export async function openSession(
     onNote: (note) => (note.kind !== 'skipped' || parts.length > 1) && notices.show(noticeFor(note)),
   });
   const saveIndex = (index: string): void => void works.savePageIndex(workId, index);
-  const session = new ReadingSession(book, { ...start(), savedIndex, saveIndex, afterDrawing });
-  const stop = session.subscribe(() => {
-    stop();
-    if (session.getState().current) void afterDrawing().then(() => works.markOpened(workId));
-  });
-  return session;
+  return new ReadingSession(book, { ...start(), savedIndex, saveIndex, afterDrawing });
 }

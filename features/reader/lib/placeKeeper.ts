@@ -1,7 +1,7 @@
 import type { ReadingSession, SessionState } from '@/engine/book/session';
 import type { Library } from '@/lib/library/library';
 import type { Work } from '@/lib/library/records';
-import type { ReachedPlace } from '@/lib/library/storedWorks';
+import type { ReachedPlace } from '@/lib/library/works';
 import { bookmarkedPlace } from './bookmarkedPlace';
 import { wayBackAfterMove } from './wayBack';
 

@@ -64,6 +64,16 @@ test('a page is bookmarked if a bookmark lies anywhere on it, and deleting that 
   expect(ribbons()).toHaveLength(1);
 });
 
+test('another font takes over with the page and the menu still there', async () => {
+  const { library } = await showReader(NUMBERED);
+  await actOnPage('Next page');
+  await actOnPage('Reading menu');
+  fireEvent.changeText(screen.getByLabelText('Go to page'), '3');
+  await change(library, { fontId: 'gothic' });
+  expect(screen.getByDisplayValue('3')).toBeTruthy();
+  expect(shownText()).toBe(textOfPage(2));
+});
+
 test('a changed encoding decodes the open work anew and no other, and changing it back restores the place', async () => {
   const { library, workId } = await showReader(LAMP);
   act(() => router.back());
@@ -84,7 +94,7 @@ test('a changed encoding decodes the open work anew and no other, and changing i
   expect(shownText()).toBe(textOfPage(2));
 });
 
-test("an archive that fails its check after the first page shows the refusal in its place, and records nothing", async () => {
+test('an archive that fails its check after the first page shows the refusal in its place, and records nothing', async () => {
   const { library } = await showReader(NUMBERED);
   act(() => router.back());
   const zip = zipOf({ 'long.txt': numberedPages(4000) }, { level: 0 });

@@ -21,10 +21,10 @@ import { PictureViewer } from '../picture/PictureViewer';
 import { SelectionTools } from '../selection/SelectionTools';
 import { CountingLine } from './CountingLine';
 import { Pager } from './Pager';
-import { WaitingForPage } from './WaitingForPage';
 
 interface Props {
   work: Work;
+  /** One that has a page, or has failed. */
   session: ReadingSession;
   painter: PagePainter;
   settings: Settings;
@@ -53,9 +53,8 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
   const touches = usePageTouches({ session, selector, highlights, settings, width, open: setCover });
   const { onTurn } = touches;
 
-  if (state.error) throw state.error;
   const page = state.current;
-  if (!page) return <WaitingForPage />;
+  if (state.error || !page) throw state.error;
   const actions = pageActions(page, { selector, highlights, onTurn, open: setCover });
   return (
     <>

@@ -26,7 +26,8 @@ interface Props {
 export function Pager({ state, painter, settings, areas, marks, touches, actions }: Props) {
   const { current, next, previous, turns, pageText } = state;
   const { width } = areas;
-  const slide = useSlide(turns, settings.animSpeedMs);
+  // A new session counts its turns from 0 again, which is no reason to slide.
+  const slide = useSlide(turns, state.moves > 0 ? settings.animSpeedMs : 0);
 
   return (
     <View
