@@ -37,6 +37,8 @@ test('a picture opens from its corner, and is pinched and panned', async ({ app,
   await app.finger.down(MIDDLE);
   await app.finger.moveTo({ ...MIDDLE, y: 600 });
   await expect.poll(top).toBeGreaterThan(before + 100);
+  // Chromium ignores the tap that follows a fling, so the finger rests before it lifts.
+  await app.ink();
   await app.finger.up();
 
   await app.button('Close picture').tap();

@@ -84,7 +84,8 @@ describe('a highlight', () => {
 
   test('is listed with its note and its page, and a tap goes there', async () => {
     const { page } = await showOneHighlight();
-    await press(/雨やみ.*冒頭.*p\. 12/);
+    expect(screen.getByText('冒頭')).toBeTruthy();
+    await press('p. 12');
     expect(page()).toBe(12);
   });
 

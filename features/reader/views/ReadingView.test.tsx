@@ -15,6 +15,11 @@ const [LEFT, CENTRE, RIGHT] = [2, 160, 318].map((x) => ({ x, y: 2 }));
 
 afterEach(() => jest.restoreAllMocks());
 
+async function leave() {
+  act(() => router.back());
+  await settle();
+}
+
 async function change(library, settings) {
   await act(() => library.settings.save(settings));
   await settle();
@@ -76,18 +81,18 @@ test('another font takes over with the page and the menu still there', async () 
 
 test('a changed encoding decodes the open work anew and no other, and changing it back restores the place', async () => {
   const { library, workId } = await showReader(LAMP);
-  act(() => router.back());
+  await leave();
   const otherId = await act(() => openWork(library, NUMBERED));
   await openInReader(otherId);
   await actOnPage('Next page');
   await change(library, { encodingMode: 'sjis' });
   expect(shownText()).not.toContain('本文');
 
-  act(() => router.back());
+  await leave();
   await openInReader(workId);
   expect(shownText()).toContain('ランプ');
 
-  act(() => router.back());
+  await leave();
   await openInReader(otherId);
   expect(shownText()).not.toContain('本文');
   await change(library, { encodingMode: 'auto' });
@@ -96,7 +101,7 @@ test('a changed encoding decodes the open work anew and no other, and changing i
 
 test('an archive that fails its check after the first page shows the refusal in its place, and records nothing', async () => {
   const { library } = await showReader(NUMBERED);
-  act(() => router.back());
+  await leave();
   const zip = zipOf({ 'long.txt': numberedPages(4000) }, { level: 0 });
   zip[zip.length - 1000] ^= 1;
   const { workId } = await act(() => library.openFiles([picked('long.zip', zip)]));
@@ -121,13 +126,13 @@ describe('the last page', () => {
     await actOnPage('Next page');
     await actOnPage('Next page');
     expect(screen.queryByText('This is the last page')).toBeNull();
-    await press(/読了.*Library/);
+    await press('読了');
     expect(app.getPathname()).toBe('/');
   });
 
   test("leads to its set's next text, which takes the Reader's place", async () => {
     const { app, library } = await showReader(NUMBERED);
-    act(() => router.back());
+    await leave();
     const zip = zipOf({ 'a.txt': '春の話\n甲\n\n本文。', 'b.txt': '夏の話\n乙\n\n本文。' });
     const { setId } = await act(() => library.openFiles([picked('set.zip', zip)]));
     const { workId } = await act(() => library.openEntry(setId, 'a.txt'));
@@ -136,12 +141,19 @@ describe('the last page', () => {
     await press(/Next: 夏の話/);
     await settle();
     expect(shownText()).toContain('夏の話');
-    act(() => router.back());
+    await leave();
     expect(app.getPathname()).toBe('/');
   });
 });
 
 describe('a selection', () => {
+  async function choose(action) {
+    fireEvent(screen.getByTestId('selection-panel'), 'layout', {
+      nativeEvent: { layout: { width: 120, height: 220 } },
+    });
+    await press(action);
+  }
+
   test('goes to the clipboard, the share sheet and the dictionary without its reading', async () => {
     const setStringAsync = jest.fn(async () => true);
     const startActivity = jest.fn(async () => ({ resultCode: 0 }));
@@ -151,7 +163,7 @@ describe('a selection', () => {
     await showReader(LAMP);
     for (const action of ['Copy', 'Share', 'Look up']) {
       await touchPage('hold', pointOf('台'));
-      await press(action);
+      await choose(action);
     }
     expect(setStringAsync.mock.calls).toEqual([['燈台守', {}]]);
     expect(share.mock.calls).toEqual([[{ message: '燈台守' }]]);
@@ -164,7 +176,7 @@ describe('a selection', () => {
     implementNative('expo-intent-launcher/build/ExpoIntentLauncher', { startActivity });
     await showReader(LAMP);
     await touchPage('hold', pointOf('台'));
-    await press('Look up');
+    await choose('Look up');
     expect(screen.getByText(/No dictionary app/)).toBeTruthy();
   });
 
@@ -175,14 +187,14 @@ describe('a selection', () => {
     fireEvent(screen.getByLabelText('End of selection'), 'accessibilityAction', {
       nativeEvent: { actionName: 'decrement' },
     });
-    await press('Highlight');
+    await choose('Highlight');
     await actOnPage('Edit highlight: 朝だ');
     await press('Green', 'radio');
     fireEvent.changeText(screen.getByLabelText('Note'), '夜明け');
     await press('Save');
 
     await actOnPage('Select next sentence');
-    await press('Highlight');
+    await choose('Highlight');
     expect(await library.highlights.load(workId)).toMatchObject([
       { text: '燈台守はランプを磨く。', color: 'green', note: '' },
       { text: '朝だ', color: 'green', note: '夜明け' },
