@@ -14,14 +14,14 @@ export function Chip({ label, chosen, style, ...rest }: Props) {
   const tones = useTones();
   const colors = chosen
     ? { borderColor: tones.vermilion }
-    : { borderColor: tones.well, backgroundColor: tones.well };
+    : { borderColor: tones.edge, backgroundColor: tones.well };
   return (
     <Tappable
       role="radio"
       aria-label={label}
       aria-checked={chosen}
       {...rest}
-      style={[styles.chip, colors, style]}
+      style={[styles.chip, !chosen && styles.thinEdge, colors, style]}
     >
       <AppText kind="action" tone={chosen ? 'vermilion' : 'inkBody'}>
         {label}
@@ -38,4 +38,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: CORNER.round,
   },
+  thinEdge: { borderWidth: 1, marginHorizontal: 1 },
 });

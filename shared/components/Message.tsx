@@ -1,8 +1,11 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import { GAP } from '@/theme/measures';
 import { Icon, type IconName } from './Icon';
 import { AppText } from './AppText';
+
+/** A lower window has room for the words alone. */
+const LEAST_HEIGHT_FOR_FIGURE = 380;
 
 interface Props {
   /** An icon's name, or a picture of the caller's own. */
@@ -16,9 +19,10 @@ interface Props {
 
 /** Fills a screen that is empty, waiting or has failed. */
 export function Message({ figure, title, hint, children }: Props) {
+  const hasRoom = useWindowDimensions().height >= LEAST_HEIGHT_FOR_FIGURE;
   return (
     <ScrollView contentContainerStyle={styles.message}>
-      {!!figure && (
+      {hasRoom && !!figure && (
         <View style={styles.figure}>
           {typeof figure === 'string' ? <Icon name={figure as IconName} size={32} tone="inkFaint" /> : figure}
         </View>

@@ -36,7 +36,7 @@ export function TitleBar({ title, subtitle, ofBook = false, action }: Props) {
 
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: GAP.x1 },
-  titles: { flex: 1 },
+  titles: { flex: 1, paddingVertical: GAP.x1 },
   action: { minWidth: THUMB },
   centred: { textAlign: 'center' },
 });

@@ -3,6 +3,7 @@ import type { Reading } from '@/engine/book/reading';
 import { t } from '@/lib/i18n/strings';
 import { useReadingState } from '@/lib/reading/openReading';
 import { AppText } from '@/shared/components/AppText';
+import { Icon } from '@/shared/components/Icon';
 import { GAP } from '@/theme/measures';
 
 function pagesLeftText(count: number): string {
@@ -24,6 +25,7 @@ export function ChapterLine({ reading, draggedPage }: Props) {
   const named = isAhead ? reading.chapterOfPage(draggedPage) : chapter;
   return (
     <View testID="chapter-line" style={styles.line}>
+      {named && <Icon name="list" size={14} tone="inkQuiet" />}
       <AppText kind="book" numberOfLines={1} style={styles.name}>
         {named?.text}
       </AppText>
@@ -37,6 +39,6 @@ export function ChapterLine({ reading, draggedPage }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { minHeight: GAP.x6, flexDirection: 'row', alignItems: 'center', gap: GAP.x3 },
+  line: { minHeight: GAP.x6, flexDirection: 'row', alignItems: 'center', gap: GAP.x2 },
   name: { flex: 1, fontSize: 15, lineHeight: GAP.x6 },
 });

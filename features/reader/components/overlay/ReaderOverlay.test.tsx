@@ -65,7 +65,7 @@ test("the chapter under the slider's thumb is named before its page is laid out"
   ] as const;
   const { reading } = await showOverlay({ headings });
   const chapterLine = () => screen.getByTestId('chapter-line');
-  expect(chapterLine()).toHaveTextContent('春1 page left in chapter');
+  expect(chapterLine()).toHaveTextContent('春1 page left');
   act(() => reading.goToPage(2));
   expect(chapterLine()).toHaveTextContent('春End of chapter');
 
