@@ -33,7 +33,7 @@ test('2. ZIP with several texts', async ({ app }) => {
   await expect(app.text('ZIP contents')).toBeVisible();
   await expect(app.fileRows).toHaveText([/spring\.txt/, /winter\.txt/]);
   await app.button(/winter\.txt/).tap();
-  await app.expectPage(1, '冬の話。雪が降る。');
+  await app.expectPage(1, '冬の話。\n雪が降る。');
   await app.paintedPage(2);
 });
 
@@ -44,7 +44,7 @@ test('3. Sequence files', async ({ app }) => {
   await app.pick({ 'ch10.txt': '十。\n十。\n十。', 'ch1.txt': '一。', 'ch2.txt': '二。\n二。' });
   await app.button(/ch1\.txt/).tap();
 
-  for (const [index, text] of ['一。', '二。二。', '十。十。十。'].entries()) {
+  for (const [index, text] of ['一。', '二。\n二。', '十。\n十。\n十。'].entries()) {
     if (index > 0) await app.tap('left');
     await app.expectPage(index + 1, text);
     await app.paintedPage(index + 1);
@@ -67,7 +67,7 @@ test('5. Breaks', async ({ app }) => {
   const [before] = (await app.paintedPage(1)).lines();
 
   await app.tap('left');
-  await app.expectPage(2, '後の段。続く行。');
+  await app.expectPage(2, '後の段。\n続く行。');
   const [after] = (await app.paintedPage(2)).lines();
   expect(Math.abs(after.right - before.right), 'it is the first line of its page').toBeLessThan(CELL / 4);
 });
@@ -75,8 +75,9 @@ test('5. Breaks', async ({ app }) => {
 test('6. Manual bookmark', async ({ app }) => {
   await app.read({ 'book.txt': numberedPages(50) });
   await app.goToPage(12);
-  const twelve = await app.paintedPage(1);
   await app.addBookmark();
+  // Its one line, and the ribbon.
+  const twelve = await app.paintedPage(2);
   await app.goToPage(1);
   await app.expectOtherPixels(twelve);
 
@@ -123,7 +124,7 @@ test('9. Headings', async ({ app }) => {
   await app.chooseFromMenu('Headings');
   await expect(app.button(/, p\. \d/)).toHaveText([/出発1/, /峠の茶屋3/, /帰郷5/]);
   await app.button(/峠の茶屋/).tap();
-  await app.expectPage(3, '峠の茶屋本文。');
+  await app.expectPage(3, '峠の茶屋\n本文。');
   await app.expectInk((ink) => expect(Math.round(heightOf(ink.lines()[0]) / CELL)).toBe(4));
 });
 

@@ -39,7 +39,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
   await test.step('headings, and a picture whose address is never loaded', async () => {
     await app.chooseFromMenu('Headings');
     await app.button('二, p. 3').tap();
-    await app.expectPage(3, '二[image]');
+    await app.expectPage(3, '二\n[image]');
   });
 
   await test.step('going to a page, the slider and bookmarks', async () => {
@@ -56,7 +56,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
   });
 
   await test.step('an imported font', async () => {
-    const builtIn = await app.paintedPage(1);
+    const builtIn = await app.paintedPage();
     await app.inSettings(async () => {
       await app.button(/^Font,/).tap();
       await app.pick({ 'Heavy.ttf': readFileSync(OTHER_FONT) }, 'Import font file');
