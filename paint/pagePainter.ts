@@ -17,7 +17,7 @@ export interface Ink {
   bgColor: string;
   bold: boolean;
   /** False leaves the readings out, and moves nothing. */
-  showRuby?: boolean;
+  showRuby: boolean;
 }
 
 /** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
@@ -62,7 +62,7 @@ export class PagePainter {
     this.background?.paint(canvas, width, height, this.ink);
     for (const picture of page.pictures) this.paintPicture(canvas, picture);
     this.paintGlyphs(canvas, textGlyphsOf(page));
-    if (this.ink.showRuby !== false) this.paintReadings(canvas, readingsOf(page));
+    if (this.ink.showRuby) this.paintReadings(canvas, readingsOf(page));
     for (const line of page.lines) {
       for (const sideLine of line.sideLines) this.marks.paintSideLine(canvas, sideLine);
       for (const dot of line.dots) this.marks.paintDot(canvas, dot);

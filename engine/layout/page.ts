@@ -18,7 +18,7 @@ export interface Page extends TextRange {
   pictures: PagePicture[];
 }
 
-export const SIDES: Side[] = ['right', 'left'];
+export const SIDES: readonly Side[] = ['right', 'left'];
 /** The direction of x away from a line, on one side of it. */
 export const outward = (side: Side): number => (side === 'right' ? 1 : -1);
 
