@@ -118,7 +118,7 @@ export class GlyphPainter {
     const scale = size / REFERENCE_SIZE;
     canvas.save();
     canvas.translate(x, y + length / 2);
-    if (glyph.isSlanted) canvas.concat([1, 0, 0, SLANT, 1, 0, 0, 0, 1]);
+    if (glyph.isSlanted) canvas.skew(0, SLANT);
     if (form === 'sideways') canvas.rotate(90, 0, 0);
     const fitting = Math.min(scale, length / Math.max(1, width));
     canvas.scale(fitting, form === 'upright' ? fitting : scale);

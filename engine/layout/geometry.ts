@@ -40,7 +40,7 @@ const FRAME_EM = 0.1;
 /** Keeps a page that was sized for N cells from holding N - 1 through rounding. */
 const TOLERANCE = 1e-6;
 
-/** The margins, widened where they could not hold the outermost marks or a hanging 。. */
+/** The margins, widened where they could not hold the outermost marks, a box or a hanging 。. */
 function workingMargins({ bodySize, charSpacing, lineSpacing, margins }: PageStyle): PageStyle['margins'] {
   const marks = (DOT_BOX_EM + SIDE_LINE_EM) * bodySize;
   return {

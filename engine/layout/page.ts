@@ -90,7 +90,7 @@ export interface PageRule {
   thickness: number;
 }
 
-export type Edge = Side | 'top' | 'bottom';
+type Edge = Side | 'top' | 'bottom';
 
 /** A box, by its outer edges. One is not drawn where a line or a page cuts the box. */
 export interface PageBox extends Record<Edge, number> {
