@@ -1,7 +1,7 @@
 import type { Region } from './geometry';
 import type { Page, PageLine, PagePicture, PageRuby, TextGlyph, TextRange } from './page';
 
-export interface Point {
+export interface PagePoint {
   x: number;
   y: number;
 }
@@ -9,7 +9,7 @@ export interface Point {
 const overlaps = (a: TextRange, b: TextRange): boolean => Math.max(a.start, b.start) < Math.min(a.end, b.end);
 
 /** 0 inside the box. */
-const distanceTo = (box: Region, { x, y }: Point): number =>
+const distanceTo = (box: Region, { x, y }: PagePoint): number =>
   Math.hypot(Math.max(0, box.x - x, x - box.x - box.width), Math.max(0, box.y - y, y - box.y - box.height));
 
 /** The items for which `measure` is least. */
@@ -19,7 +19,7 @@ function nearest<T>(items: T[], measure: (item: T) => number): T[] {
 }
 
 /** The nearest line that has text, and in it the nearest character: first down the line, then across it. */
-function nearestGlyph(page: Page, { x, y }: Point): { line: PageLine; glyph: TextGlyph } | null {
+function nearestGlyph(page: Page, { x, y }: PagePoint): { line: PageLine; glyph: TextGlyph } | null {
   const withText = page.lines.filter(({ glyphs }) => glyphs.length > 0);
   if (withText.length === 0) return null;
   const [line] = nearest(withText, (candidate) => Math.abs(candidate.x - x));
@@ -30,7 +30,7 @@ function nearestGlyph(page: Page, { x, y }: Point): { line: PageLine; glyph: Tex
 }
 
 /** The character under a finger, which may be beside it or in the spacing round it. Null on empty paper. */
-export function glyphAt(page: Page, point: Point): TextGlyph | null {
+export function glyphAt(page: Page, point: PagePoint): TextGlyph | null {
   const found = nearestGlyph(page, point);
   if (!found) return null;
   const { line, glyph } = found;
@@ -39,7 +39,7 @@ export function glyphAt(page: Page, point: Point): TextGlyph | null {
 }
 
 /** The boundary between characters that is nearest to a point. */
-export function positionAt(page: Page, point: Point): number {
+export function positionAt(page: Page, point: PagePoint): number {
   const glyph = nearestGlyph(page, point)?.glyph;
   if (!glyph) return page.start;
   return point.y <= glyph.box.y + glyph.box.height / 2 ? glyph.start : glyph.end;
@@ -64,5 +64,7 @@ export function boxesOf(page: Page, range: TextRange): Region[] {
 export const rubiesIn = (page: Page, range: TextRange): PageRuby[] =>
   page.lines.flatMap((line) => line.rubies.filter((ruby) => overlaps(ruby, range)));
 
-export const pictureAt = (page: Page, point: Point): PagePicture | null =>
+export const pictureAt = (page: Page, point: PagePoint): PagePicture | null =>
   page.pictures.find((picture) => distanceTo(picture, point) === 0) ?? null;
+
+export type Point = PagePoint;
