@@ -1,5 +1,5 @@
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
 import { GAP, THUMB } from '@/theme/measures';
 import { InputBox } from './InputBox';
@@ -19,10 +19,10 @@ interface Props {
   /** Other controls, above the field. With any, the keyboard waits until the field is tapped. */
   header?: ReactNode;
   onSave: (text: string) => void;
-  /** Called after saving too. */
+  /** Called after saving and deleting too. */
   onClose: () => void;
-  /** Buttons under "Save". */
-  children?: ReactNode;
+  /** Offers "Delete" beside "Save". */
+  onDelete?: () => void;
 }
 
 /** Edits one text, and asks before it throws away what was typed. */
@@ -37,7 +37,7 @@ export function TextEntrySheet(props: Props) {
     header,
     onSave,
     onClose,
-    children,
+    onDelete,
   } = props;
   const [text, setText] = useState(initialText);
   const [isAsking, setIsAsking] = useState(false);
@@ -47,6 +47,11 @@ export function TextEntrySheet(props: Props) {
   function save() {
     if (isTooLong) return;
     onSave(text.trim());
+    onClose();
+  }
+
+  function remove() {
+    onDelete?.();
     onClose();
   }
 
@@ -75,12 +80,17 @@ export function TextEntrySheet(props: Props) {
         onSubmitEditing={multiline ? undefined : save}
       />
       {isTooLong && <InputError text={t('textEntry.tooLong', { max: maxLength })} />}
-      <PillButton label={t('common.save')} disabled={isTooLong} onPress={save} />
-      {children}
+      <View style={styles.buttons}>
+        {onDelete && (
+          <PillButton wide look="quiet" icon="trash-2" label={t('common.delete')} onPress={remove} />
+        )}
+        <PillButton wide label={t('common.save')} disabled={isTooLong} onPress={save} />
+      </View>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
+  buttons: { flexDirection: 'row', gap: GAP.x2 },
   lines: { height: 2 * THUMB, paddingVertical: GAP.x2, textAlignVertical: 'top' },
 });

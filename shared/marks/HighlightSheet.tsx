@@ -2,7 +2,6 @@ import { StyleSheet, View } from 'react-native';
 import { HIGHLIGHT_COLORS, MAX_NOTE_LENGTH, type Highlight } from '@/lib/bookmarks/schema';
 import { t } from '@/lib/i18n/strings';
 import { useHighlights, useLibrary } from '@/lib/library/context';
-import { PillButton } from '@/shared/components/PillButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { TextEntrySheet } from '@/shared/components/TextEntrySheet';
 import { MARK_COLORS } from '@/theme/markColors';
@@ -47,10 +46,6 @@ export function HighlightSheet({ workId, highlightId, onClose }: Props) {
 
   const change = (changes: Partial<Pick<Highlight, 'color' | 'note'>>) =>
     void library.highlights.change(workId, highlightId, changes);
-  const remove = () => {
-    deleteHighlight(library, workId, highlight);
-    onClose();
-  };
   return (
     <TextEntrySheet
       title={t('highlights.edit')}
@@ -66,9 +61,8 @@ export function HighlightSheet({ workId, highlightId, onClose }: Props) {
       }
       onSave={(note) => change({ note })}
       onClose={onClose}
-    >
-      <PillButton look="quiet" icon="trash-2" label={t('common.delete')} onPress={remove} />
-    </TextEntrySheet>
+      onDelete={() => deleteHighlight(library, workId, highlight)}
+    />
   );
 }
 

@@ -8,7 +8,6 @@ import { Footnote } from '@/shared/components/Footnote';
 import { Icon } from '@/shared/components/Icon';
 import { Message } from '@/shared/components/Message';
 import { PanelList } from '@/shared/components/PanelList';
-import { PillButton } from '@/shared/components/PillButton';
 import { TextEntrySheet } from '@/shared/components/TextEntrySheet';
 import { deleteBookmarks } from '@/shared/marks/deleteWithUndo';
 import { PlaceRow } from './PlaceRow';
@@ -18,10 +17,7 @@ export function BookmarkList({ workId, reading }: OpenReading) {
   const bookmarks = useBookmarks(workId);
   const [renamed, setRenamed] = useState<Bookmark | null>(null);
 
-  function remove(bookmark: Bookmark) {
-    deleteBookmarks(library, workId, [bookmark]);
-    setRenamed(null);
-  }
+  const remove = (bookmark: Bookmark) => deleteBookmarks(library, workId, [bookmark]);
 
   function rowOf(bookmark: Bookmark) {
     const { auto, snippet, charOffset } = bookmark;
@@ -63,14 +59,8 @@ export function BookmarkList({ workId, reading }: OpenReading) {
           maxLength={MAX_LABEL_LENGTH}
           onSave={(label) => library.bookmarks.rename(workId, renamed.id, label)}
           onClose={() => setRenamed(null)}
-        >
-          <PillButton
-            look="quiet"
-            icon="trash-2"
-            label={t('common.delete')}
-            onPress={() => remove(renamed)}
-          />
-        </TextEntrySheet>
+          onDelete={() => remove(renamed)}
+        />
       )}
     </>
   );

@@ -27,6 +27,7 @@ export function PlaceRow({ reading, position, mark, icon, children, editLabel, o
   const moment = useMoment(mark.createdAt);
   // The page number and the chapter fill in as the pages are counted.
   useReadingState(reading);
+  const chapter = reading.chapterAt(position);
 
   function visit() {
     reading.goToPosition(position);
@@ -56,7 +57,7 @@ export function PlaceRow({ reading, position, mark, icon, children, editLabel, o
                 {t('common.page', { page: reading.pageOf(position) ?? '…' })}
               </AppText>
               <AppText kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.chapter}>
-                {reading.chapterAt(position)?.text}
+                {chapter && `· ${chapter.text}`}
               </AppText>
               <AppText kind="detail" tone="inkQuiet">
                 {moment}

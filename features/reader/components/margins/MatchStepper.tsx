@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Region } from '@/engine/layout/geometry';
 import { t } from '@/lib/i18n/strings';
 import { useObserved } from '@/lib/observable';
@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { GAP } from '@/theme/measures';
+import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 
 /** In place of the header while a search's matches are marked. The next one lies to the left, as the pages do. */
@@ -30,9 +30,10 @@ export function MatchStepper({ reading, search, header }: OpenReading & { header
   }
 
   const count = { number: index + 1, total: matches.length };
-  const place = { left: header.x, width: header.width, paddingTop: header.y };
+  const place = { left: header.x, width: header.width, top: header.y };
   return (
-    <TouchBarrier style={[styles.bar, place, { backgroundColor: surface, borderColor: edge }]}>
+    <TouchBarrier style={[styles.bar, place]}>
+      <View style={[styles.pill, { backgroundColor: surface, borderColor: edge }]} />
       <IconButton
         icon="chevron-left"
         label={t('matches.next')}
@@ -63,13 +64,17 @@ export function MatchStepper({ reading, search, header }: OpenReading & { header
 }
 
 const styles = StyleSheet.create({
-  bar: {
+  bar: { position: 'absolute', marginTop: -GAP.x1, flexDirection: 'row', paddingHorizontal: GAP.x2 },
+  // Lower than the buttons' touch targets, so that it stays clear of the text.
+  pill: {
     position: 'absolute',
-    top: 0,
-    flexDirection: 'row',
-    paddingHorizontal: GAP.x1,
-    borderBottomWidth: StyleSheet.hairlineWidth,
+    top: 6,
+    bottom: 6,
+    left: GAP.x2,
+    right: GAP.x2,
+    borderWidth: StyleSheet.hairlineWidth,
+    borderRadius: CORNER.round,
   },
   summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: GAP.x2, paddingHorizontal: GAP.x2 },
-  query: { flex: 1 },
+  query: { flex: 1, fontSize: 15 },
 });

@@ -66,7 +66,7 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
           <CountingLine fraction={state.indexed} bottom={footer.y + footer.height} />
         )}
         <MatchStepper {...shared} header={header} />
-        <FooterLinks work={work} reading={session} footer={footer} />
+        {!cover && <FooterLinks work={work} reading={session} footer={footer} />}
       </View>
       {isInFront && !cover && (
         <>

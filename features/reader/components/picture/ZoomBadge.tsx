@@ -3,16 +3,17 @@ import type { PagePicture } from '@/engine/layout/page';
 import { Icon } from '@/shared/components/Icon';
 import { placed } from '@/shared/page/placed';
 import { CORNER, GAP } from '@/theme/measures';
-import { useTones } from '@/theme/tones';
+import { TONES, TonesContext } from '@/theme/tones';
 import { zoomCornerOf } from '../../lib/tapZones';
 
-/** Marks the corner of a picture that opens it. */
+/** Marks the corner of a picture that opens it. It is dark by day too, since most pictures are lines on white. */
 export function ZoomBadge({ plate }: { plate: PagePicture }) {
-  const { surface, edge } = useTones();
   return (
     <View testID="zoom-badge" style={[placed(zoomCornerOf(plate)), styles.corner]}>
-      <View style={[styles.badge, { backgroundColor: surface, borderColor: edge }]}>
-        <Icon name="maximize-2" size={13} tone="inkBody" />
+      <View style={styles.badge}>
+        <TonesContext value={TONES.night}>
+          <Icon name="maximize-2" size={14} />
+        </TonesContext>
       </View>
     </View>
   );
@@ -24,8 +25,8 @@ const styles = StyleSheet.create({
     flex: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    borderWidth: StyleSheet.hairlineWidth,
     borderRadius: CORNER.round,
-    opacity: 0.85,
+    backgroundColor: TONES.night.edge,
+    opacity: 0.9,
   },
 });
