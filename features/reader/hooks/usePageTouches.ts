@@ -3,7 +3,7 @@ import { AccessibilityInfo } from 'react-native';
 import type { Direction } from '@/engine/book/reading';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PagePicture } from '@/engine/layout/page';
-import { glyphAt, pictureAt, type Point } from '@/engine/layout/pagePositions';
+import { glyphAt, pictureAt, type PagePoint } from '@/engine/layout/pagePositions';
 import type { Highlight } from '@/lib/bookmarks/schema';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
@@ -17,11 +17,11 @@ export type PageCover =
 
 export interface PageTouches {
   onTurn(direction: Direction): void;
-  onTap(point: Point): void;
+  onTap(point: PagePoint): void;
   /** A long press, the moves of that finger, and its lifting. */
-  onHold(point: Point): void;
-  onHeldMove(point: Point): void;
-  onHeldLift(point: Point, isFinished: boolean): void;
+  onHold(point: PagePoint): void;
+  onHeldMove(point: PagePoint): void;
+  onHeldLift(point: PagePoint, isFinished: boolean): void;
 }
 
 interface Options {
@@ -48,7 +48,7 @@ export function usePageTouches({
       if (!hasTurned && direction === 'next') AccessibilityInfo.announceForAccessibility(t('note.lastPage'));
     }
 
-    function onTap(point: Point): void {
+    function onTap(point: PagePoint): void {
       const page = session.getState().current;
       if (!page) return;
       if (selector.selection.get()) return selector.clear();
@@ -63,7 +63,7 @@ export function usePageTouches({
       else void onTurn(zone);
     }
 
-    function onHeldLift(point: Point, isFinished: boolean): void {
+    function onHeldLift(point: PagePoint, isFinished: boolean): void {
       if (selector.release() || !isFinished) return;
       const page = session.getState().current;
       const picture = page && pictureAt(page, point);

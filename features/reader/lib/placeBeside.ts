@@ -1,5 +1,5 @@
 import type { Region } from '@/engine/layout/geometry';
-import type { Point } from '@/engine/layout/pagePositions';
+import type { PagePoint } from '@/engine/layout/pagePositions';
 
 /** Leaves room for a handle between the text and the menu. */
 const DISTANCE = 24;
@@ -14,7 +14,7 @@ const firstWithin = (least: number, most: number, choices: number[], fallback: n
  * Where a menu stands beside the boxes of selected lines, inside `room`. Readings are on a line's right, so the left
  * is tried first. With no room on either side it lies over the selection, below or above both ends or between them.
  */
-export function placeBeside(boxes: Region[], menu: Size, room: Region): Point {
+export function placeBeside(boxes: Region[], menu: Size, room: Region): PagePoint {
   const [first, last] = [boxes[0], boxes[boxes.length - 1]];
   const sides = [last.x - DISTANCE - menu.width, first.x + first.width + DISTANCE];
   const x = firstWithin(room.x, room.x + room.width - menu.width, sides, (sides[0] + sides[1]) / 2);

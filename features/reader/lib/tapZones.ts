@@ -1,7 +1,7 @@
 import type { Direction } from '@/engine/book/reading';
 import type { Region } from '@/engine/layout/geometry';
 import type { Page, PagePicture } from '@/engine/layout/page';
-import type { Point } from '@/engine/layout/pagePositions';
+import type { PagePoint } from '@/engine/layout/pagePositions';
 import type { Settings } from '@/lib/settings/schema';
 import { THUMB } from '@/theme/measures';
 
@@ -28,7 +28,7 @@ export const zoomCornerOf = ({ x, y, width, height }: Region): Region => ({
   height: THUMB,
 });
 
-export function plateZoomedAt(page: Page, point: Point): PagePicture | undefined {
+export function plateZoomedAt(page: Page, point: PagePoint): PagePicture | undefined {
   return platesOf(page).find((plate) => {
     const corner = zoomCornerOf(plate);
     return [point.x - corner.x, point.y - corner.y].every((offset) => offset >= 0 && offset <= THUMB);

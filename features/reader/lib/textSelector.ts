@@ -2,7 +2,7 @@ import type { Direction } from '@/engine/book/reading';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
 import type { TextGlyph, TextRange } from '@/engine/layout/page';
-import { boxesOf, glyphAt, positionAt, type Point } from '@/engine/layout/pagePositions';
+import { boxesOf, glyphAt, positionAt, type PagePoint } from '@/engine/layout/pagePositions';
 import { Observable } from '@/lib/observable';
 
 /** How long a handle rests beyond the text before the page turns under it. */
@@ -19,14 +19,14 @@ interface Drag {
   /** What stays selected wherever the finger goes. */
   kept: TextRange;
   /** From the finger to the point of the page that it moves. */
-  grip: Point;
-  finger: Point | null;
+  grip: PagePoint;
+  finger: PagePoint | null;
   beyond: Direction | null;
   timer?: ReturnType<typeof setTimeout>;
 }
 
 /** Whether a point is past the page's last line or before its first: beside it, or off its outer end. */
-function sideBeyond({ textBox, linePitch, cellPitch }: PageGeometry, point: Point): Direction | null {
+function sideBeyond({ textBox, linePitch, cellPitch }: PageGeometry, point: PagePoint): Direction | null {
   const [fromLeft, fromTop] = [point.x - textBox.x, point.y - textBox.y];
   const [fromRight, fromBottom] = [textBox.width - fromLeft, textBox.height - fromTop];
   if (fromLeft < (fromBottom < -cellPitch ? linePitch : 0)) return 'next';
@@ -54,7 +54,7 @@ export class TextSelector {
   }
 
   /** Selects the word at a point, if there is one. Until `release`, `dragTo` extends it. */
-  async holdAt(point: Point): Promise<void> {
+  async holdAt(point: PagePoint): Promise<void> {
     const { current } = this.session.getState();
     const glyph = current && glyphAt(current, point);
     if (!glyph) return;
@@ -67,7 +67,7 @@ export class TextSelector {
   }
 
   /** Takes hold of one end, which `dragTo` then moves. It may pass the other end. */
-  grab(end: RangeEnd, grip: Point): void {
+  grab(end: RangeEnd, grip: PagePoint): void {
     const selection = this.selection.get();
     if (!selection) return;
     const fixed = selection[end === 'start' ? 'end' : 'start'];
@@ -75,7 +75,7 @@ export class TextSelector {
     this.select(selection);
   }
 
-  dragTo(finger: Point): void {
+  dragTo(finger: PagePoint): void {
     const { drag } = this;
     const { current, geometry } = this.session.getState();
     if (!drag || !current) return;
@@ -155,7 +155,7 @@ export class TextSelector {
     if (!isSame && this.isOnPage({ start, end })) this.selection.set({ start, end, isDragged });
   }
 
-  private startDrag(kept: TextRange, grip: Point): Drag {
+  private startDrag(kept: TextRange, grip: PagePoint): Drag {
     this.endDrag();
     return (this.drag = { kept, grip, finger: null, beyond: null });
   }
