@@ -18,7 +18,10 @@ const HANG_MS = 60_000;
 const mockFont = readFileSync(
   require.resolve('@expo-google-fonts/noto-serif-jp/400Regular/NotoSerifJP_400Regular.ttf'),
 );
-jest.mock('@/lib/reading/assetReader', () => ({ readAsset: async () => new Uint8Array(mockFont), keepForOffline() {} }));
+jest.mock('@/lib/reading/assetReader', () => ({
+  readAsset: async () => new Uint8Array(mockFont),
+  keepForOffline() {},
+}));
 
 /** Starts the whole app, real Reader included, on what a storage holds. */
 async function launch(storage = new MemoryStorage()) {

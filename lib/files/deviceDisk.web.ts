@@ -1,5 +1,6 @@
-import { createStore, del, get, promisifyRequest, set } from 'idb-keyval';
+import { createStore, del, getMany, promisifyRequest, setMany } from 'idb-keyval';
 import { LRUCache } from 'lru-cache';
+import { batched } from '@/lib/batches';
 import type { Disk } from './disk';
 
 /** A longer file is kept as a blob, which can be read by ranges. A shorter one is quicker as plain bytes. */
@@ -11,9 +12,12 @@ type Content = Blob | Uint8Array;
 export function deviceDisk(): Disk {
   const store = createStore('vertical-text-book-reader', 'files');
   const blocks = new LRUCache<string, Uint8Array>({ max: CACHED_BLOCKS });
+  // A transaction costs more than a small file does, so the files of an import share them.
+  const get = batched((keys: string[]) => getMany<Content | undefined>(keys, store));
+  const set = batched((files: [string, Content][]) => setMany(files, store).then((): void[] => []));
 
   async function readRange(key: string, start: number, end: number): Promise<Uint8Array> {
-    const content = await get<Content>(key, store);
+    const content = await get(key);
     if (!content) throw new Error(`No stored file: ${key}`);
     if (!(content instanceof Blob)) return content.subarray(start, end);
     return new Uint8Array(await content.slice(start, Math.min(end, content.size)).arrayBuffer());
@@ -21,7 +25,7 @@ export function deviceDisk(): Disk {
 
   return {
     async sizeOf(key) {
-      const content = await get<Content>(key, store);
+      const content = await get(key);
       return content instanceof Blob ? content.size : (content?.length ?? null);
     },
 
@@ -38,7 +42,7 @@ export function deviceDisk(): Disk {
 
     write(key, bytes) {
       const isLong = bytes.length > BLOCK_BYTES;
-      return set(key, isLong ? new Blob([bytes as Uint8Array<ArrayBuffer>]) : bytes.slice(), store);
+      return set([key, isLong ? new Blob([bytes as Uint8Array<ArrayBuffer>]) : bytes.slice()]);
     },
 
     remove: (key) => del(key, store),

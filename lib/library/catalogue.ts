@@ -144,9 +144,11 @@ export class Catalogue {
     return this.drafts.has(id);
   }
 
-  /** Every item, once storage holds no other. Rejects if the last change could not be stored. */
+  /** Every item, once storage holds no other. Rejects if a volume is unreadable, or the last change is not stored. */
   async stored(): Promise<readonly Item[]> {
     await this.loadAll();
+    if ([...this.volumes.values()].some(({ value }) => value.length === 0))
+      throw new Error('A volume is unreadable');
     const items = this.all();
     await this.root.stored();
     return items;

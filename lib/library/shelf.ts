@@ -91,6 +91,7 @@ export class Shelf {
     await background.cancel(id);
     const keys = await this.keysOf(id);
     unstored.delete(id);
+    this.sets.forget(id);
     if (!(await catalogue.remove(id))) return false;
     await cache.discard((workId) => workId === id);
     // What cannot be deleted now is left to the clean-up.

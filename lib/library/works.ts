@@ -73,11 +73,18 @@ export class Works {
     if (work) this.stores.cache.savePageIndex(work, text);
   }
 
-  /** For when the first page is on screen. Moves the work to the top of the Library. */
+  /** For when the first page is on screen. Moves the work to the top of the Library, and its set next to it. */
   markOpened(id: string): Promise<boolean> {
-    void this.stores.background.finish(id);
-    const status = this.find(id)?.status === 'finished' ? 'finished' : 'reading';
-    return this.stores.catalogue.change(id, { listed: true, status, lastOpenedAt: new Date().toISOString() });
+    const { background, catalogue } = this.stores;
+    void background.finish(id);
+    const work = this.find(id);
+    const lastOpenedAt = new Date().toISOString();
+    if (work?.setId) void catalogue.change(work.setId, { lastOpenedAt });
+    return catalogue.change(id, {
+      listed: true,
+      status: work?.status === 'finished' ? 'finished' : 'reading',
+      lastOpenedAt,
+    });
   }
 
   setStatus(id: string, status: ReadingStatus): Promise<boolean> {

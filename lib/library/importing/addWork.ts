@@ -64,7 +64,7 @@ export function addWork(stores: Stores, arrival: Arrival): OpenedWork {
     fileName: fileNameOf(arrival),
     encodingMode,
     setId,
-    setName: set.name ?? null,
+    setName: set.name,
     lastCharOffset: charStart,
     lastOpenedAt: new Date().toISOString(),
   });

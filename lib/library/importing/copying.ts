@@ -8,8 +8,8 @@ import { asStoredFile, unlessRefused, type BookEntry, type BookFile } from '../b
 import type { StoredFile } from '../records';
 
 /** Much of a small file's time is spent waiting for the disk, so several are in flight. */
-const FILES_AT_ONCE = 8;
-const SMALL_FILE_BYTES = 4 * 1024 * 1024;
+const FILES_AT_ONCE = 24;
+const SMALL_FILE_BYTES = 1024 * 1024;
 
 /** Runs `step` for each entry, but for one large file at a time. After a failure it starts no more. */
 export async function forEachFile<T extends { size: number }>(

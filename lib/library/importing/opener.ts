@@ -16,6 +16,7 @@ import type { PickedFile } from '../pickedFile';
 import type { Work } from '../records';
 import { compareWork, KnownWorks, type Recognition } from '../serials/knownWorks';
 import { updateWork } from '../serials/updateWork';
+import type { Listing } from '../sets/listing';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
 import { addWork } from './addWork';
@@ -23,11 +24,10 @@ import { openedAt, type Arrival } from './arrival';
 
 type PacedOptions = OpenOptions & { pacer: Pacer };
 
-/** The row of a contents list that was chosen. */
+/** The row of a contents list that was chosen, with the rest of its sequence. */
 interface ChosenRow {
-  setId: string;
-  /** Remembers which work the row turned out to be. */
-  link(workId: string): void;
+  listing: Listing;
+  paths: readonly string[];
 }
 
 /** Answers "open these files". Nothing is thrown but `Cancelled`: a refusal is an answer too. */
@@ -69,19 +69,14 @@ export class Opener {
 
       // The work may have been updated since, and the set's older texts must not replace its newer ones.
       await this.stores.catalogue.loadAll();
-      const work = listing.isPicked ? null : this.sets.workAt(set, listing, path);
-      const isWhole =
-        work?.missingFiles === 0 && paths.every((member) => listing.file(member)?.workId === work.id);
-      if (work && isWhole) return this.resume(work, path);
+      const work = this.sets.workAt(set, listing, path);
+      const isWhole = work && (work.missingFiles === 0 || this.stores.background.isStoring(work.id));
+      if (isWhole && listing.isLinked(paths, work.id)) return this.resume(work, path);
 
       const files = await listing.open(set, paths);
       const entry = files.entries.find(({ name }) => name === path)!;
-      const link = (workId: string): void => {
-        for (const member of paths) listing.note(member, { workId });
-        this.stores.background.follow(listing.publish());
-      };
       const opened = await openChoice(files, entry, { sequenceMode, pacer: options.pacer });
-      return this.register(opened, sequenceMode, { setId, link }, options);
+      return this.register(opened, sequenceMode, { listing, paths }, options);
     });
   }
 
@@ -123,13 +118,13 @@ export class Opener {
       const description =
         opened.parts.length === 1
           ? own
-          : await describeWork(opened.parts, opened.set.name ?? null, encodingMode, pacer);
+          : await describeWork(opened.parts, opened.set.name, encodingMode, pacer);
       const arrival = {
         ...opened,
         description,
         encodingMode,
         mayJoin: sequenceMode !== 'off',
-        setId: row?.setId ?? null,
+        setId: row?.listing.setId ?? null,
       };
       return this.place(arrival, row, options);
     });
@@ -156,10 +151,12 @@ export class Opener {
       await latest.pacer.breathe();
       const result =
         (target && (await this.update(target, arrival, latest))) ?? addWork(this.stores, arrival);
-      row?.link(result.workId);
+      row?.listing.link(row.paths, result.workId);
       return result;
     };
     if (!known?.doubt) return settle(known, options);
+    // Two rows of one set, such as a work in its old and its new spelling, are two works.
+    if (row?.listing.hasElsewhere(row.paths, known.work.id)) return settle(null, options);
     return {
       kind: 'question',
       reason: known.doubt,

@@ -33,15 +33,19 @@ export interface Recognition {
   comparison?: Comparison;
 }
 
+/** A work whose list has vanished is still known by its first text, and so can be restored. */
+async function knownFilesOf({ documents }: Stores, work: Work): Promise<WorkFiles> {
+  return splitFiles(work, await readFiles(documents, work).catch(() => [work.source]));
+}
+
 export async function compareWork(
   stores: Stores,
   work: Work,
   others: readonly BookEntry[],
   pacer: Pacer,
 ): Promise<Comparison> {
-  const { documents, unstored, books } = stores;
-  // A work whose list has vanished is still known by its first text, and so can be restored.
-  const files = splitFiles(work, await readFiles(documents, work).catch(() => [work.source]));
+  const { unstored, books } = stores;
+  const files = await knownFilesOf(stores, work);
   const texts = unstored.get(work.id)?.members ?? (await books.entriesOf(files.texts));
   const unchanged = await pairUnchanged(texts, others, pacer);
   const shared = [...unchanged.keys()].filter((index) => others[index].size > 0).length;
@@ -75,50 +79,56 @@ export class KnownWorks {
 
   /** Those of `candidates` that do share a text with `others`, the likeliest first. */
   async ranked(candidates: readonly Work[], others: readonly BookEntry[]): Promise<Comparison[]> {
+    const sizes = new Set(others.map(({ size }) => size));
     const found: Comparison[] = [];
     for (const work of candidates) {
       await this.pacer.breathe();
+      const { texts } = await knownFilesOf(this.stores, work);
+      if (!texts.some(({ size }) => sizes.has(size))) continue;
       const comparison = await compareWork(this.stores, work, others, this.pacer);
       if (comparison.shared > 0) found.push(comparison);
     }
     return found.sort((a, b) => Number(b.isSameWork) - Number(a.isSameWork) || b.shared - a.shared);
   }
 
-  async recognise({ members, openedIndex, mayJoin, description }: Arrival): Promise<Recognition | null> {
+  async recognise(arrival: Arrival): Promise<Recognition | null> {
+    const { members, openedIndex, mayJoin } = arrival;
     const found = await this.ranked(this.candidatesFor(members, mayJoin), members);
-    const [first] = found;
-    if (first) {
-      const isAsLikely = ({ shared, isSameWork }: Comparison): boolean =>
-        shared === first.shared && isSameWork === first.isSameWork;
-      const comparison =
-        found.find((other) => isAsLikely(other) && other.unchanged.has(openedIndex)) ?? first;
-      return { work: comparison.work, comparison, doubt: first.isSameWork ? null : 'someChapters' };
+    if (found.length > 0) {
+      const [{ shared, isSameWork }] = found;
+      const likeliest = found.filter((other) => other.shared === shared && other.isSameWork === isSameWork);
+      const comparison = likeliest.find(({ unchanged }) => unchanged.has(openedIndex)) ?? found[0];
+      return { work: comparison.work, comparison, doubt: isSameWork ? null : 'someChapters' };
     }
-    const continued = mayJoin && this.sequenceBefore(members[0].name);
-    if (continued) return { work: continued, doubt: 'nextChapter' };
+    return this.guessByName(arrival) ?? this.guessByTitle(arrival);
+  }
+
+  /** The sequence whose last text comes most closely before the arrival's first. */
+  private guessByName({ members: [{ name }], mayJoin }: Arrival): Recognition | null {
+    const order = mayJoin ? this.inSequenceWith(name, ({ lastTextName }) => lastTextName) : [];
+    const work = order
+      .slice(0, order.indexOf(null))
+      .findLast((other) => other?.lastTextName !== baseNameOf(name));
+    return work ? { work, doubt: 'nextChapter' } : null;
+  }
+
+  private guessByTitle({ members, mayJoin, description }: Arrival): Recognition | null {
     // Many serials begin with a file of the same name, so a title taken from that says nothing.
     if (members.length > 1 && description.title === chapterNameOf(members[0].name)) return null;
-    const namesake = this.works.find(
+    const work = this.works.find(
       ({ title, originalTitle, subtitle, author, textCount }) =>
         (originalTitle ?? title) === description.title &&
         subtitle === description.subtitle &&
         author === description.author &&
         (mayJoin || textCount === 1),
     );
-    return namesake ? { work: namesake, doubt: 'sameTitle' } : null;
+    return work ? { work, doubt: 'sameTitle' } : null;
   }
 
   /** A lone file is looked for only in sequences that its name fits, so that opening it reads few lists. */
   private sequencesToCompare(others: readonly NamedText[]): Work[] {
     if (others.length > 1) return this.sequences;
     return this.inSequenceWith(others[0].name, ({ source }) => source.name).filter((work) => work !== null);
-  }
-
-  /** The sequence whose last text comes most closely before a name. */
-  private sequenceBefore(name: string): Work | null {
-    const order = this.inSequenceWith(name, ({ lastTextName }) => lastTextName);
-    const earlier = order.slice(0, Math.max(0, order.indexOf(null)));
-    return earlier.findLast((work) => work?.lastTextName !== baseNameOf(name)) ?? null;
   }
 
   /** The sequences with a name that would join `name`, in numeric order. Null stands for `name` itself. */

@@ -1,4 +1,6 @@
 import type { Pacer } from '@/engine/pacing';
+import { Refusal } from '@/engine/refusal';
+import { MAX_TEXT_BYTES } from '@/engine/source/limits';
 import { folderOf } from '@/engine/source/paths';
 import type { BookEntry } from '../bookFile';
 import type { WorkFiles } from '../fileLists';
@@ -50,5 +52,7 @@ export async function mergeEditions(
     if (before === null) edition.added++;
     else if (!isSame && !keepsOld) edition.changed++;
   }
+  if (edition.texts.reduce((sum, { size }) => sum + size, 0) > MAX_TEXT_BYTES)
+    throw new Refusal('textTooLarge');
   return edition;
 }

@@ -8,7 +8,7 @@ import { fileNameOf, openedAt, type Arrival } from '../importing/arrival';
 import { forEachFile, TextCopier } from '../importing/copying';
 import type { OpenedWork } from '../openResult';
 import { progressCounter } from '../progressCounter';
-import { nextEdition, type StoredFile, type Work } from '../records';
+import { nextEdition, withOwnTitle, type StoredFile, type Work } from '../records';
 import type { Stores } from '../stores';
 import type { Comparison } from './knownWorks';
 import { mergeEditions } from './mergeEditions';
@@ -52,6 +52,17 @@ async function relocated({ catalogue, marks }: Stores, id: string, relocator: Re
   }
 }
 
+/** What a work is called once an arrival has brought its first text. */
+function namesAfter(work: Work, arrival: Arrival): Partial<Work> {
+  const { description, encodingMode, set } = arrival;
+  const fileName = fileNameOf(arrival);
+  // With no author a serial is titled after its archive, and this week's may be named "novel (3)".
+  const keepsTitle =
+    encodingMode !== work.encodingMode || (description.author === null && work.textCount > 1);
+  if (keepsTitle) return { fileName };
+  return { ...description, ...withOwnTitle(work, description.title), fileName, setName: set.name };
+}
+
 /**
  * Brings a known work up to date with the texts that have arrived, and restores any of its files that are gone.
  * The files, the place and the marks all change in one write, and only then are the old files deleted.
@@ -82,13 +93,13 @@ export async function updateWork(
       pacer,
     );
     const work = hasChanged ? await relocated(stores, id, relocator) : (catalogue.findWork(id) ?? known.work);
-    const hasNewStart = next.newTexts[0].index === 0;
+
     stores.unstored.delete(id);
     await catalogue.put([
       {
         ...work,
         ...workFileFields(documents, next),
-        ...(hasNewStart && { fileName: fileNameOf(arrival) }),
+        ...(next.newTexts[0].index === 0 && namesAfter(work, arrival)),
         ...((hasChanged || work.missingFiles > 0) && { edition: nextEdition(work) }),
         ...(next.added > 0 && work.status === 'finished' && { status: 'reading' }),
         setId: arrival.setId ?? work.setId,

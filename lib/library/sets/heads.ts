@@ -14,7 +14,7 @@ async function describeArchive({ file }: BookEntry, settings: Settings, pacer: P
   const works = worksIn(set, settings.sequenceMode);
   if (works.length !== 1) return null;
   const members = works[0].map((entry) => ({ ...entry, readRange: entry.rangeReader() }));
-  return describeWork(asParts(members, set.findPicture), set.name ?? null, settings.encodingMode, pacer);
+  return describeWork(asParts(members, set.findPicture), set.name, settings.encodingMode, pacer);
 }
 
 /** What the contents list shows of a file. Null when it has no head, or cannot be read. */

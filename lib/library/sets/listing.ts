@@ -12,6 +12,8 @@ export class Listing {
   private readonly files = new Map<string, StoredFile>();
   /** The files as they were picked, until all of them are stored. */
   private picked: IndexedSet | null = null;
+  /** The paths opened since that pick. What any other was opened as earlier may be out of date. */
+  private readonly openedSincePick = new Set<string>();
   private readonly grouped = new Map<SequenceMode, string[][]>();
 
   constructor(
@@ -59,7 +61,30 @@ export class Listing {
   /** Takes in a pick. Files that it lacks stay. */
   takePick(set: FileSet<BookFile>, choices: readonly BookEntry[]): void {
     this.picked = indexed(set);
+    this.openedSincePick.clear();
     for (const { name } of choices) if (!this.files.has(name)) this.note(name, {});
+  }
+
+  /** Remembers which work these files turned out to be. */
+  link(paths: readonly string[], workId: string): void {
+    for (const path of paths) {
+      this.note(path, { workId });
+      this.openedSincePick.add(path);
+    }
+    this.stores.background.follow(this.publish());
+  }
+
+  /** Whether a work has taken in each of these files as it is now. */
+  isLinked(paths: readonly string[], workId: string): boolean {
+    return paths.every(
+      (path) => this.file(path)?.workId === workId && (!this.picked || this.openedSincePick.has(path)),
+    );
+  }
+
+  /** Whether a work was opened from some other file than these. */
+  hasElsewhere(paths: readonly string[], workId: string): boolean {
+    const own = new Set(paths);
+    return this.all().some((file) => file.workId === workId && !own.has(file.name));
   }
 
   releasePick(): void {

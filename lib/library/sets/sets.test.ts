@@ -194,3 +194,29 @@ test('contents can be sorted, and filtered by status', async () => {
   expect((await rowsOf(setId, { status: 'finished' })).map(titleOf)).toEqual(['燈臺']);
   expect(await rowsOf(setId, { status: 'unread' })).toHaveLength(3);
 });
+
+test('two rows with the same title and author are two works, and nothing is asked', async () => {
+  const spellings = { 'new.txt': '舞姫\n森鴎外\n\n言う。', 'old.txt': '舞姫\n森鴎外\n\n言ふ。' };
+  expect(await openWork(library, spellings, 'new.txt')).not.toBe(
+    await openWork(library, spellings, 'old.txt'),
+  );
+});
+
+test('a set follows the work that is read from it to the top of the Library', async () => {
+  const workId = await openWork(library, WORKS);
+  const otherId = await openWork(library, { 'other.txt': '別。' });
+  await library.works.markOpened(workId);
+  expect(library.shelf.recent().map(({ id }) => id)).toEqual([
+    workId,
+    library.works.find(workId).setId,
+    otherId,
+  ]);
+});
+
+test('another chapter of a sequence that is still being stored opens without waiting for it', async () => {
+  const setId = await openSet(CHAPTERS);
+  const { workId } = await library.openEntry(setId, 'ch1.txt');
+  expect(await library.openEntry(setId, 'ch3.txt')).toEqual({ kind: 'work', workId, startAt: 14 });
+  expect(storage.keysIn('books')).toEqual([]);
+  await library.idle();
+});

@@ -31,7 +31,7 @@ function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
     title: set.name ?? `${chapterNameOf(choices[0].name)} …`,
     originalTitle: null,
     fileName,
-    setName: set.name ?? null,
+    setName: set.name,
     lastOpenedAt: new Date().toISOString(),
     listed: false,
     fileLists: [],
@@ -106,9 +106,9 @@ export class Sets {
     const known = await this.recognise(opened, pacer);
     const set = known ?? newSet(opened);
     await background.cancel(set.id);
-    for (const id of [...this.listings.keys()]) {
-      if (this.isPassing(id)) await catalogue.remove(id);
-      if (!this.find(id)) this.listings.delete(id);
+    for (const id of [...this.listings.keys()].filter((other) => this.isPassing(other))) {
+      this.forget(id);
+      await catalogue.remove(id);
     }
     if (!known) {
       this.listings.set(set.id, new Listing(this.stores, set.id, []));
@@ -133,6 +133,11 @@ export class Sets {
     const [set, listing] = [this.find(id), this.listings.get(id)];
     if (!set || !listing) throw new Refusal('vanished');
     return { set, listing };
+  }
+
+  /** Lets go of the files of a set that is being deleted. */
+  forget(id: string): void {
+    this.listings.delete(id);
   }
 
   modeOf({ isJoined }: Pick<BookSet, 'isJoined'>): SequenceMode {
