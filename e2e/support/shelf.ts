@@ -25,6 +25,7 @@ export async function pickFolder(app: ReaderApp, name: string, files: Files): Pr
 }
 
 export async function expectSaved(app: ReaderApp): Promise<void> {
+  await expect(app.fileRows.first()).toBeVisible();
   await expect(app.text(/^Saving…/)).toHaveCount(0);
 }
 

@@ -6,7 +6,9 @@ import { useLibrary } from '@/lib/library/context';
 import { threadPacer } from '@/lib/threadPacer';
 
 /** Storing a large set changes the shelf many times a second, and a list need not follow every change. */
-const REST_MS = 250;
+const LEAST_REST_MS = 250;
+/** After a slow answer the rest is longer, which leaves most of the thread to the storing. */
+const REST_PER_MS_ASKED = 3;
 
 /**
  * The latest answer of `ask`, which must be memoised. It is asked again after the shelf changes, but only while the
@@ -21,10 +23,12 @@ export function useShelfAnswer<T>(ask: (pacer: Pacer) => T | Promise<T>): T | un
       const inTurn = pLimit(1);
       async function refresh() {
         await pacer.breathe();
+        const start = performance.now();
         const fresh = await ask(pacer);
         await pacer.breathe();
         startTransition(() => setAnswer(fresh));
-        await new Promise((resume) => setTimeout(resume, REST_MS));
+        const rest = Math.max(LEAST_REST_MS, (performance.now() - start) * REST_PER_MS_ASKED);
+        await new Promise((resume) => setTimeout(resume, rest));
       }
       function refreshSoon() {
         if (inTurn.pendingCount > 0) return;

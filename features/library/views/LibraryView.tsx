@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { CoverTile } from '@/shared/shelf/CoverTile';
 import { FindBar } from '@/shared/shelf/FindBar';
 import { FEW_ROWS, NO_QUERY } from '@/shared/shelf/query';
-import { GAP } from '@/theme/measures';
+import { GAP, THUMB } from '@/theme/measures';
 import { LibraryList } from '../components/LibraryList';
 import { OpenButtons } from '../components/OpenButtons';
 import { useLibraryRows } from '../hooks/useLibraryRows';
@@ -29,28 +29,27 @@ export function LibraryView() {
   const { width, height } = useWindowDimensions();
   const isLow = height < HEIGHT_FOR_TWO_LINES && width > HEIGHT_FOR_TWO_LINES;
   const reset = () => setQuery(NO_QUERY);
-  const findBar = (holdManyWorks(rows.recent) || !!rows.found) && (
-    <FindBar
-      query={query}
-      ownOrder={t('order.recent')}
-      onChange={setQuery}
-      style={isLow ? styles.findBeside : styles.findBelow}
-    />
-  );
   return (
     <ScreenFrame>
-      <View style={styles.masthead}>
+      <View style={[styles.masthead, isLow && styles.oneLine]}>
         <AppText kind="display" role="heading" style={styles.title}>
           {t('library.title')}
         </AppText>
-        {isLow && findBar}
+        {(holdManyWorks(rows.recent) || !!rows.found) && (
+          <FindBar
+            query={query}
+            ownOrder={t('order.recent')}
+            onChange={setQuery}
+            style={isLow && styles.findBeside}
+          />
+        )}
         <IconButton
           icon="settings"
           label={t('settings.title')}
           onPress={() => router.navigate('/settings')}
+          style={styles.settings}
         />
       </View>
-      {!isLow && findBar}
       {rows.recent.length > 0 ? (
         <LibraryList {...rows} onReset={reset} />
       ) : (
@@ -66,14 +65,9 @@ export function LibraryView() {
 }
 
 const styles = StyleSheet.create({
-  masthead: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    padding: GAP.x2,
-    paddingLeft: GAP.x4,
-  },
-  title: { flexShrink: 1, marginLeft: GAP.x1 },
-  findBeside: { flex: 1, marginLeft: GAP.x6 },
-  findBelow: { paddingLeft: GAP.x4, paddingRight: GAP.x2, paddingBottom: GAP.x2 },
+  masthead: { rowGap: GAP.x2, columnGap: GAP.x6, padding: GAP.x2, paddingLeft: GAP.x4 },
+  oneLine: { flexDirection: 'row', paddingRight: GAP.x2 + THUMB },
+  title: { marginLeft: GAP.x1, paddingVertical: GAP.x1 },
+  findBeside: { flex: 1 },
+  settings: { position: 'absolute', top: GAP.x2, right: GAP.x2 },
 });
