@@ -66,5 +66,3 @@ export const rubiesIn = (page: Page, range: TextRange): PageRuby[] =>
 
 export const pictureAt = (page: Page, point: PagePoint): PagePicture | null =>
   page.pictures.find((picture) => distanceTo(picture, point) === 0) ?? null;
-
-export type Point = PagePoint;
