@@ -60,7 +60,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
     await app.inSettings(async () => {
       await app.button(/^Font,/).tap();
       await app.pick({ 'Heavy.ttf': readFileSync(OTHER_FONT) }, 'Import font file');
-      await page.getByRole('radio', { name: 'Heavy' }).tap();
+      await app.button('Use this font').tap();
       await app.button('Back').tap();
     });
     await app.expectOtherPixels(builtIn);
