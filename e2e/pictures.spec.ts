@@ -1,13 +1,14 @@
+import type { PagePoint } from '../engine/layout/pagePositions';
 import { solidPng } from '../test/books';
 import { heightOf, widthOf, type Colour } from '../test/ink';
-import { centreOf, type Point } from './support/finger';
+import { centreOf } from './support/finger';
 import { expect, test } from './support/fixtures';
 import type { ReaderApp } from './support/readerApp';
 
 const TEAL: Colour = [0, 128, 128];
 const MIDDLE = { x: 195, y: 422 };
 
-async function spreadTwoFingers({ page }: ReaderApp, { x, y }: Point, from: number, to: number) {
+async function spreadTwoFingers({ page }: ReaderApp, { x, y }: PagePoint, from: number, to: number) {
   const session = await page.context().newCDPSession(page);
   const apart = (distance: number) => [-1, 1].map((side, id) => ({ id, x: x + (side * distance) / 2, y }));
   await session.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: apart(from) });

@@ -1,12 +1,13 @@
 import { expect, type Locator } from '@playwright/test';
+import type { PagePoint } from '../../engine/layout/pagePositions';
 import type { Colour, Ink } from '../../test/ink';
-import { centreOf, type Point } from './finger';
+import { centreOf } from './finger';
 import { BAND, type ReaderApp } from './readerApp';
 
 const [LINES, CELLS] = [9, 42];
 
 /** The centre of a cell, at the default settings on the default screen. Both are counted from 0. */
-export const cellAt = (line: number, cell: number): Point => ({ x: 339 - 36 * line, y: 53 + 18 * cell });
+export const cellAt = (line: number, cell: number): PagePoint => ({ x: 339 - 36 * line, y: 53 + 18 * cell });
 
 /** The colour of the paper in a cell: its commonest among some pixels along the cell's edges. */
 export function paperAt(ink: Ink, line: number, cell: number): Colour {
