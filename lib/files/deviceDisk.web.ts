@@ -2,6 +2,7 @@ import { createStore, del, getMany, promisifyRequest, setMany } from 'idb-keyval
 import { LRUCache } from 'lru-cache';
 import { batched } from '@/lib/batches';
 import type { Disk } from './disk';
+import { sizeInKey } from './keys';
 
 /** A longer file is kept as a blob, which can be read by ranges. A shorter one is quicker as plain bytes. */
 const BLOCK_BYTES = 128 * 1024;
@@ -9,12 +10,17 @@ const CACHED_BLOCKS = 64;
 
 type Content = Blob | Uint8Array;
 
+const isBook = (key: string): boolean => key.startsWith('books/');
+
 export function deviceDisk(): Disk {
   const store = createStore('vertical-text-book-reader', 'files');
   const blocks = new LRUCache<string, Uint8Array>({ max: CACHED_BLOCKS });
   // A transaction costs more than a small file does, so the files of an import share them.
   const get = batched((keys: string[]) => getMany<Content | undefined>(keys, store));
   const set = batched((files: [string, Content][]) => setMany(files, store).then((): void[] => []));
+  const count = batched((keys: string[]) =>
+    store('readonly', (files) => Promise.all(keys.map((key) => promisifyRequest(files.count(key))))),
+  );
 
   async function readRange(key: string, start: number, end: number): Promise<Uint8Array> {
     const content = await get(key);
@@ -25,6 +31,8 @@ export function deviceDisk(): Disk {
 
   return {
     async sizeOf(key) {
+      // A write here is never torn, so a book need not be loaded to be measured.
+      if (isBook(key)) return (await count(key)) > 0 ? sizeInKey(key) : null;
       const content = await get(key);
       return content instanceof Blob ? content.size : (content?.length ?? null);
     },
@@ -33,7 +41,7 @@ export function deviceDisk(): Disk {
     // ones. Only books are cached, because a book's key names its content and so never goes stale.
     async read(key, start = 0, end = Infinity) {
       const blockStart = start - (start % BLOCK_BYTES);
-      if (end > blockStart + BLOCK_BYTES || !key.startsWith('books/')) return readRange(key, start, end);
+      if (end > blockStart + BLOCK_BYTES || !isBook(key)) return readRange(key, start, end);
       const name = `${blockStart} ${key}`;
       const block = blocks.get(name) ?? (await readRange(key, blockStart, blockStart + BLOCK_BYTES));
       blocks.set(name, block);

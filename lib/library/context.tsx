@@ -1,4 +1,12 @@
-import { createContext, useContext, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import { NO_MARKS, type Bookmark, type Highlight, type WorkMarks } from '@/lib/bookmarks/schema';
 import type { FontFile } from '@/lib/fonts/fonts';
 import type { Notice } from '@/lib/notices';
@@ -42,13 +50,15 @@ export function useWork(id: string): Work | null {
 function useMarks(workId: string): WorkMarks {
   const { shelf, works, marks } = useLibrary();
   const keys = useSyncExternalStore(shelf.subscribe, () => works.find(workId)?.marks);
+  const inMemory = useMemo(() => marks.peek(keys ?? []), [marks, keys]);
   const [loaded, setLoaded] = useState<{ keys: readonly string[]; marks: WorkMarks }>();
   useEffect(() => {
     let isCurrent = true;
-    if (keys) void marks.read(keys).then((read) => isCurrent && setLoaded({ keys, marks: read }));
+    if (keys && !inMemory)
+      void marks.read(keys).then((read) => isCurrent && setLoaded({ keys, marks: read }));
     return () => void (isCurrent = false);
-  }, [marks, keys]);
-  return (keys && (marks.peek(keys) ?? (loaded?.keys === keys && loaded.marks))) || NO_MARKS;
+  }, [marks, keys, inMemory]);
+  return inMemory ?? (loaded && loaded.keys === keys ? loaded.marks : NO_MARKS);
 }
 
 /** The automatic bookmark first, then the others in reading order. */

@@ -2,10 +2,12 @@ import { z } from 'zod';
 import { baseNameOf } from '@/engine/source/paths';
 import { batchesOf } from '@/lib/batches';
 import type { Documents } from '@/lib/storage/documents';
+import { threadPacer } from '@/lib/threadPacer';
 import { isWork, storedFileSchema, type Item, type StoredFile, type Work } from './records';
 
 /** A long list is several documents, so that recording the progress of an import rewrites only one. */
 export const FILES_IN_LIST = 250;
+const LISTS_READ_AT_ONCE = 4;
 
 const listSchema = z.array(storedFileSchema);
 
@@ -18,7 +20,13 @@ export interface WorkFiles {
 /** Rejects when a list is gone or cannot be read. */
 export async function readFiles(documents: Documents, item: Item): Promise<StoredFile[]> {
   if (isWork(item) && item.fileLists.length === 0) return [item.source];
-  return (await Promise.all(item.fileLists.map((key) => documents.read(key, listSchema.parse)))).flat();
+  const pacer = threadPacer();
+  const files: StoredFile[] = [];
+  for (const keys of batchesOf(item.fileLists, LISTS_READ_AT_ONCE)) {
+    await pacer.breathe();
+    files.push(...(await Promise.all(keys.map((key) => documents.read(key, listSchema.parse)))).flat());
+  }
+  return files;
 }
 
 export function splitFiles({ textCount }: Work, files: readonly StoredFile[]): WorkFiles {

@@ -23,6 +23,8 @@ export const storedFileSchema = z.object({
   head: headSchema.nullable().optional(),
   /** In a set: the work that it was last opened as. */
   workId: z.string().optional(),
+  /** In a set: whether it is in one sequence with the file before it. */
+  joinsPrevious: z.boolean().optional(),
 });
 
 const placeSchema = z.object({
@@ -98,6 +100,8 @@ const setSchema = z.object({
   workCount: count,
   /** False when the reader has asked for its sequences to be read file by file. */
   isJoined: z.boolean(),
+  /** The sequence setting that its lists are ordered and joined for. */
+  arrangedFor: z.enum(SETTING_CHOICES.sequenceMode).nullable(),
 });
 
 export const itemSchema = z.discriminatedUnion('kind', [workSchema, setSchema]);

@@ -50,9 +50,15 @@ function statusOf(row: Listed): ReadingStatus {
   return (row.kind === 'work' ? row : row.kind === 'entry' ? row.work : null)?.status ?? 'unread';
 }
 
+/** By the work, the set or the file's head, none of which ever changes. */
+const searchedTexts = new WeakMap<object, string>();
+
 function searchedTextOf(row: Listed): string {
+  const [source, fileName] = row.kind === 'entry' ? [row.head ?? row, row.path] : [row, row.fileName];
   const { title, subtitle, author } = headOf(row);
-  return foldForSearch([title, subtitle, author, row.kind === 'entry' ? row.path : row.fileName].join('\n'));
+  const text = searchedTexts.get(source) ?? foldForSearch([title, subtitle, author, fileName].join('\n'));
+  searchedTexts.set(source, text);
+  return text;
 }
 
 function sortKeyOf(row: Listed, order: 'title' | 'author'): string {

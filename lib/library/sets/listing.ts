@@ -9,19 +9,26 @@ import type { Stores } from '../stores';
 
 /** The files of one set, in memory. */
 export class Listing {
+  readonly setId: string;
   private readonly files = new Map<string, StoredFile>();
   /** The files as they were picked, until all of them are stored. */
   private picked: IndexedSet | null = null;
   /** The paths opened since that pick. What any other was opened as earlier may be out of date. */
   private readonly openedSincePick = new Set<string>();
+  private readonly pictures = new Set<string>();
+  /** The setting that the files' order and `joinsPrevious` stand for. */
+  private arrangedFor: SequenceMode | null;
   private readonly grouped = new Map<SequenceMode, string[][]>();
 
   constructor(
     private readonly stores: Stores,
-    readonly setId: string,
+    set: BookSet,
     files: readonly StoredFile[],
   ) {
+    this.setId = set.id;
+    this.arrangedFor = set.arrangedFor;
     for (const file of files) this.files.set(file.name, file);
+    this.notePictures(files);
   }
 
   get isPicked(): boolean {
@@ -47,7 +54,11 @@ export class Listing {
 
   /** Adds a file, or changes what is known of it. */
   note(path: string, changes: Partial<StoredFile>): void {
-    if (!this.files.has(path) && !isPictureName(path)) this.grouped.clear();
+    if (isPictureName(path)) this.pictures.add(path);
+    else if (!this.files.has(path)) {
+      this.grouped.clear();
+      this.arrangedFor = null;
+    }
     this.files.set(path, {
       name: path,
       size: 0,
@@ -62,6 +73,7 @@ export class Listing {
   takePick(set: FileSet<BookFile>, choices: readonly BookEntry[]): void {
     this.picked = indexed(set);
     this.openedSincePick.clear();
+    this.notePictures(set.entries);
     for (const { name } of choices) if (!this.files.has(name)) this.note(name, {});
   }
 
@@ -93,12 +105,21 @@ export class Listing {
 
   /** The paths of each work in the set, in natural order. */
   works(mode: SequenceMode): string[][] {
-    const works =
-      this.grouped.get(mode) ??
-      worksIn(this.asPlainFiles([...this.files.keys()], null), mode).map((members) =>
-        members.map(({ name }) => name),
-      );
-    this.grouped.set(mode, works);
+    if (!this.grouped.has(mode)) this.grouped.set(mode, this.group(mode));
+    return this.grouped.get(mode)!;
+  }
+
+  /** Like `works`, and keeps the result in the list itself, which spares each later run the sorting. */
+  arrange(mode: SequenceMode): string[][] {
+    const works = this.works(mode);
+    for (const paths of works) {
+      paths.forEach((path, index) => {
+        const file = this.files.get(path)!;
+        this.files.delete(path);
+        this.files.set(path, { ...file, joinsPrevious: index > 0 || undefined });
+      });
+    }
+    this.arrangedFor = mode;
     return works;
   }
 
@@ -107,30 +128,49 @@ export class Listing {
     { isArchive, fileName, setName }: BookSet,
     paths: readonly string[],
   ): Promise<FileSet<BookFile>> {
-    if (!isArchive) {
-      const pictures = [...this.files.keys(), ...(this.picked?.entries.keys() ?? [])].filter(isPictureName);
-      return this.asPlainFiles([...paths, ...new Set(pictures)], setName);
-    }
+    if (!isArchive) return this.asPlainFiles([...paths, ...this.pictures], setName);
     const [{ key }] = this.files.values();
     const { set, entries } = this.picked ?? (await this.stores.books.archive(key ?? ''));
     const archive = this.picked ? set.archive : storedBookFile(this.stores.files, fileName, key);
     return { ...set, name: setName, archive, entries: paths.flatMap((path) => entries.get(path) ?? []) };
   }
 
-  /** Writes the set's record with these files. */
+  /** The set's record, naming these files. */
+  recordOf(set: BookSet): BookSet {
+    return {
+      ...set,
+      ...fileFields(this.stores.documents, this.all(), set.fileLists),
+      arrangedFor: this.arrangedFor,
+    };
+  }
+
   async save(changes: Partial<BookSet> = {}): Promise<boolean> {
-    const { catalogue, documents } = this.stores;
+    const { catalogue } = this.stores;
     const set = catalogue.findSet(this.setId);
-    return (
-      set !== null &&
-      catalogue.put([{ ...set, ...fileFields(documents, this.all(), set.fileLists), ...changes }])
-    );
+    return set !== null && catalogue.put([{ ...this.recordOf(set), ...changes }]);
   }
 
   /** Shows what has been noted, and stores it too unless the set's files are not stored yet. */
   async publish(): Promise<void> {
     if (this.isPicked) this.stores.catalogue.announce();
     else await this.save();
+  }
+
+  private notePictures(files: readonly { name: string }[]): void {
+    for (const { name } of files) if (isPictureName(name)) this.pictures.add(name);
+  }
+
+  private group(mode: SequenceMode): string[][] {
+    const paths = [...this.files.keys()].filter((path) => !this.pictures.has(path));
+    if (mode !== this.arrangedFor) {
+      return worksIn(this.asPlainFiles(paths, null), mode).map((members) => members.map(({ name }) => name));
+    }
+    const works: string[][] = [];
+    for (const path of paths) {
+      if (this.file(path)?.joinsPrevious) works.at(-1)?.push(path);
+      else works.push([path]);
+    }
+    return works;
   }
 
   private asPlainFiles(paths: readonly string[], name: string | null): FileSet<BookFile> {

@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import pLimit from 'p-limit';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
-import type { FileSet } from '@/engine/source/fileSet';
+import { choicesIn } from '@/engine/source/fileSet';
 import type { OpenedContents } from '@/engine/source/opening';
 import { baseNameOf, chapterNameOf, isArchiveName } from '@/engine/source/paths';
 import type { SequenceMode } from '@/engine/source/sequence';
@@ -14,7 +14,7 @@ import { flatMapPaced, matchingRows, sortedRows, type EntryRow, type Query } fro
 import type { Stores } from '../stores';
 import { isSameSet } from './knownSet';
 import { Listing } from './listing';
-import { readHeads, storeSet } from './storeSet';
+import { readHeads, storeSet, type PickedSet } from './storeSet';
 
 export interface SetContents {
   set: BookSet;
@@ -41,6 +41,7 @@ function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
     archiveSize: set.archive?.size ?? null,
     workCount: 1,
     isJoined: true,
+    arrangedFor: null,
   };
 }
 
@@ -94,9 +95,11 @@ export class Sets {
     const loaded = await unlessRefused(this.load(id));
     if (!loaded) return false;
     const { set, listing } = loaded;
-    const works = listing.works(this.modeOf({ isJoined }));
-    if (works.length > 1 && this.isPassing(id))
-      this.remember(listing, await listing.open(set, works.flat()), works.length);
+    const works = listing.arrange(this.modeOf({ isJoined }));
+    if (works.length > 1 && this.isPassing(id)) {
+      const files = await listing.open(set, works.flat());
+      this.remember(listing, { set: files, choices: choicesIn(files) });
+    }
     return this.stores.catalogue.change(id, { isJoined, workCount: works.length });
   }
 
@@ -111,14 +114,14 @@ export class Sets {
       await catalogue.remove(id);
     }
     if (!known) {
-      this.listings.set(set.id, new Listing(this.stores, set.id, []));
+      this.listings.set(set.id, new Listing(this.stores, set, []));
       catalogue.draft(set);
     }
     const { listing } = await this.load(set.id);
     listing.takePick(opened.set, opened.choices);
-    const workCount = listing.works(this.modeOf(set)).length;
+    const workCount = listing.arrange(this.modeOf(set)).length;
     void catalogue.change(set.id, { workCount, lastOpenedAt: new Date().toISOString() });
-    if (known || workCount > 1) this.remember(listing, opened.set, opened.choices.length);
+    if (known || workCount > 1) this.remember(listing, opened);
     return set.id;
   }
 
@@ -128,7 +131,7 @@ export class Sets {
     const record = this.find(id);
     if (record && !this.listings.has(id)) {
       const files = await readFiles(this.stores.documents, record).catch(() => null);
-      if (files && !this.listings.has(id)) this.listings.set(id, new Listing(this.stores, id, files));
+      if (files && !this.listings.has(id)) this.listings.set(id, new Listing(this.stores, record, files));
     }
     const [set, listing] = [this.find(id), this.listings.get(id)];
     if (!set || !listing) throw new Refusal('vanished');
@@ -177,9 +180,9 @@ export class Sets {
     );
   }
 
-  private remember(listing: Listing, picked: FileSet<BookFile>, fileCount: number): void {
+  private remember(listing: Listing, picked: PickedSet): void {
     const { background, catalogue } = this.stores;
-    background.store(listing.setId, fileCount, async (control) => {
+    background.store(listing.setId, picked.choices.length, async (control) => {
       await storeSet(this.stores, listing, picked, control);
       background.follow(this.readAllHeads(listing.setId));
     });

@@ -1,5 +1,5 @@
 import type { Pacer } from '@/engine/pacing';
-import { choicesIn, type FileSet } from '@/engine/source/fileSet';
+import type { OpenedContents } from '@/engine/source/opening';
 import { batchesOf } from '@/lib/batches';
 import type { StoringControl } from '../backgroundWork';
 import { asStoredFile, type BookEntry, type BookFile } from '../bookFile';
@@ -9,6 +9,8 @@ import { isWork, type StoredFile } from '../records';
 import type { Stores } from '../stores';
 import { readEntryHead } from './heads';
 import type { Listing } from './listing';
+
+export type PickedSet = Pick<OpenedContents<BookFile>, 'set' | 'choices'>;
 
 /** Makes a function that finds the work which was opened from the same file before the set was picked. */
 function earlierWorks({ catalogue }: Stores): (file: StoredFile) => Pick<StoredFile, 'workId'> {
@@ -25,11 +27,11 @@ function earlierWorks({ catalogue }: Stores): (file: StoredFile) => Pick<StoredF
 async function storeArchive(
   stores: Stores,
   listing: Listing,
-  set: FileSet<BookFile>,
+  { choices }: PickedSet,
   key: string,
 ): Promise<void> {
   const workOf = earlierWorks(stores);
-  for (const entry of choicesIn(set)) {
+  for (const entry of choices) {
     const file = asStoredFile(entry, key);
     listing.note(entry.name, { ...file, ...workOf(file) });
   }
@@ -40,7 +42,7 @@ async function storeArchive(
 async function storePlainFiles(
   stores: Stores,
   listing: Listing,
-  set: FileSet<BookFile>,
+  { set, choices }: PickedSet,
   { pacer, countFile }: StoringControl,
 ): Promise<void> {
   const settings = stores.settings.get();
@@ -60,7 +62,10 @@ async function storePlainFiles(
       ...(head && workOf(file)),
     });
   }
-  for (const batch of batchesOf(choicesIn(set), FILES_IN_LIST)) {
+  // The missing files go first, so that a second interruption still gains something.
+  const isStored = ({ name }: BookEntry): boolean => Boolean(listing.file(name)?.key);
+  const inOrder = [...choices.filter((entry) => !isStored(entry)), ...choices.filter(isStored)];
+  for (const batch of batchesOf(inOrder, FILES_IN_LIST)) {
     await forEachFile(batch, pacer, storeFile).finally(async () => {
       for (const picture of copier.pictures.splice(0)) listing.note(picture.name, picture);
       await listing.save();
@@ -72,13 +77,13 @@ async function storePlainFiles(
 export async function storeSet(
   stores: Stores,
   listing: Listing,
-  set: FileSet<BookFile>,
+  picked: PickedSet,
   control: StoringControl,
 ): Promise<void> {
   await stores.files.guarding(async () =>
-    set.archive
-      ? storeArchive(stores, listing, set, await set.archive.keep(control.pacer))
-      : storePlainFiles(stores, listing, set, control),
+    picked.set.archive
+      ? storeArchive(stores, listing, picked, await picked.set.archive.keep(control.pacer))
+      : storePlainFiles(stores, listing, picked, control),
   );
   listing.releasePick();
 }

@@ -95,13 +95,8 @@ class Adopter {
       this.taken.add(id);
       return () => {
         for (const file of files) if (!listing.file(file.name)?.key) listing.note(file.name, file);
-        const workCount = listing.works(this.sets.modeOf(set)).length;
-        return {
-          ...set,
-          ...sharedFields(set, theirs),
-          ...fileFields(documents, listing.all(), set.fileLists),
-          workCount,
-        };
+        const workCount = listing.arrange(this.sets.modeOf(set)).length;
+        return { ...listing.recordOf(set), ...sharedFields(set, theirs), workCount };
       };
     }
     return () => ({ ...theirs, ...fileFields(documents, files) });

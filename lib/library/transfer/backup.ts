@@ -4,37 +4,17 @@ import { Cancelled, type Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import type { ProgressListener } from '@/engine/source/sourceFile';
 import { batchesOf } from '@/lib/batches';
-import { FILE_KEY } from '@/lib/files/disk';
-import { asNotStored } from '@/lib/files/fileStore';
-import { keyForContent, sizeInKey } from '@/lib/files/keys';
-import { fontSchema } from '@/lib/fonts/fonts';
-import { settingsSchema } from '@/lib/settings/schema';
 import { FORMAT_VERSION } from '@/lib/storage/storedRecord';
 import { threadPacer } from '@/lib/threadPacer';
 import { forEachFile } from '../importing/copying';
-import { progressCounter } from '../progressCounter';
 import { isWork } from '../records';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
-import { adoptBundles } from './adopt';
 import { bundleOf, bundleSchema, type Bundle } from './bundle';
+import { APP, filesNamedIn, labelSchema, MANIFEST, manifestSchema, type Manifest } from './manifest';
+import { mergeBackup } from './mergeBackup';
 
-const APP = 'vertical-text-book-reader';
-const MANIFEST = 'backup.json';
 const BUNDLES_IN_FILE = 200;
-const KNOWN_EXTENSION = /\.(?:txt|zip|png|jpe?g|gif)$/i;
-
-const labelSchema = z.object({ app: z.literal(APP), version: z.number() });
-const manifestSchema = labelSchema.extend({
-  settings: settingsSchema,
-  fonts: z.array(fontSchema).readonly(),
-  /** The names of the files that hold the works and sets. */
-  records: z.array(z.string()),
-  /** The keys of files that records name, but that were already gone when the backup was made. */
-  missing: z.array(z.string()),
-});
-
-type Manifest = z.infer<typeof manifestSchema>;
 
 /** A file to put in a backup. */
 export interface BackupEntry {
@@ -57,21 +37,6 @@ export type RestoreResult =
 function jsonEntry(name: string, value: unknown): BackupEntry {
   const bytes = strToU8(JSON.stringify(value));
   return { name, size: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
-}
-
-/** The name in a backup of each file that its records name, by key. Books get an extension, for other programs. */
-function fileNamesIn(
-  { settings, fonts }: Pick<Manifest, 'settings' | 'fonts'>,
-  bundles: readonly Bundle[],
-): Map<string, string> {
-  const names = new Map(
-    [...fonts.map(({ path }) => path), settings.bgImageUri ?? []].flat().map((key) => [key, key]),
-  );
-  for (const { name, key, entry } of bundles.flatMap(({ files }) => files)) {
-    const extension = entry === null ? (KNOWN_EXTENSION.exec(name)?.[0].toLowerCase() ?? '') : '.zip';
-    if (key !== null) names.set(key, key + extension);
-  }
-  return names;
 }
 
 /** A work that was opened from a set is counted with that set. */
@@ -112,11 +77,7 @@ export class Backup {
       fonts: fonts.state.get(),
       records: records.map(({ name }) => name),
     } as const;
-    const named = Array.from(fileNamesIn(contents, bundles), ([key, name]) => ({
-      key,
-      name,
-      size: sizeInKey(key),
-    }));
+    const named = filesNamedIn(contents, bundles);
     const missing = new Set<string>();
     await forEachFile(named, pacer, async ({ key }) => void ((await files.has(key)) || missing.add(key)));
     const stored = named
@@ -154,7 +115,14 @@ export class Backup {
         bundles.push(...z.array(bundleSchema).parse(await readJson(name)));
         await pacer.breathe();
       }
-      const isStored = await this.merge(manifest, bundles, read, pacer, onProgress);
+      await this.stores.background.idle();
+      const isStored = await mergeBackup(
+        this.stores,
+        this.sets,
+        { manifest, bundles, read },
+        pacer,
+        onProgress,
+      );
       return isStored
         ? { kind: 'restored', works: countWorks(bundles) }
         : { kind: 'refused', cause: 'notStored' };
@@ -165,45 +133,5 @@ export class Backup {
         cause: error instanceof Refusal && error.reason === 'notStored' ? 'notStored' : 'damaged',
       };
     }
-  }
-
-  private async merge(
-    manifest: Manifest,
-    bundles: readonly Bundle[],
-    read: (name: string) => Promise<Uint8Array>,
-    pacer: Pacer,
-    onProgress?: ProgressListener,
-  ): Promise<boolean> {
-    const { files, fonts, settings, background } = this.stores;
-    const names = fileNamesIn(manifest, bundles);
-    for (const key of manifest.missing) names.delete(key);
-    const count = progressCounter(
-      [...names.keys()].reduce((sum, key) => sum + sizeInKey(key), 0),
-      onProgress,
-    );
-    await background.idle();
-    return files.guarding(async () => {
-      const added: string[] = [];
-      let isStored: boolean;
-      try {
-        for (const [key, name] of names) {
-          if (!(await files.has(key))) {
-            // A file gets the key of its bytes, so a wrong key shows that the file or its record is damaged.
-            const folder = z.enum(['books', 'fonts', 'backgrounds']).parse(FILE_KEY.exec(key)?.[1]);
-            const bytes = await read(name);
-            if ((await keyForContent(folder, bytes, pacer)) !== key) throw new Refusal('unreadable');
-            added.push(key);
-            await files.ensure(key, async () => bytes, pacer).catch(asNotStored);
-          }
-          count(sizeInKey(key));
-          await pacer.breathe();
-        }
-        isStored = await adoptBundles(this.stores, this.sets, bundles, pacer);
-      } catch (error) {
-        for (const key of added) await files.discard(key);
-        throw error;
-      }
-      return isStored && (await fonts.adopt(manifest.fonts)) && settings.adopt(manifest.settings);
-    });
   }
 }
