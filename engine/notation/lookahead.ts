@@ -3,6 +3,8 @@ import { pairAnnotations, type AnnotationBrackets } from './brackets';
 import { KANA_OF_READINGS } from './rubyBase';
 
 const DEEPEST_BRACKETS = 8;
+/** One that holds no bracket, quoted or not. Nearly all are, and they need no pairing. */
+const SIMPLE_ANNOTATION = /［＃[^［］[\]\r\n\u2028\u2029]*］(?<!「］)/y;
 const READING = /《[^《》\r\n]+》/y;
 const ROUND_READING = new RegExp(`[（(](?=[^）)]{0,4}[ぁ-ヺｦ-ﾝ])[${KANA_OF_READINGS}]+[）)](?!《)`, 'y');
 const AFTER_BAR = /[｜|《（(［[\r\n]/g;
@@ -32,6 +34,8 @@ export class Lookahead {
   annotationCloser(at: number): number {
     const character = this.source[at];
     if ((character !== '［' && character !== '[') || !this.readsAnnotations) return 0;
+    SIMPLE_ANNOTATION.lastIndex = at;
+    if (SIMPLE_ANNOTATION.test(this.source)) return SIMPLE_ANNOTATION.lastIndex - 1;
     if (!this.brackets || this.brackets.lineEnd < at) this.brackets = pairAnnotations(this.source, at);
     return this.brackets.closers.get(at) ?? 0;
   }
