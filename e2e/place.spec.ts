@@ -85,6 +85,9 @@ test('a removed work comes back with its place and bookmarks', async ({ app }) =
   await app.chooseFromMenu('Bookmarks');
   await app.swipe(app.button(/p\. 4/), -160);
   await expect(app.button(/p\. \d/)).toHaveText([/Where you left off/]);
+  await app.ink();
+  await app.button('Undo').tap();
+  await expect(app.button(/p\. 4/)).toBeInViewport({ ratio: 1 });
 });
 
 test('the blank page before a sheet break is turned through both ways, and resumed', async ({

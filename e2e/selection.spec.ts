@@ -35,8 +35,8 @@ test('a long press selects a word, and its handles go down the line and across l
   await dragHandle(app, 'Start', 0, -2);
   await app.finger.up();
   await dragHandle(app, 'End', 1, -3);
-  await app.finger.up();
   await expectTinted(app, ['4:2-15', '5:0-3']);
+  await app.finger.up();
   await expectCopied(app, /^夜も燈台守はランプを磨いた。\n沖には船$/);
   await app.expectSamePixels(plain);
 });
@@ -63,8 +63,8 @@ test('a handle held in the margin takes the selection to the next page', async (
   await dragHandle(app, 'End', 1, 0);
   await app.expectPage(2);
   await app.finger.moveTo({ ...cellAt(0, 4), y: cellAt(0, 4).y + 8 });
-  await app.finger.up();
   await expectTinted(app, ['0:0-4']);
+  await app.finger.up();
   await expectCopied(app, /^ランプに火が入る。\n+朝になって$/);
 });
 

@@ -1,4 +1,12 @@
-import { createContext, use, useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
 import type { Reading, ReadingState } from '@/engine/book/reading';
 import type { TextRange } from '@/engine/layout/page';
 import { Observable, useObserved } from '@/lib/observable';
@@ -35,13 +43,15 @@ export function OpenReadingProvider({ children }: { children: ReactNode }) {
 /** Shares a work with the screens above its Reader, for as long as the caller is mounted. */
 export function useSharedReading(workId: string, reading: Reading): OpenReading {
   const readings = useOpenReadings();
-  const [search] = useState(() => new Observable<ShownSearch | null>(null));
+  const open = useMemo(
+    () => ({ workId, reading, search: new Observable<ShownSearch | null>(null) }),
+    [workId, reading],
+  );
   useEffect(() => {
-    const open = { workId, reading, search };
     readings.set([...readings.get(), open]);
     return () => readings.set(readings.get().filter((other) => other !== open));
-  }, [readings, workId, reading, search]);
-  return { workId, reading, search };
+  }, [readings, open]);
+  return open;
 }
 
 export function useOpenReading(): OpenReading | null {

@@ -26,7 +26,7 @@ function nextColor(highlights: readonly Highlight[]): Highlight['color'] {
 export function useSelectionActions(shared: OpenReading, selector: TextSelector): SelectionAction[] {
   const { workId, reading, search } = shared;
   const { highlights, notices } = useLibrary();
-  const color = nextColor(useHighlights(workId));
+  const existing = useHighlights(workId);
 
   function action(name: ActionName, icon: IconName, take: (text: string, range: TextRange) => unknown) {
     function run(): void {
@@ -48,11 +48,14 @@ export function useSelectionActions(shared: OpenReading, selector: TextSelector)
       async (text) => (await handOver(text)) || notices.show({ key: `selection.${name}Failed` }),
     );
 
+  function highlight(text: string, { start, end }: TextRange): void {
+    if (existing.some((other) => other.start === start && other.end === end)) return;
+    void highlights.add(workId, { start, end, text, color: nextColor(existing) });
+  }
+
   return [
     deviceAction('copy', 'copy', copyText),
-    action('highlight', 'edit-3', (text, { start, end }) =>
-      highlights.add(workId, { start, end, color, text }),
-    ),
+    action('highlight', 'edit-3', highlight),
     action('search', 'search', (text) => {
       search.set({ query: text, matches: [], index: 0 });
       router.navigate('/search');

@@ -34,7 +34,7 @@ export function pageActions(page: Page, { selector, highlights, onTurn, open }: 
     })),
     ...platesOf(page).map((picture, index) => ({
       name: `picture${index}`,
-      label: t('picture.open'),
+      label: t('picture.open', { number: index + 1 }),
       run: () => open({ kind: 'picture', picture }),
     })),
   ];

@@ -29,8 +29,10 @@ interface Drag {
 function sideBeyond({ textBox, linePitch, cellPitch }: PageGeometry, point: PagePoint): Direction | null {
   const [fromLeft, fromTop] = [point.x - textBox.x, point.y - textBox.y];
   const [fromRight, fromBottom] = [textBox.width - fromLeft, textBox.height - fromTop];
-  if (fromLeft < (fromBottom < -cellPitch ? linePitch : 0)) return 'next';
-  if (fromRight < (fromTop < -cellPitch ? linePitch : 0)) return 'previous';
+  // A stop may hang one cell below the line.
+  const offEnd = -1.5 * cellPitch;
+  if (fromLeft < (fromBottom < offEnd ? linePitch : 0)) return 'next';
+  if (fromRight < (fromTop < offEnd ? linePitch : 0)) return 'previous';
   return null;
 }
 

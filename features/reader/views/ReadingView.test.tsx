@@ -171,6 +171,15 @@ describe('a selection', () => {
     expect(screen.queryByText('Copy')).toBeNull();
   });
 
+  test('is highlighted once, however often that is asked', async () => {
+    const { library, workId } = await showReader(LAMP);
+    for (const character of 'ラン') {
+      await touchPage('hold', pointOf(character));
+      await choose('Highlight');
+    }
+    expect(await library.highlights.load(workId)).toMatchObject([{ text: 'ランプ', color: 'yellow' }]);
+  });
+
   test('says when there is no dictionary to take it', async () => {
     const startActivity = () => Promise.reject(new Error('No Activity found to handle Intent'));
     implementNative('expo-intent-launcher/build/ExpoIntentLauncher', { startActivity });
@@ -220,7 +229,7 @@ describe('a picture', () => {
   test('opens over the whole screen', async () => {
     await showReader(ILLUSTRATED);
     await actOnPage('Next page');
-    await actOnPage('Enlarge picture');
+    await actOnPage('Enlarge picture 1');
     const { image, ...box } = screen.UNSAFE_getByType(Image).props;
     expect([image.width(), box]).toMatchObject([200, { x: 0, width: 320, height: 160 }]);
     await press('Close picture');
