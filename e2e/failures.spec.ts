@@ -13,8 +13,13 @@ test('a work whose file has vanished says so, and opening the file again restore
   await app.addBookmark();
   await app.leaveBook();
   await expectSaved(app);
-  await app.start();
-  await page.evaluate(() => void indexedDB.deleteDatabase('vertical-text-book-reader'));
+  await page.evaluate(async () => {
+    const opening = indexedDB.open('vertical-text-book-reader');
+    await new Promise((resolve) => (opening.onsuccess = resolve));
+    const deleting = opening.result.transaction('files', 'readwrite');
+    deleting.objectStore('files').delete(IDBKeyRange.bound('books/', 'books/~'));
+    await new Promise((resolve) => (deleting.oncomplete = resolve));
+  });
   await app.start();
 
   await app.fileRows.tap();

@@ -11,6 +11,7 @@ import { ChapterMark } from './ChapterMark';
 import { CoverTile } from './CoverTile';
 import { FileLine } from './FileLine';
 import { ReadingProgress } from './ReadingProgress';
+import { SavingProgress } from './SavingProgress';
 import { ShelfRow, TILE_WIDTH } from './ShelfRow';
 
 /** A chapter goes by its file's name, as it does in the joined work's headings. */
@@ -56,7 +57,12 @@ export function SetEntryRow({ row, namesSet = false, onShowActions }: Props) {
           {t('contents.notSaved')}
         </AppText>
       )}
-      {work && !joined?.index && <ReadingProgress work={work} />}
+      {work && !joined?.index && (
+        <>
+          <ReadingProgress work={work} />
+          <SavingProgress item={work} />
+        </>
+      )}
     </ShelfRow>
   );
 }
