@@ -16,7 +16,7 @@ export type { PageShape, SessionState };
 
 /** Each report redraws the screen, so the count makes one only when it has come this much further. */
 const REPORTED_PROGRESS = 0.05;
-const REPORTED_BYTES = 512 * 1024;
+const REPORTED_BYTES = 1024 * 1024;
 
 export interface SessionOptions {
   place: number;
@@ -119,9 +119,9 @@ export class ReadingSession implements Reading {
   async whenIdle(): Promise<void> {
     for (let seen; seen !== this.state;) {
       seen = this.state;
-      await this.enqueue(async () => {});
       await this.showing;
       await this.counting;
+      await this.enqueue(async () => {});
     }
   }
 
@@ -158,12 +158,12 @@ export class ReadingSession implements Reading {
     this.publish(changes);
     this.showing = this.options.afterDrawing().then(async () => {
       if (this.pages.current !== pages.current) return;
-      await this.enqueue(() => this.findNeighbours());
+      // Counting a novel again is quicker than painting two pages, so they wait for a new count's first report.
+      if (this.counting || this.pagination.isComplete) await this.enqueue(() => this.findNeighbours());
       if (!this.pagination.isSaved) this.counting ??= this.count().catch(this.fail);
     });
   }
 
-  /** Also publishes how far the count has come. */
   private async findNeighbours(): Promise<void> {
     const { pagination, pages } = this;
     const current = pages.current!;
@@ -172,6 +172,7 @@ export class ReadingSession implements Reading {
     // Only the count can tell that the place is on a blank page which a sheet break adds.
     const isOnBlankPage = next !== null && next.page.start <= this.state.place;
     if (pagination.dropStaleCount() || isOnBlankPage) return this.showPlace();
+    if (next === pages.next && previous === pages.previous) return;
     this.pages = { current, next, previous };
     this.publish();
   }
@@ -181,12 +182,17 @@ export class ReadingSession implements Reading {
     do {
       await this.pagination.count(async () => {
         await this.showing;
-        if (this.hasNews()) await this.enqueue(() => this.findNeighbours());
+        if (this.hasNews()) await this.enqueue(async () => this.reportCount());
       });
       await this.options.afterDrawing();
     } while (!this.pagination.isComplete);
     this.counting = null;
     this.saveIndex();
+  }
+
+  private reportCount(): void {
+    this.publish();
+    void this.options.afterDrawing().then(() => this.enqueue(() => this.findNeighbours()));
   }
 
   private hasNews(): boolean {
