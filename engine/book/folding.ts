@@ -1,4 +1,5 @@
 // Folding writes text so that the spellings which a reader takes for the same are equal.
+import { LRUCache } from 'lru-cache';
 import { once } from '../once';
 import KANJI_FORMS from './kanjiForms.json';
 
@@ -25,7 +26,8 @@ const ARGUMENTS_AT_ONCE = 4096;
 const sameAs = once(
   () => new Map(SAME_AS.flatMap((row) => row.split(' ')).map((pair) => [...pair] as [string, string])),
 );
-const foldedCharacters = new Map<string, string>();
+/** For the characters that `foldedUnits` cannot hold. */
+const foldedCharacters = new LRUCache<string, string>({ max: 1024 });
 /** For each unit met so far that folds to one unit whatever stands before it, that unit. Otherwise 0. */
 const foldedUnits = new Uint16Array(0x10000);
 

@@ -8,7 +8,7 @@ const LONGEST_SECTION = 200_000;
 const SPACES = '[ \u3000]*';
 const NUMBER =
   '(?:[0-9０-９]{1,3}|[〇一二三四五六七八九十百廿卅壱壹弐貳参參拾]{1,5}|[Ⅰ-ⅻ]{1,4}|[IVXＩＶＸ]{1,7})';
-const BARE_NUMBER = `(?:第|その|其の?|其ノ)?${SPACES}${NUMBER}[、．.]?|[（(〔［【〈｟]${NUMBER}[）)〕］】〉｠]`;
+const BARE_NUMBER = `(?:(?:第|その|其[のノ]?)${SPACES})?${NUMBER}[、．.]?|[（(〔［【〈｟]${NUMBER}[）)〕］】〉｠]`;
 const COUNTER = '[章話回巻卷部節編篇幕場夜日信曲]';
 /** A line that goes on as a sentence, such as 第一回の会合は…, has no separator or ends in a stop. */
 const TITLE = `[^\n。]{0,${LONGEST_TITLE}}`;
