@@ -17,8 +17,6 @@ export interface FoundPage {
   text: string;
   /** Null for the one blank page of a work with nothing to show. */
   cut: PageCut | null;
-  /** Whether the index had reached it. Until then, it is not known whether a sheet break adds a blank page. */
-  wasCounted: boolean;
 }
 
 /** Finds pages by the index where it reaches, and from the text itself where it does not yet. */
@@ -41,16 +39,19 @@ export class PageFinder {
     const { readers, end } = this.book;
     if (readers.every(({ failure }) => failure)) throw readers[0].failure;
     const page = { start: 0, end, lines: [], pictures: [] };
-    return { page, text: '', cut, wasCounted: true };
+    return { page, text: '', cut };
   }
 
-  /** The page that meets `found` on one side. `known` is the one found earlier, which is kept while it is right. */
+  /**
+   * The page that meets `found` on one side. `known` is the one found earlier. It is kept unless the count has
+   * since shown that a sheet break puts a blank page between them.
+   */
   async beside(found: FoundPage, direction: Direction, known: FoundPage | null): Promise<FoundPage | null> {
-    if (known && (known.wasCounted || this.numberOf(known) === null)) return known;
+    if (known && this.numberOf(known) === null) return known;
     if (!found.cut) return null;
     const cut = await (direction === 'next' ? this.cutAfter(found.cut) : this.cutBefore(found.cut));
     if (!cut) return null;
-    if (known && cut.rows.length > 0) return { ...known, wasCounted: true };
+    if (known && (cut.rows.length > 0 || cut.position === known.page.start)) return known;
     return this.layOut(cut, direction === 'next' ? undefined : found.page.start);
   }
 
@@ -106,9 +107,8 @@ export class PageFinder {
   }
 
   private async layOut(cut: PageCut, knownEnd?: number): Promise<FoundPage> {
-    const { book, index, paginator } = this;
-    const wasCounted = index.pageOf(cut.position) !== null;
+    const { book, paginator } = this;
     const page = paginator.compose(cut, knownEnd ?? (await this.cutAfter(cut))?.position ?? book.end);
-    return { page, text: await textIn(book, page), cut, wasCounted };
+    return { page, text: await textIn(book, page), cut };
   }
 }

@@ -1,3 +1,6 @@
+import * as fc from 'fast-check';
+import { pageSize } from '../../test/annotatedText';
+import { pageFlow } from '../../test/pageFlow';
 import { bookOf, pageText, partsOf, shapeOf, typeset } from '../../test/typeset';
 import { ReadingSession } from './session';
 
@@ -143,6 +146,45 @@ test('quick turns and jumps land in order, and stop at the ends', async () => {
   session.goToPosition(1e9);
   expect(await session.turn('next')).toBe(false);
   expect(session.getState().pageNumber).toBe(session.getState().totalPages);
+});
+
+test('after any moves made while it counts, a short work shows its counted pages', async () => {
+  const move = fc.oneof(
+    fc.tuple(fc.constant('turn'), fc.constantFrom('next', 'next', 'previous')),
+    fc.tuple(fc.constant('goToPosition'), fc.nat(900)),
+    fc.tuple(fc.constant('reshape'), pageSize),
+  );
+  const work = fc.array(
+    pageFlow.map((lines) => `序\n${lines.join('\n')}`),
+    { minLength: 1, maxLength: 3 },
+  );
+  const property = fc.asyncProperty(work, fc.array(fc.tuple(move, fc.nat(4))), async (texts, moves) => {
+    const { session, book, release } = await open(texts, { held: true });
+    book.pacer.breathe = tick;
+    release();
+    let size = {};
+    for (const [[name, value], ticks] of moves) {
+      void session[name](name === 'reshape' ? shapeOf((size = value)).geometry : value);
+      for (let i = 0; i < ticks; i++) await tick();
+    }
+    await session.whenIdle();
+    const { previous, current, next, pageNumber, totalPages } = session.getState();
+    const { pages } = await typeset(texts, size);
+    expect(totalPages).toBe(pages.length);
+    expect([previous, current, next].map((page) => page?.start)).toEqual(
+      [-2, -1, 0].map((step) => pages[pageNumber + step]?.start),
+    );
+  });
+  await fc.assert(property, { seed: 4, numRuns: 200 });
+});
+
+test('a blank page that was turned past before the count is there on the way back', async () => {
+  const { session, shown, release } = await open('あ［＃改丁］い', { held: true });
+  await session.turn('next');
+  release();
+  await session.whenIdle();
+  await session.turn('previous');
+  expect([shown(), session.getState().pageNumber]).toEqual(['', 2]);
 });
 
 test('a blank page is resumed while it exists, and only then', async () => {
