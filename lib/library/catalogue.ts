@@ -1,33 +1,20 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { batchesOf } from '@/lib/batches';
 import { Observable } from '@/lib/observable';
 import type { Documents } from '@/lib/storage/documents';
 import { listShape, unitedById } from '@/lib/storage/listShape';
 import { StoredRecord, type RecordHome, type Salvaged } from '@/lib/storage/storedRecord';
-import { threadPacer } from '@/lib/threadPacer';
 import {
   isWork,
   itemSchema,
+  latestFirst,
   progressSchema,
   type BookSet,
   type Item,
   type Progress,
   type Work,
 } from './records';
-
-/** The root always keeps this many of the latest items, so that the first screen needs no volume. */
-const ITEMS_IN_ROOT = 24;
-const ITEMS_IN_VOLUME = 50;
-const VOLUMES_READ_AT_ONCE = 8;
-
-interface Root {
-  items: readonly Item[];
-  /** The keys of the documents that hold the older items. */
-  volumes: readonly string[];
-  /** The keys of documents that could not be understood in full. They are never deleted. */
-  setAside: readonly string[];
-}
+import { Volumes, type Root } from './volumes';
 
 const itemList = listShape(itemSchema);
 const rootSchema = z.object({
@@ -35,9 +22,6 @@ const rootSchema = z.object({
   volumes: z.array(z.string()),
   setAside: z.array(z.string()),
 });
-
-const latestFirst = ({ lastOpenedAt: a }: Item, { lastOpenedAt: b }: Item): number =>
-  a > b ? -1 : a < b ? 1 : 0;
 
 function documentsOf(item: Item): string[] {
   return isWork(item) ? [...item.fileLists, ...item.marks] : item.fileLists;
@@ -51,8 +35,7 @@ export class Catalogue {
   private readonly root: StoredRecord<Root>;
   /** The progress in the work last read, which overrides that work's record if it is the newer. */
   private readonly place: StoredRecord<Progress | null>;
-  private readonly volumes = new Map<string, Salvaged<readonly Item[]>>();
-  private readonly volumeOf = new Map<string, string>();
+  private readonly volumes: Volumes;
   /** Items whose files are not stored yet. They are shown, but never written. */
   private readonly drafts = new Map<string, Item>();
   private readonly changes = new Observable(0);
@@ -65,6 +48,7 @@ export class Catalogue {
     private readonly home: RecordHome,
     private readonly documents: Documents,
   ) {
+    this.volumes = new Volumes(documents, (data) => this.parseItems(data));
     this.place = new StoredRecord<Progress | null>(home, 'place', {
       empty: null,
       parse: (data) => ({ value: progressSchema.parse(data), isWhole: true }),
@@ -96,16 +80,9 @@ export class Catalogue {
   /** Reads the volumes that are not in memory yet. One that cannot be read is a notice. */
   loadAll(): Promise<void> {
     return this.loading(async () => {
-      const unread = this.root.state.get().volumes.filter((key) => !this.volumes.has(key));
-      const pacer = threadPacer();
-      await pLimit(VOLUMES_READ_AT_ONCE).map(unread, async (key) => {
-        const data = await this.documents.readUncached(key).catch(() => null);
-        await pacer.breathe();
-        const volume = Array.isArray(data) ? this.parseItems(data) : { value: [], isWhole: false };
-        if (!volume.isWhole) this.home.notices.show({ key: 'note.readFailed' });
-        this.holdVolume(key, volume);
-      });
-      if (unread.length > 0) this.announce();
+      const read = await this.volumes.load(this.root.state.get().volumes);
+      if (read.some(({ isWhole }) => !isWhole)) this.home.notices.show({ key: 'note.readFailed' });
+      if (read.length > 0) this.announce();
     });
   }
 
@@ -121,13 +98,13 @@ export class Catalogue {
     return (this.sorted ??= [
       ...this.drafts.values(),
       ...this.root.state.get().items,
-      ...Array.from(this.volumes.values(), ({ value }) => value).flat(),
+      ...this.volumes.items(),
     ].sort(latestFirst));
   }
 
   find(id: string): Item | null {
-    const items = this.volumes.get(this.volumeOf.get(id) ?? '')?.value ?? this.root.state.get().items;
-    return this.drafts.get(id) ?? items.find((item) => item.id === id) ?? null;
+    const inRoot = (): Item | undefined => this.root.state.get().items.find((item) => item.id === id);
+    return this.drafts.get(id) ?? this.volumes.find(id) ?? inRoot() ?? null;
   }
 
   findWork(id: string): Work | null {
@@ -147,9 +124,9 @@ export class Catalogue {
   /** Every item, once storage holds no other. Rejects if a volume is unreadable, or the last change is not stored. */
   async stored(): Promise<readonly Item[]> {
     await this.loadAll();
-    if ([...this.volumes.values()].some(({ value }) => value.length === 0))
-      throw new Error('A volume is unreadable');
     const items = this.all();
+    const isUnreadable = this.root.state.get().volumes.some((key) => !this.volumes.get(key)?.value.length);
+    if (isUnreadable) throw new Error('A volume cannot be read');
     await this.root.stored();
     return items;
   }
@@ -233,51 +210,18 @@ export class Catalogue {
     for (const key of before ? documentsOf(before) : []) if (!kept.has(key)) this.documents.drop(key);
   }
 
-  private holdVolume(key: string, volume: Salvaged<readonly Item[]>): void {
-    this.volumes.set(key, volume);
-    for (const { id } of volume.value) this.volumeOf.set(id, key);
-  }
-
   private replace(successors: ReadonlyMap<string, Item | null>): Promise<boolean> {
     return this.root.update((root) => {
       for (const [id, successor] of successors) {
         this.dropDocuments(id, successor);
         this.drafts.delete(id);
       }
-      const { items, ...rest } = this.withVolumesOpened(root, [...successors.keys()]);
+      const { items, ...rest } = this.volumes.unpack(root, [...successors.keys()]);
       const added = [...successors.values()].filter((item) => item !== null);
-      return this.withOldestBound({
+      return this.volumes.packOldest({
         ...rest,
         items: [...added, ...items.filter(({ id }) => !successors.has(id))],
       });
     });
-  }
-
-  /** A volume never changes, so to change one of its items all of them move back into the root. */
-  private withVolumesOpened(root: Root, ids: readonly string[]): Root {
-    const opened = new Set(ids.flatMap((id) => this.volumeOf.get(id) ?? []));
-    const [items, setAside] = [[...root.items], [...root.setAside]];
-    for (const key of opened) {
-      const { value, isWhole } = this.volumes.get(key)!;
-      this.volumes.delete(key);
-      for (const { id } of value) this.volumeOf.delete(id);
-      items.push(...value);
-      if (isWhole) this.documents.drop(key);
-      else setAside.push(key);
-    }
-    return { items, setAside, volumes: root.volumes.filter((key) => !opened.has(key)) };
-  }
-
-  /** Moves the oldest items of the root into as many full volumes as they make. */
-  private withOldestBound(root: Root): Root {
-    const items = [...root.items].sort(latestFirst);
-    const spare = Math.max(0, items.length - ITEMS_IN_ROOT);
-    const oldest = items.splice(items.length - (spare - (spare % ITEMS_IN_VOLUME)));
-    const bound = batchesOf(oldest, ITEMS_IN_VOLUME).map((value) => {
-      const key = this.documents.add(value);
-      this.holdVolume(key, { value, isWhole: true });
-      return key;
-    });
-    return { ...root, items, volumes: [...bound, ...root.volumes] };
   }
 }

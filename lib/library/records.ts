@@ -119,6 +119,9 @@ export type Item = Work | BookSet;
 export const isWork = (item: Item): item is Work => item.kind === 'work';
 export const isSet = (item: Item): item is BookSet => item.kind === 'set';
 
+export const latestFirst = ({ lastOpenedAt: a }: Item, { lastOpenedAt: b }: Item): number =>
+  a > b ? -1 : a < b ? 1 : 0;
+
 export function placeOf({ lastCharOffset, lastPage, totalPages, wayBack }: Place): Place {
   return { lastCharOffset, lastPage, totalPages, wayBack };
 }
