@@ -1,10 +1,4 @@
 import { LIMITS } from '@/engine/source/limits';
-import book from './areas/book.json';
-import comfort from './areas/comfort.json';
-import library from './areas/library.json';
-import reader from './areas/reader.json';
-import shelf from './areas/shelf.json';
-import source from './areas/source.json';
 import en from './en.json';
 import ja from './ja.json';
 
@@ -12,10 +6,7 @@ type Paths<T> = {
   [K in keyof T & string]: T[K] extends string ? K : `${K}.${Paths<T[K]>}`;
 }[keyof T & string];
 
-/** Strings by area, each as its English and its Japanese. */
-const AREAS = { ...book, ...comfort, ...library, ...reader, ...shelf, ...source };
-
-export type StringKey = Paths<typeof en> | keyof typeof AREAS;
+export type StringKey = Paths<typeof en>;
 export type StringValues = Record<string, string | number>;
 
 /** Each language must have every key of the other, or this fails to compile. */
@@ -28,15 +19,9 @@ const QUOTED_LIMITS: StringValues = { ...LIMITS, entries: LIMITS.entries.toLocal
 
 /** Fills the `{names}` in one pass, so that a value is never read as a pattern. Runs under plain Node too. */
 export function translate(language: Language, key: StringKey, values: StringValues = {}): string {
-  const pair = (AREAS as Record<string, string[] | undefined>)[key];
-  const text =
-    pair?.[language === 'en' ? 0 : 1] ??
-    (key
-      .split('.')
-      .reduce<unknown>(
-        (group, step) => (group as Record<string, unknown>)[step],
-        STRINGS[language],
-      ) as string);
+  const text = key
+    .split('.')
+    .reduce<unknown>((group, step) => (group as Record<string, unknown>)[step], STRINGS[language]) as string;
   return text.replace(/\{(\w+)\}/g, (slot, name: string) =>
     String(values[name] ?? QUOTED_LIMITS[name] ?? slot),
   );
