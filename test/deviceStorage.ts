@@ -2,7 +2,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { asyncStorageOn } from './doubles/asyncStorage';
 import { Device } from './doubles/device';
-import { fileSystemOn } from './doubles/fileSystem';
+import { fileSystemOn, legacyFileSystemOn } from './doubles/fileSystem';
 
 /** What is stored survives `jest.resetModules()`, which is therefore a restart of the app. */
 export const device = new Device();
@@ -12,6 +12,7 @@ jest.doMock('@react-native-async-storage/async-storage', () => ({
   default: asyncStorageOn(device),
 }));
 jest.doMock('expo-file-system', () => fileSystemOn(device));
+jest.doMock('expo-file-system/legacy', () => legacyFileSystemOn(device));
 jest.doMock('expo-crypto', () => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
   randomUUID,

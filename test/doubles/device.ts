@@ -13,6 +13,10 @@ export class Device {
   writes: string[] = [];
   hashedBytes = 0;
   bytesRead = 0;
+  /** Each `File` and `Directory` parses a URL in JavaScript, so thousands in one call freeze a phone. */
+  pathsParsed = 0;
+  /** The questions to another Android app that held the JavaScript thread until it answered. */
+  blockingQueries = 0;
 
   reset(): void {
     Object.assign(this, new Device());

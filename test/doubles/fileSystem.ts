@@ -1,6 +1,24 @@
 import { Platform } from 'react-native';
 import type { Device } from './device';
 
+function pathsBelow(device: Device, folderUri: string): string[] {
+  const prefix = folderUri.replace(/\/?$/, '/');
+  return [...device.files.keys()]
+    .filter((uri) => uri.startsWith(prefix))
+    .map((uri) => uri.slice(prefix.length));
+}
+
+/** The part of expo-file-system/legacy that the app uses. */
+export function legacyFileSystemOn(device: Device) {
+  return {
+    async readDirectoryAsync(uri: string): Promise<string[]> {
+      const paths = pathsBelow(device, uri);
+      if (paths.length === 0 || device.unreadable.has(uri)) throw new Error(`Uri '${uri}' could not be read`);
+      return [...new Set(paths.map((path) => decodeURIComponent(path.split('/')[0])))];
+    },
+  };
+}
+
 /** The part of expo-file-system that the app uses, failing where its Android source does. */
 export function fileSystemOn(device: Device) {
   function contentOf(uri: string): Uint8Array {
@@ -28,6 +46,7 @@ export function fileSystemOn(device: Device) {
     uri: string;
 
     constructor(...steps: (string | Location)[]) {
+      device.pathsParsed++;
       this.uri = steps
         .map((step) => (typeof step === 'string' ? step : step.uri).replace(/\/$/, ''))
         .join('/');
@@ -65,6 +84,9 @@ export function fileSystemOn(device: Device) {
     }
 
     get size(): number | null {
+      if (this.uri.startsWith('content:')) device.blockingQueries++;
+      // A provider may leave the size out.
+      if (this.uri.includes('/unsized/')) return 0;
       return device.files.get(this.uri)?.length ?? null;
     }
 
@@ -111,8 +133,7 @@ export function fileSystemOn(device: Device) {
 
   class Directory extends Location {
     private get pathsBelow(): string[] {
-      const below = [...device.files.keys()].filter((uri) => uri.startsWith(`${this.uri}/`));
-      return below.map((uri) => uri.slice(this.uri.length + 1));
+      return pathsBelow(device, this.uri);
     }
 
     get exists(): boolean {
@@ -125,6 +146,11 @@ export function fileSystemOn(device: Device) {
       return [...children].map((child) =>
         child.endsWith('/') ? new Directory(this, child) : new File(this, child),
       );
+    }
+
+    delete(): void {
+      if (!this.exists) throw new Error(`uri '${this.uri}' does not exist`);
+      for (const path of this.pathsBelow) device.files.delete(`${this.uri}/${path}`);
     }
 
     createFile(name: string): File {
