@@ -17,8 +17,8 @@ export async function pickZip(): Promise<PickedZip | null> {
   if (!picked) return null;
   return async (read) => {
     const lend = async (copy: File) => {
-      // The copy of a file that another app streams comes out empty.
-      if (copy.size !== picked.size) throw new Error(`Only ${copy.size} bytes were copied`);
+      // The copy of a file that another app streams comes out empty. An app that knows no size says 0.
+      if (copy.size < picked.size) throw new Error(`Only ${copy.size} bytes were copied`);
       return read({
         name: picked.name,
         size: copy.size,

@@ -68,6 +68,11 @@ describe('picking', () => {
     expect(await pickZip()).toBeNull();
   });
 
+  onAndroid('a file whose provider gives no size is read whole', async () => {
+    offerFile('content://cloud/document/unsized/7', Uint8Array.of(1, 2));
+    expect(await (await pickZip())((file) => file.read(0, file.size))).toEqual(Uint8Array.of(1, 2));
+  });
+
   onAndroid('a file that cannot be copied is not taken for an empty one', async () => {
     offerFile('content://cloud/document/pipe/7', Uint8Array.of(1, 2));
     await expect((await pickZip())(async () => {})).rejects.toThrow('Only 0 bytes');
