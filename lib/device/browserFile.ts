@@ -1,5 +1,12 @@
 import type { PickedFile } from '@/lib/library/pickedFile';
 
 export function fromBrowserFile(file: File, name: string): PickedFile {
-  return { name, size: file.size, read: async () => new Uint8Array(await file.arrayBuffer()) };
+  return {
+    name,
+    // In a picked folder each size is a blocking call to the browser's process, so it is asked for only when wanted.
+    get size() {
+      return file.size;
+    },
+    read: async () => new Uint8Array(await file.arrayBuffer()),
+  };
 }

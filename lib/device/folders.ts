@@ -6,6 +6,7 @@ import { LIMITS } from '@/engine/source/limits';
 import { readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { folderSourceOf } from './folderEntries';
+import { isHiddenPath } from './hiddenPaths';
 import { hasCode } from './nativeError';
 
 /** Only Android's grant of a folder outlasts the run. */
@@ -21,6 +22,7 @@ export async function filesInFolder(root: string, pacer?: Pacer): Promise<Picked
   const folders = [{ uri: root, path: '' }];
   for (const folder of folders) {
     for (const { uri, name, size, isFolder } of await source.list(folder.uri)) {
+      if (isHiddenPath(name)) continue;
       const path = folder.path + name;
       if (isFolder) folders.push({ uri, path: `${path}/` });
       else files.push({ name: path, size, read: () => readWholeFile(new File(uri)) });

@@ -1,6 +1,7 @@
 import { Refusal } from '@/engine/refusal';
 import { LIMITS } from '@/engine/source/limits';
 import { fromBrowserFile } from './browserFile';
+import { isHiddenPath } from './hiddenPaths';
 import type { PickedFolder } from './pickFolder';
 
 function askForFolder(): Promise<File[] | null> {
@@ -25,8 +26,11 @@ export async function pickFolder(): Promise<PickedFolder | null> {
   return {
     name,
     async listFiles() {
-      if (files.length > LIMITS.entries) throw new Refusal('tooManyEntries');
-      return files.map((file) => fromBrowserFile(file, file.webkitRelativePath.slice(name.length + 1)));
+      const visible = files
+        .map((file) => fromBrowserFile(file, file.webkitRelativePath.slice(name.length + 1)))
+        .filter((file) => !isHiddenPath(file.name));
+      if (visible.length > LIMITS.entries) throw new Refusal('tooManyEntries');
+      return visible;
     },
   };
 }

@@ -12,7 +12,7 @@ export function fromPickedAsset({ uri, name }: DocumentPickerAsset): PickedFile 
 /** For the app's start. Later on, a copy may belong to a pick that is still being stored. */
 export function deletePickedCopies(): void {
   try {
-    for (const copy of handedCopies().list()) copy.delete();
+    handedCopies().delete();
   } catch {
     // There were none, or the system clears the cache in the end.
   }

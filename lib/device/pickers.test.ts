@@ -86,6 +86,13 @@ describe('picking a folder', () => {
     expect(info).not.toHaveBeenCalled();
   });
 
+  test('leaves out what is hidden, and does not look inside it', async () => {
+    offerFolder('file:///.books', ['a.b.txt', '._a.b.txt', '.git/b.txt', '上/.trashed-1-c.txt']);
+    device.unreadable.add('file:///.books/.git');
+    const files = await (await pickers.folder()).listFiles(new Pacer());
+    expect(files.map(({ name }) => name)).toEqual(['a.b.txt']);
+  });
+
   test('refuses one with too many entries', async () => {
     offerFolder(
       'file:///books',
