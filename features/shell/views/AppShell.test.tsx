@@ -6,6 +6,7 @@ import { implementNative } from '@/test/nativeModule';
 import { DURATION } from '@/theme/measures';
 
 jest.mock('@/lib/device/incomingFile', () => ({
+  ...jest.requireActual('@/lib/device/incomingFile'),
   takeIncomingFile: async (uri: string) => mockFile(uri.split('/').pop()),
 }));
 
