@@ -44,8 +44,7 @@ async function readInPieces(file: File, size: number): Promise<Uint8Array> {
 }
 
 /** On Android `bytes()` holds a file twice over on the Java heap, which has no room for a large one. */
-export async function readWholeFile(file: File): Promise<Uint8Array> {
-  const size = file.size ?? 0;
+export async function readWholeFile(file: File, size = file.size ?? 0): Promise<Uint8Array> {
   if (size <= 4 * PIECE_BYTES) return file.bytes();
   if (!file.uri.startsWith('content:')) return readInPieces(file, size);
   // A provider that answers through a pipe leaves the copy empty, and then only `bytes()` can read it.

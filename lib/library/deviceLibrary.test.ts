@@ -33,3 +33,11 @@ test('a write that a full disk tears leaves no file and no record', async () => 
     [],
   ]);
 });
+
+test('the space of a thousand books is measured without parsing a path for each', async () => {
+  const library = await launch();
+  await library.idle();
+  for (let i = 0; i < 1000; i++) device.files.set(`file:///app/files/books/1-${i}`, new Uint8Array(1));
+  device.pathsParsed = 0;
+  expect([(await library.shelf.spaceUsed()).books, device.pathsParsed]).toEqual([1000, 0]);
+});
