@@ -12,6 +12,8 @@ export function asNotStored(error: unknown): never {
 export class FileStore {
   /** For each running task, the keys stored since it began. */
   private readonly guards = new Set<Set<string>>();
+  /** Writing a file starts by emptying it, so a second write would tear it under those who read the first. */
+  private readonly writing = new Map<string, Promise<void>>();
 
   constructor(private readonly disk: Disk) {}
 
@@ -23,14 +25,10 @@ export class FileStore {
   /** Writes the file unless it is already there. A failed write leaves nothing behind. */
   async ensure(key: string, load: () => Promise<Uint8Array>, pacer: Pacer): Promise<void> {
     for (const guard of this.guards) guard.add(key);
-    if (await this.has(key)) return;
-    const bytes = await load();
-    try {
-      await this.disk.write(key, bytes, pacer);
-    } catch (error) {
-      await this.discard(key);
-      throw error;
-    }
+    while (this.writing.has(key)) await Promise.allSettled([this.writing.get(key)]);
+    const written = this.writeIfMissing(key, load, pacer).finally(() => this.writing.delete(key));
+    this.writing.set(key, written);
+    return written;
   }
 
   /** Resolves to the file's key. Rejects with a `Refusal`. */
@@ -74,5 +72,16 @@ export class FileStore {
         await pacer.breathe();
       }
     });
+  }
+
+  private async writeIfMissing(key: string, load: () => Promise<Uint8Array>, pacer: Pacer): Promise<void> {
+    if (await this.has(key)) return;
+    const bytes = await load();
+    try {
+      await this.disk.write(key, bytes, pacer);
+    } catch (error) {
+      await this.discard(key);
+      throw error;
+    }
   }
 }

@@ -1,7 +1,7 @@
 import type { Folder } from '@/lib/files/disk';
 import { threadPacer } from '@/lib/threadPacer';
 import { keysOf, readFiles } from './fileLists';
-import type { Item } from './records';
+import type { Item, StoredFile } from './records';
 import type { Stores } from './stores';
 import { hasUnmigratedWorks } from './transfer/formatOneKeys';
 
@@ -24,6 +24,17 @@ export async function bookKeysOf({ documents }: Stores, items: readonly Item[]):
 export function discardUnusedBooks(stores: Stores, keys: Iterable<string>): Promise<void> {
   const findUsed = async (): Promise<Set<string>> => bookKeysOf(stores, await stores.catalogue.stored());
   return stores.files.discardUnused(keys, findUsed, threadPacer());
+}
+
+/** Deletes in the background the books that an item had before a change, and that nothing has now. */
+export function discardReplacedBooks(
+  stores: Stores,
+  before: readonly StoredFile[],
+  after: readonly StoredFile[],
+): void {
+  const kept = new Set(keysOf(after));
+  const replaced = new Set(keysOf(before).filter((key) => !kept.has(key)));
+  if (replaced.size > 0) stores.background.follow(discardUnusedBooks(stores, replaced));
 }
 
 async function sweep(

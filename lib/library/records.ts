@@ -95,8 +95,6 @@ const setSchema = z.object({
   ...itemFields,
   kind: z.literal('set'),
   isArchive: z.boolean(),
-  /** Tells most archives apart without reading their lists. */
-  archiveSize: count.nullable(),
   workCount: count,
   /** False when the reader has asked for its sequences to be read file by file. */
   isJoined: z.boolean(),

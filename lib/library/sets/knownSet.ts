@@ -1,29 +1,25 @@
 import type { Pacer } from '@/engine/pacing';
-import type { OpenedContents } from '@/engine/source/opening';
-import { sizeInKey } from '@/lib/files/keys';
-import { unlessRefused, type BookFile } from '../bookFile';
-import type { Listing } from './listing';
+import type { BookEntry } from '../bookFile';
+import { pairUnchanged } from '../serials/pairTexts';
+import type { Listing, PickedSet } from './listing';
 
-/** Numbered chapters have the same names in every folder, so the bytes of this many are compared too. */
+/** Numbered chapters have the same names in every set, so the bytes of this many files are compared too. */
 const SAMPLED_FILES = 7;
 
-async function hasKey(file: BookFile, key: string, pacer: Pacer): Promise<boolean> {
-  return file.size === sizeInKey(key) && (await unlessRefused(file.contentKey(pacer))) === key;
-}
+const bytesIn = (entries: readonly BookEntry[]): number => entries.reduce((sum, { size }) => sum + size, 0);
 
-/** Whether a pick is a remembered set again: the same archive, or most of the same files. */
+/** Whether a pick is a remembered set again: it has most of that set's files, and they are mostly unchanged. */
 export async function isSameSet(
   listing: Listing,
-  { set, choices }: OpenedContents<BookFile>,
+  { set, choices }: PickedSet,
   pacer: Pacer,
 ): Promise<boolean> {
-  const known = listing.all();
-  if (set.archive) return known[0].key !== null && hasKey(set.archive, known[0].key, pacer);
-  if (set.entries.filter(({ name }) => listing.file(name)).length * 2 <= known.length) return false;
-  const stored = choices.filter(({ name }) => listing.file(name)?.key);
-  const step = Math.ceil(stored.length / SAMPLED_FILES);
-  const sample = stored.filter((_, i) => i % step === 0);
-  let same = 0;
-  for (const { name, file } of sample) if (await hasKey(file, listing.file(name)!.key!, pacer)) same++;
-  return same * 2 >= sample.length;
+  if (set.entries.filter(({ name }) => listing.file(name)).length * 2 <= listing.all().length) return false;
+  const common = choices.filter(({ name }) => listing.canOpen(name));
+  const step = Math.ceil(common.length / SAMPLED_FILES);
+  const sample = common.filter((_, i) => i % step === 0);
+  const known = await listing.entriesOf(sample.map(({ name }) => name));
+  const unchanged = Array.from((await pairUnchanged(known, sample, pacer)).values(), (index) => known[index]);
+  // Bytes are counted, not files, because unrelated downloads may carry the same short notices.
+  return sample.length === 0 || bytesIn(unchanged) * 2 > bytesIn(known);
 }

@@ -1,11 +1,14 @@
 import { fileEntry, worksIn, type FileSet } from '@/engine/source/fileSet';
 import { isPictureName } from '@/engine/source/mentionedPictures';
+import type { OpenedContents } from '@/engine/source/opening';
 import { pictureFinder } from '@/engine/source/pictures';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { indexed, storedBookFile, type BookEntry, type BookFile, type IndexedSet } from '../bookFile';
 import { fileFields } from '../fileLists';
 import type { BookSet, StoredFile } from '../records';
 import type { Stores } from '../stores';
+
+export type PickedSet = Pick<OpenedContents<BookFile>, 'set' | 'choices'>;
 
 /** The files of one set, in memory. */
 export class Listing {
@@ -70,7 +73,7 @@ export class Listing {
   }
 
   /** Takes in a pick. Files that it lacks stay. */
-  takePick(set: FileSet<BookFile>, choices: readonly BookEntry[]): void {
+  takePick({ set, choices }: PickedSet): void {
     this.picked = indexed(set);
     this.openedSincePick.clear();
     this.notePictures(set.entries);
@@ -123,16 +126,24 @@ export class Listing {
     return works;
   }
 
+  /** These files as they were picked, or else as they are stored. */
+  async entriesOf(paths: readonly string[]): Promise<BookEntry[]> {
+    const picked = this.picked?.entries;
+    const others = paths.flatMap((path) => (picked?.has(path) ? [] : (this.file(path) ?? [])));
+    const stored = new Map((await this.stores.books.entriesOf(others)).map((entry) => [entry.name, entry]));
+    return paths.flatMap((path) => picked?.get(path) ?? stored.get(path) ?? []);
+  }
+
   /** The set, with no other texts than these. Rejects with a `Refusal` if its archive is gone. */
   async open(
     { isArchive, fileName, setName }: BookSet,
     paths: readonly string[],
   ): Promise<FileSet<BookFile>> {
     if (!isArchive) return this.asPlainFiles([...paths, ...this.pictures], setName);
-    const [{ key }] = this.files.values();
-    const { set, entries } = this.picked ?? (await this.stores.books.archive(key ?? ''));
-    const archive = this.picked ? set.archive : storedBookFile(this.stores.files, fileName, key);
-    return { ...set, name: setName, archive, entries: paths.flatMap((path) => entries.get(path) ?? []) };
+    const key = this.file(paths[0])?.key ?? null;
+    const archive = this.picked?.set.archive ?? storedBookFile(this.stores.files, fileName, key);
+    const { set } = this.picked ?? (await this.stores.books.archive(key ?? ''));
+    return { ...set, name: setName, archive, entries: await this.entriesOf(paths) };
   }
 
   /** The set's record, naming these files. */

@@ -3,18 +3,18 @@ import pLimit from 'p-limit';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import { choicesIn } from '@/engine/source/fileSet';
-import type { OpenedContents } from '@/engine/source/opening';
 import { baseNameOf, chapterNameOf, isArchiveName } from '@/engine/source/paths';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { threadPacer } from '@/lib/threadPacer';
-import { unlessRefused, type BookFile } from '../bookFile';
+import { unlessRefused } from '../bookFile';
 import { readFiles } from '../fileLists';
 import { isSet, type BookSet, type Work } from '../records';
 import { flatMapPaced, matchingRows, sortedRows, type EntryRow, type Query } from '../rows';
 import type { Stores } from '../stores';
+import { readHeads } from './heads';
 import { isSameSet } from './knownSet';
-import { Listing } from './listing';
-import { readHeads, storeSet, type PickedSet } from './storeSet';
+import { Listing, type PickedSet } from './listing';
+import { storeSet } from './storeSet';
 
 export interface SetContents {
   set: BookSet;
@@ -23,7 +23,7 @@ export interface SetContents {
   hasSequences: boolean;
 }
 
-function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
+function newSet({ set, choices }: PickedSet): BookSet {
   const fileName = set.archive ? baseNameOf(set.archive.name) : (set.name ?? baseNameOf(choices[0].name));
   return {
     kind: 'set',
@@ -38,7 +38,6 @@ function newSet({ set, choices }: OpenedContents<BookFile>): BookSet {
     missingFiles: choices.length,
     hasUnreadHeads: set.archive !== null,
     isArchive: set.archive !== null,
-    archiveSize: set.archive?.size ?? null,
     workCount: 1,
     isJoined: true,
     arrangedFor: null,
@@ -96,7 +95,7 @@ export class Sets {
     if (!loaded) return false;
     const { set, listing } = loaded;
     const works = listing.arrange(this.modeOf({ isJoined }));
-    if (works.length > 1 && this.isPassing(id)) {
+    if (works.length > 1 && this.isTemporary(id)) {
       const files = await listing.open(set, works.flat());
       this.remember(listing, { set: files, choices: choicesIn(files) });
     }
@@ -104,12 +103,12 @@ export class Sets {
   }
 
   /** Finds or makes the set for a pick, and starts to store it if it holds several works. Resolves to its id. */
-  async take(opened: OpenedContents<BookFile>, pacer: Pacer): Promise<string> {
+  async take(picked: PickedSet, pacer: Pacer): Promise<string> {
     const { catalogue, background } = this.stores;
-    const known = await this.recognise(opened, pacer);
-    const set = known ?? newSet(opened);
+    const known = await this.recognise(picked, pacer);
+    const set = known ?? newSet(picked);
     await background.cancel(set.id);
-    for (const id of [...this.listings.keys()].filter((other) => this.isPassing(other))) {
+    for (const id of [...this.listings.keys()].filter((other) => this.isTemporary(other))) {
       this.forget(id);
       await catalogue.remove(id);
     }
@@ -118,10 +117,10 @@ export class Sets {
       catalogue.draft(set);
     }
     const { listing } = await this.load(set.id);
-    listing.takePick(opened.set, opened.choices);
+    listing.takePick(picked);
     const workCount = listing.arrange(this.modeOf(set)).length;
     void catalogue.change(set.id, { workCount, lastOpenedAt: new Date().toISOString() });
-    if (known || workCount > 1) this.remember(listing, opened);
+    if (known || workCount > 1) this.remember(listing, picked);
     return set.id;
   }
 
@@ -174,7 +173,7 @@ export class Sets {
   }
 
   /** A set that holds a single work is not remembered: it lasts until the next set is picked. */
-  private isPassing(id: string): boolean {
+  private isTemporary(id: string): boolean {
     return (
       this.stores.catalogue.isDraft(id) && !this.find(id)?.listed && !this.stores.background.isStoring(id)
     );
@@ -189,16 +188,13 @@ export class Sets {
     void catalogue.change(listing.setId, { listed: true });
   }
 
-  private async recognise(opened: OpenedContents<BookFile>, pacer: Pacer): Promise<BookSet | null> {
-    const { catalogue, background } = this.stores;
+  private async recognise(picked: PickedSet, pacer: Pacer): Promise<BookSet | null> {
+    const { catalogue } = this.stores;
     await catalogue.loadAll();
-    const size = opened.set.archive?.size ?? null;
-    for (const { id, isArchive, archiveSize } of catalogue.all().filter(isSet)) {
-      if (archiveSize !== size || this.isPassing(id)) continue;
-      // An archive can be told from another only once it has its key.
-      if (isArchive) await background.finish(id);
+    for (const { id, isArchive } of catalogue.all().filter(isSet)) {
+      if (isArchive !== (picked.set.archive !== null) || this.isTemporary(id)) continue;
       const loaded = await unlessRefused(this.load(id));
-      if (loaded && (await isSameSet(loaded.listing, opened, pacer))) return loaded.set;
+      if (loaded && (await isSameSet(loaded.listing, picked, pacer))) return loaded.set;
     }
     return null;
   }

@@ -1,16 +1,16 @@
-import type { Pacer } from '@/engine/pacing';
-import type { OpenedContents } from '@/engine/source/opening';
 import { batchesOf } from '@/lib/batches';
 import type { StoringControl } from '../backgroundWork';
-import { asStoredFile, type BookEntry, type BookFile } from '../bookFile';
+import { asStoredFile, type BookEntry } from '../bookFile';
+import { discardReplacedBooks } from '../cleanUp';
 import { FILES_IN_LIST } from '../fileLists';
 import { forEachFile, TextCopier } from '../importing/copying';
 import { isWork, type StoredFile } from '../records';
 import type { Stores } from '../stores';
 import { readEntryHead } from './heads';
-import type { Listing } from './listing';
+import type { Listing, PickedSet } from './listing';
 
-export type PickedSet = Pick<OpenedContents<BookFile>, 'set' | 'choices'>;
+/** What is known of a file no longer holds once its bytes change. */
+const UNKNOWN_TEXT = { head: undefined, workId: undefined };
 
 /** Makes a function that finds the work which was opened from the same file before the set was picked. */
 function earlierWorks({ catalogue }: Stores): (file: StoredFile) => Pick<StoredFile, 'workId'> {
@@ -31,11 +31,14 @@ async function storeArchive(
   key: string,
 ): Promise<void> {
   const workOf = earlierWorks(stores);
+  const stored = await stores.books.entriesOf(listing.all().filter((file) => file.key !== null));
+  const earlierCrcs = new Map(stored.map(({ name, crc }) => [name, crc]));
   for (const entry of choices) {
     const file = asStoredFile(entry, key);
-    listing.note(entry.name, { ...file, ...workOf(file) });
+    const isRevised = earlierCrcs.has(entry.name) && earlierCrcs.get(entry.name) !== entry.crc;
+    listing.note(entry.name, { ...(isRevised && UNKNOWN_TEXT), ...file, ...workOf(file) });
   }
-  await listing.save();
+  await listing.save({ hasUnreadHeads: true });
 }
 
 /** Records the set after each batch of files, so that an interruption keeps what was finished. */
@@ -54,13 +57,8 @@ async function storePlainFiles(
     const file = await copier.copy(entry);
     countFile();
     if (file.key === null) return;
-    const earlierKey = listing.file(entry.name)?.key ?? file.key;
-    listing.note(entry.name, {
-      ...file,
-      head,
-      ...(earlierKey !== file.key && { workId: undefined }),
-      ...(head && workOf(file)),
-    });
+    const isRevised = (listing.file(entry.name)?.key ?? file.key) !== file.key;
+    listing.note(entry.name, { ...(isRevised && UNKNOWN_TEXT), ...file, head, ...(head && workOf(file)) });
   }
   // The missing files go first, so that a second interruption still gains something.
   const isStored = ({ name }: BookEntry): boolean => Boolean(listing.file(name)?.key);
@@ -80,32 +78,12 @@ export async function storeSet(
   picked: PickedSet,
   control: StoringControl,
 ): Promise<void> {
+  const before = listing.all();
   await stores.files.guarding(async () =>
     picked.set.archive
       ? storeArchive(stores, listing, picked, await picked.set.archive.keep(control.pacer))
       : storePlainFiles(stores, listing, picked, control),
   );
   listing.releasePick();
-}
-
-/** Reads the heads of those of `paths` that lack one, and shows them batch by batch. */
-export async function readHeads(
-  stores: Stores,
-  listing: Listing,
-  paths: readonly string[],
-  pacer: Pacer,
-): Promise<void> {
-  const isUnread = (path: string): boolean => listing.canOpen(path) && listing.file(path)?.head === undefined;
-  const wanted = paths.filter(isUnread);
-  const record = stores.catalogue.findSet(listing.setId);
-  if (!record || wanted.length === 0) return;
-  const { entries } = await listing.open(record, wanted);
-  for (const batch of batchesOf(entries, FILES_IN_LIST)) {
-    if (!stores.catalogue.find(record.id)) return;
-    await forEachFile(batch, pacer, async (entry) => {
-      if (isUnread(entry.name))
-        listing.note(entry.name, { head: await readEntryHead(entry, stores.settings.get(), pacer) });
-    });
-    await listing.publish();
-  }
+  discardReplacedBooks(stores, before, listing.all());
 }
