@@ -51,11 +51,22 @@ export function tidyMarks({ bookmarks, highlights }: WorkMarks): WorkMarks {
   };
 }
 
-/** Where both have the same bookmark or highlight, the first's version stays. */
+/** Of two versions of one mark the first stays, unless only the second has the reader's words. The latest made leads. */
+function united<T extends Bookmark | Highlight>(
+  first: readonly T[],
+  second: readonly T[],
+  wordsOf: (mark: T) => string,
+): T[] {
+  const worded = unitedById(first.filter(wordsOf), second.filter(wordsOf));
+  return unitedById(worded, unitedById(first, second)).sort(
+    (a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt),
+  );
+}
+
 export function unitedMarks(first: WorkMarks, second: WorkMarks): WorkMarks {
   return tidyMarks({
-    bookmarks: unitedById(first.bookmarks, second.bookmarks),
-    highlights: unitedById(first.highlights, second.highlights),
+    bookmarks: united(first.bookmarks, second.bookmarks, ({ label }) => label),
+    highlights: united(first.highlights, second.highlights, ({ note }) => note),
   });
 }
 

@@ -124,6 +124,27 @@ describe('a library that already has a later edition of the serial', () => {
   });
 });
 
+test('a later backup brings the labels, notes and automatic bookmark made since the last one', async () => {
+  const place = (charOffset) => ({ charOffset, pageAtSave: 1, snippet: '' });
+  await restore(library, files);
+  await library.bookmarks.replaceAutomatic(serialId, place(1));
+  const plain = await library.highlights.add(serialId, { start: 3, end: 4, color: 'blue', text: '。' });
+
+  jest.advanceTimersByTime(60_000);
+  const other = await startLibrary();
+  await restore(other, await backUp(library));
+  await other.bookmarks.replaceAutomatic(serialId, place(2));
+  await other.bookmarks.rename(serialId, (await other.bookmarks.load(serialId))[1].id, '栞');
+  for (const { id } of await other.highlights.load(serialId))
+    await other.highlights.change(serialId, id, { note: id === plain.id ? '追記' : '' });
+
+  await restore(library, await backUp(other));
+  expect(await library.marks.of(serialId)).toMatchObject({
+    bookmarks: [{ auto: true, charOffset: 2 }, { label: '栞' }],
+    highlights: [{ note: '覚え' }, { note: '追記' }],
+  });
+});
+
 const lastName = () => [...files.keys()].at(-1);
 
 test.each([
