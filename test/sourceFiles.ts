@@ -1,7 +1,7 @@
 import { zipSync, type ZipOptions } from 'fflate';
 import { Pacer } from '../engine/pacing';
 import { setOfFiles } from '../engine/source/fileSet';
-import { openChoice, openSet } from '../engine/source/opening';
+import { openChoice, openSet } from '../engine/source/openSet';
 import type { SequenceMode } from '../engine/source/sequence';
 import type { SourceFile } from '../engine/source/sourceFile';
 import type { TextPart } from '../engine/source/textPart';

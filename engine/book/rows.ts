@@ -31,7 +31,7 @@ function firstVisible(row: BookRow): number {
 export const hasContent = (row: BookRow): boolean => firstVisible(row) < row.next;
 
 /** Whether a row starts or ends with heading text. */
-export function isHeadingRow(row: BookRow): boolean {
+function isHeadingRow(row: BookRow): boolean {
   const { section } = row.within;
   if (section.headings.length === 0 || !hasContent(row)) return false;
   let last = row.next - 1;

@@ -128,7 +128,7 @@ export class ReadingSession implements Reading {
   close(): void {
     this.book.pacer.cancel();
     this.listeners.clear();
-    // Even an unfinished count has found section starts, which make the next opening quick.
+    // Even an unfinished count has found section starts, which save time when the work is next read.
     if (this.state.current) this.saveIndex();
   }
 

@@ -19,7 +19,7 @@ export interface Blocks {
 }
 
 /** The blocks that one annotation opens. */
-export function blocksOpening(amounts: Partial<Indentation>, opener: number): Blocks {
+export function blocksStartedBy(amounts: Partial<Indentation>, opener: number): Blocks {
   const { first = 0, wrapped = first, raise = null, foot = 0 } = amounts;
   const blocks: Blocks = {};
   if ('first' in amounts || 'wrapped' in amounts) blocks.indent = { first, wrapped, opener };

@@ -1,12 +1,12 @@
 import { offsetOfUnit } from './anchors';
 import { CLASS_BITS, isControl, isSpace } from './charClasses';
 import type { MarkedRange } from './markedRanges';
-import type { HeadingLevel, SectionHeading } from './section';
+import type { HeadingLevel, MarkedHeading } from './section';
 import { textOf, type DisplayedText } from './textBuffer';
 
 const LONGEST_ENTRY = 400;
 
-function entryOf({ units, classes, anchors }: DisplayedText, range: MarkedRange): SectionHeading {
+function entryOf({ units, classes, anchors }: DisplayedText, range: MarkedRange): MarkedHeading {
   let { start } = range;
   while (start < range.end && (isControl(classes[start] & CLASS_BITS) || isSpace(classes[start]))) start++;
   const end = Math.min(range.end, start + LONGEST_ENTRY);
@@ -24,7 +24,7 @@ function entryOf({ units, classes, anchors }: DisplayedText, range: MarkedRange)
 }
 
 /** The entries of the Headings list. A heading that is marked twice is listed once. */
-export function listHeadings(text: DisplayedText, ranges: MarkedRange[]): SectionHeading[] {
+export function listHeadings(text: DisplayedText, ranges: MarkedRange[]): MarkedHeading[] {
   return ranges
     .map((range) => entryOf(text, range))
     .filter((heading) => heading.text !== '')

@@ -66,7 +66,7 @@ export interface PictureRef extends PictureSize {
   path: string;
 }
 
-export interface SectionHeading {
+export interface MarkedHeading {
   level: HeadingLevel;
   text: string;
   offset: number;
@@ -96,7 +96,7 @@ export interface SectionContent {
   kanbun: Map<number, Kanbun>;
   formats: ParagraphFormat[];
   pictures: Map<number, PictureRef>;
-  headings: SectionHeading[];
+  headings: MarkedHeading[];
 }
 
 const ARGUMENTS_AT_ONCE = 4096;
@@ -109,7 +109,7 @@ const UNSTYLED: readonly StyleKind[] = [];
  */
 export class Section {
   readonly length: number;
-  readonly headings: SectionHeading[];
+  readonly headings: MarkedHeading[];
   private readonly units: Uint16Array;
   private readonly classes: Uint8Array;
 

@@ -1,5 +1,5 @@
 import type { Directive } from './annotation';
-import { blocksOpening, type BlockKind, type Blocks, type Indentation } from './blocks';
+import { blocksStartedBy, type BlockKind, type Blocks, type Indentation } from './blocks';
 import { buildSection, type SectionDraft } from './buildSection';
 import { DIVIDER, INLINE_PICTURE, PICTURE } from './charClasses';
 import type { Effect } from './effects';
@@ -142,7 +142,7 @@ export class SectionWriter {
   /** A block ends the one of its kind before it, and the styles that were opened with that one. */
   private openBlocks(amounts: Partial<Indentation>, offset: number): void {
     const { blocks } = this.paragraphs;
-    const opened = blocksOpening(amounts, offset);
+    const opened = blocksStartedBy(amounts, offset);
     if (opened.indent && blocks.indent) this.marks.close(blocks.indent.opener, offset);
     if (opened.raise && blocks.raise) this.marks.close(blocks.raise.opener, offset);
     this.paragraphs.setBlocks({

@@ -1,4 +1,4 @@
-import type { OpenedText } from '@/engine/source/opening';
+import type { OpenedText } from '@/engine/source/openSet';
 import { Marks } from '@/lib/bookmarks/marks';
 import type { Disk } from '@/lib/files/disk';
 import { FileStore } from '@/lib/files/fileStore';

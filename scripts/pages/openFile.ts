@@ -5,7 +5,7 @@ import { Pacer } from '../../engine/pacing';
 import { Refusal } from '../../engine/refusal';
 import { choicesIn, fileEntry, type FileSet } from '../../engine/source/fileSet';
 import { LIMITS } from '../../engine/source/limits';
-import { openChoice, type Opened } from '../../engine/source/opening';
+import { openChoice, type Opened } from '../../engine/source/openSet';
 import { tidyName } from '../../engine/source/paths';
 import { pictureFinder } from '../../engine/source/pictures';
 import type { SequenceMode } from '../../engine/source/sequence';

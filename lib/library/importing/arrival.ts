@@ -1,6 +1,6 @@
 import type { TextDescription } from '@/engine/book/describeText';
 import type { EncodingMode } from '@/engine/source/encoding';
-import type { OpenedText } from '@/engine/source/opening';
+import type { OpenedText } from '@/engine/source/openSet';
 import { charStartsOf } from '@/engine/source/parts';
 import { baseNameOf } from '@/engine/source/paths';
 import type { BookFile } from '../bookFile';

@@ -4,7 +4,7 @@ import { Cancelled, type Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import { setOfFiles } from '@/engine/source/fileSet';
 import { isFontFile } from '@/engine/source/fontFile';
-import { openChoice, openSet, type Opened } from '@/engine/source/opening';
+import { openChoice, openSet, type Opened } from '@/engine/source/openSet';
 import { baseNameOf, isTextName } from '@/engine/source/paths';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { asNotStored } from '@/lib/files/fileStore';

@@ -1,6 +1,6 @@
 import { fileEntry, worksIn, type FileSet } from '@/engine/source/fileSet';
 import { isPictureName } from '@/engine/source/mentionedPictures';
-import type { OpenedContents } from '@/engine/source/opening';
+import type { OpenedContents } from '@/engine/source/openSet';
 import { pictureFinder } from '@/engine/source/pictures';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { indexed, storedBookFile, type BookEntry, type BookFile, type IndexedSet } from '../bookFile';

@@ -13,7 +13,7 @@ import { archiveSet, isArchive } from './zip/archive';
 const STREAMED_BYTES = 64 * 1024;
 
 /** A key under `note` in the strings: much text to count, or a large archive to store. */
-export type SizeWarning = 'large' | 'largeArchive';
+type SizeWarning = 'large' | 'largeArchive';
 
 /** A set from which the reader has yet to choose. */
 export interface OpenedContents<F extends SourceFile> {
@@ -41,7 +41,7 @@ export interface OpenedText<F extends SourceFile> {
 
 export type Opened<F extends SourceFile> = OpenedContents<F> | OpenedText<F>;
 
-export interface OpeningOptions {
+interface OpenOptions {
   sequenceMode: SequenceMode;
   pacer: Pacer;
 }
@@ -66,7 +66,7 @@ async function openedMember(set: FileSet, entry: SetEntry, pacer: Pacer): Promis
 async function openText<F extends SourceFile>(
   set: FileSet<F>,
   entry: SetEntry<F>,
-  { sequenceMode, pacer }: OpeningOptions,
+  { sequenceMode, pacer }: OpenOptions,
 ): Promise<OpenedText<F>> {
   const folder = folderOf(entry.name);
   const siblings = set.entries.filter(({ name }) => name.startsWith(folder));
@@ -93,7 +93,7 @@ async function openText<F extends SourceFile>(
 export async function openChoice<F extends SourceFile>(
   set: FileSet<F>,
   entry: SetEntry<F>,
-  options: OpeningOptions,
+  options: OpenOptions,
 ): Promise<Opened<F>> {
   if (set.archive) return openText(set, entry, options);
   // Judged by name here, because even a look at the first bytes may have to load the whole file.
@@ -107,7 +107,7 @@ export async function openChoice<F extends SourceFile>(
 /** Opens a set's only choice, or lists its choices when it has several. */
 export async function openSet<F extends SourceFile>(
   set: FileSet<F>,
-  options: OpeningOptions,
+  options: OpenOptions,
 ): Promise<Opened<F>> {
   const choices = choicesIn(set);
   if (choices.length === 0) throw new Refusal('noTextInSet');
