@@ -1,8 +1,7 @@
 import { NavigationBar } from 'expo-navigation-bar';
-import { setStatusBarHidden } from 'expo-status-bar';
-import { Platform } from 'react-native';
+import { StatusBar } from 'expo-status-bar';
 
 export async function applyBarsHidden(hidden: boolean): Promise<void> {
-  setStatusBarHidden(hidden, 'fade');
-  if (Platform.OS === 'android') NavigationBar.setHidden(hidden);
+  StatusBar.setHidden(hidden);
+  NavigationBar.setHidden(hidden);
 }

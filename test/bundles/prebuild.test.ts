@@ -125,6 +125,10 @@ describe('iOS', () => {
     expect(read('ios/VerticalTextBookReader/AppDelegate.swift')).not.toContain('UIWindow(frame:');
   });
 
+  test('lets each screen set the status bar, which from iOS 27 is the only way', () => {
+    expect(infoPlist()).toContain('<key>UIViewControllerBasedStatusBarAppearance</key><true/>');
+  });
+
   test('asks for no permission', () => {
     expect(infoPlist()).not.toContain('UsageDescription');
   });
