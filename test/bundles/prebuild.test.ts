@@ -74,6 +74,19 @@ describe('Android', () => {
     expect(application.$['android:allowBackup']).toBe('false');
   });
 
+  test('connecting a keyboard or a remote does not recreate the activity', async () => {
+    const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await parseManifest(manifestOf('main')));
+    expect(activity.$['android:configChanges'].split('|')).toEqual(
+      expect.arrayContaining(['keyboard', 'keyboardHidden', 'navigation']),
+    );
+  });
+
+  test('a right-to-left system language does not mirror the marks that lie over the page', () => {
+    expect(read('android/app/src/main/res/values/strings.xml')).toMatch(
+      /ExpoLocalization_supportsRTL"[^>]*>false</,
+    );
+  });
+
   test.each(['VIEW', 'SEND'])('texts, archives and fonts are taken by %s', async (action) => {
     const activity = AndroidConfig.Manifest.getMainActivityOrThrow(await parseManifest(manifestOf('main')));
     const types = activity['intent-filter']!.filter(
@@ -96,10 +109,11 @@ describe('Android', () => {
     expect(mainActivity()).toMatch(/^import android\.content\.Intent$[^]*^class MainActivity/m);
   });
 
-  test('a second prebuild over the first adds nothing to MainActivity', () => {
-    const before = mainActivity();
+  test('a second prebuild over the first adds nothing to MainActivity or its manifest', () => {
+    const generated = () => [mainActivity(), readFileSync(manifestOf('main'), 'utf8')];
+    const before = generated();
     prebuild('--platform=android', '--no-clean');
-    expect(mainActivity()).toBe(before);
+    expect(generated()).toEqual(before);
   });
 });
 
