@@ -116,6 +116,12 @@ test.each(['content://mail.fileprovider/big.txt', 'content://drive/pipe/big.txt'
   },
 );
 
+test('when Android mounts the app again, the picked files that are still being stored stay', async () => {
+  device.files.set('file:///app/cache/DocumentPicker/1.txt', Uint8Array.of(1));
+  await startApp();
+  expect(device.filesIn('DocumentPicker')).toHaveLength(1);
+});
+
 test('a file over the limit is refused unread', async () => {
   const { arrived } = await startApp();
   const size = jest.spyOn(File.prototype, 'size', 'get').mockReturnValue(MAX_FILE_BYTES + 1);

@@ -3,7 +3,6 @@ import pLimit from 'p-limit';
 import { useEffect, useEffectEvent } from 'react';
 import type { PickedFile } from '@/lib/library/pickedFile';
 import { isFileUrl, takeIncomingFile } from './incomingFile';
-import { deletePickedCopies } from './pickedAssets';
 
 /**
  * Calls `open` for each file that another app hands over, one at a time. Like a picker, `take` gives the file or
@@ -23,7 +22,6 @@ export function useIncomingFiles(open: (take: () => Promise<PickedFile>) => Prom
       waiting.add(url);
       void inTurn(() => openUrl(url)).finally(() => waiting.delete(url));
     }
-    deletePickedCopies();
     // The file that started the app arrived before anything listened.
     receive(getLinkingURL());
     const subscription = addEventListener('url', ({ url }) => receive(url));
