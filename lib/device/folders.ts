@@ -25,7 +25,7 @@ export async function filesInFolder(root: string, pacer?: Pacer): Promise<Picked
       if (isHiddenPath(name)) continue;
       const path = folder.path + name;
       if (isFolder) folders.push({ uri, path: `${path}/` });
-      else files.push({ name: path, size, read: () => readWholeFile(new File(uri)) });
+      else files.push({ name: path, size, read: () => readWholeFile(new File(uri), size) });
     }
     if (Math.max(files.length, folders.length) > LIMITS.entries) throw new Refusal('tooManyEntries');
     await pacer?.breathe();

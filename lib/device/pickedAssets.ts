@@ -1,15 +1,23 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
+import { once } from '@/engine/once';
 import { handedCopies, readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
 
 /** The picker hands over a copy in the cache, whose own name is generated. */
 export function fromPickedAsset({ uri, name }: DocumentPickerAsset): PickedFile {
-  const copy = new File(uri);
-  return { name, size: copy.size ?? 0, read: () => readWholeFile(copy) };
+  // Making thousands of `File`s at once would freeze the app for seconds.
+  const copy = once(() => new File(uri));
+  return {
+    name,
+    get size() {
+      return copy().size ?? 0;
+    },
+    read: () => readWholeFile(copy()),
+  };
 }
 
-/** For the app's start. Later on, a copy may belong to a pick that is still being stored. */
+/** For the start of the process. Later on, a copy may belong to a pick that is still being stored. */
 export function deletePickedCopies(): void {
   try {
     handedCopies().delete();

@@ -22,6 +22,7 @@ describe('picking files', () => {
   test('gives their real names and sizes before anything is read', async () => {
     offerToPicker({ '[上] 猫.txt': bytesOf('吾輩'), 'b.zip': bytesOf('PK') });
     const files = (await pickers.bookFiles())!;
+    expect(device.pathsParsed).toBe(0);
     expect(files.map(({ name, size }) => [name, size])).toEqual([
       ['[上] 猫.txt', 6],
       ['b.zip', 2],
@@ -84,6 +85,12 @@ describe('picking a folder', () => {
     const files = await listFiles(new Pacer());
     expect([name, ...files.map((file) => file.name)]).toEqual(['本', 'ch1.txt', '挿絵/a.png']);
     expect(info).not.toHaveBeenCalled();
+  });
+
+  test("reads another app's files without blocking on that app", async () => {
+    offerFolder('content://downloads/tree/msf:本', ['msf:ch1.txt']);
+    const [file] = await (await pickers.folder()).listFiles(new Pacer());
+    expect([await textOf(file), device.blockingQueries]).toEqual(['msf:ch1.txt', 0]);
   });
 
   test('leaves out what is hidden, and does not look inside it', async () => {
