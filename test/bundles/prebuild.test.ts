@@ -143,6 +143,10 @@ describe('iOS', () => {
     expect(infoPlist()).toContain('<key>UIViewControllerBasedStatusBarAppearance</key><true/>');
   });
 
+  test("the system's backup takes the records with the books, which the clean-up would otherwise delete", () => {
+    expect(infoPlist()).toContain('<key>RCTAsyncStorageExcludeFromBackup</key><false/>');
+  });
+
   test('asks for no permission', () => {
     expect(infoPlist()).not.toContain('UsageDescription');
   });
