@@ -1,6 +1,7 @@
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import type { ByteSink } from '@/lib/backup/zipWriter';
+import { bufferReleaser } from './bufferReleaser';
 import { pickFolderUri } from './folders';
 
 function append(file: File, bytes: Uint8Array): void {
@@ -23,11 +24,13 @@ export async function saveZip(name: string, fill: (sink: ByteSink) => Promise<vo
   const folderUri = await pickFolderUri();
   if (folderUri === null) return false;
   const file = new Directory(folderUri).createFile(name, 'application/zip');
+  const releaseBuffers = bufferReleaser();
   let written = 0;
   try {
     await fill(async (bytes) => {
       append(file, bytes);
       written += bytes.length;
+      await releaseBuffers(bytes);
     });
     // Another app's folder may take "append" for "overwrite".
     if (file.size !== written) throw new Error(`Only ${file.size} of ${written} bytes were saved`);

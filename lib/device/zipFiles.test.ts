@@ -78,3 +78,19 @@ describe('picking', () => {
     await expect((await pickZip())(async () => {})).rejects.toThrow('Only 0 bytes');
   });
 });
+
+test('memory stays level while a long file is saved and read', async () => {
+  const piece = new Uint8Array(16 * 2 ** 20);
+  const starts = [0, 1, 2, 3].map((index) => index * piece.length);
+  async function eachPiece(step) {
+    for (const start of starts) {
+      await step(start);
+      expect(device.unfreedBytes).toBeLessThanOrEqual(2 * piece.length);
+    }
+  }
+  offerFolder(FOLDER);
+  await saveZip('b.zip', (sink) => eachPiece(() => sink(piece)));
+  offerFile(PICKED, device.files.get(`${FOLDER}/b.zip`));
+  const lend = await pickZip();
+  await lend((file) => eachPiece((start) => file.read(start, start + piece.length)));
+});

@@ -17,6 +17,8 @@ export class Device {
   pathsParsed = 0;
   /** The questions to another Android app that held the JavaScript thread until it answered. */
   blockingQueries = 0;
+  /** iOS keeps what has passed through a file handle until JavaScript is idle. */
+  unfreedBytes = 0;
 
   reset(): void {
     Object.assign(this, new Device());

@@ -42,6 +42,13 @@ export function fileSystemOn(device: Device) {
     if (!isAccepted) throw new Error('write failed: ENOSPC');
   }
 
+  function keptUntilIdle(bytes: Uint8Array): Uint8Array {
+    if (Platform.OS !== 'ios') return bytes;
+    device.unfreedBytes += bytes.length;
+    setTimeout(() => (device.unfreedBytes = 0));
+    return bytes;
+  }
+
   class Location {
     uri: string;
 
@@ -66,13 +73,13 @@ export function fileSystemOn(device: Device) {
     }
 
     readBytes(length: number): Uint8Array {
-      return read(this.uri, this.offset, (this.offset += length));
+      return keptUntilIdle(read(this.uri, this.offset, (this.offset += length)));
     }
 
     writeBytes(bytes: Uint8Array): void {
       // Nothing holds on to a document's descriptor, so a garbage collection closes it.
       if (this.uri.startsWith('content:')) throw new Error('write failed: EBADF');
-      append(this.uri, bytes);
+      append(this.uri, keptUntilIdle(bytes));
     }
 
     close(): void {}
