@@ -123,7 +123,7 @@ test('a slider dragged by a finger is saved, and the sample shows a reading at t
   await app.button('Settings').tap();
   const size = page.getByRole('slider', { name: 'Body size' });
   await app.swipe(size, 130);
-  await app.toggle('Show readings');
+  await app.toggle('Show ruby');
   await page.reload();
   await expect(size).toHaveValue('48');
 

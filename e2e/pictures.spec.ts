@@ -25,7 +25,7 @@ const bookWith = (width: number, height: number) => ({
 test('a picture opens from its corner, and is pinched and panned', async ({ app, page }) => {
   await app.read(bookWith(300, 2400));
   await app.pageText.tap({ position: await centreOf(page.getByTestId('zoom-badge')) });
-  await expect(app.button('Close picture')).toBeVisible();
+  await expect(app.button('Close image')).toBeVisible();
   await app.expectInk((ink) => expect(widthOf(ink.bounds({ colour: TEAL })!)).toBeCloseTo(844 / 8, -1));
 
   await spreadTwoFingers(app, MIDDLE, 80, 200);
@@ -42,7 +42,7 @@ test('a picture opens from its corner, and is pinched and panned', async ({ app,
   await app.ink();
   await app.finger.up();
 
-  await app.button('Close picture').tap();
+  await app.button('Close image').tap();
   await app.expectInk((ink) => expect(heightOf(ink.bounds({ colour: TEAL })!)).toBeLessThanOrEqual(756));
   await app.expectPage(1);
 });

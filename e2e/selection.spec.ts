@@ -131,7 +131,7 @@ test('a selection is searched for, and its matches are marked and stepped throug
 test('with readings hidden, selecting a word shows its reading', async ({ app }) => {
   const { x } = cellAt(4, 0);
   const besideLine = { from: x + 14, to: x + 19 };
-  await app.inSettings(() => app.toggle('Show readings'));
+  await app.inSettings(() => app.toggle('Show ruby'));
   await app.expectInk((ink) => expect(ink.bounds(besideLine)).toBeNull());
   await selectWordAt(app, 4, 5);
   await expect(app.text('とうだいもり')).toBeVisible();

@@ -1,6 +1,5 @@
 import { Redirect } from 'expo-router';
 import type { ReactNode } from 'react';
-import { useWork } from '@/lib/library/context';
 import { useOpenReading, type OpenReading } from '@/lib/reading/openReading';
 import { ScreenFrame } from './ScreenFrame';
 import { TitleBar } from './TitleBar';
@@ -13,11 +12,10 @@ interface Props {
 /** A screen about the work that is open in the Reader beneath it. A reloaded browser tab has none. */
 export function OpenWorkScreen({ title, children }: Props) {
   const open = useOpenReading();
-  const work = useWork(open?.workId ?? '');
   if (!open) return <Redirect href="/" />;
   return (
     <ScreenFrame>
-      <TitleBar title={title} subtitle={work?.title} />
+      <TitleBar title={title} />
       {children(open)}
     </ScreenFrame>
   );

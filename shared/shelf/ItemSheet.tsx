@@ -40,7 +40,7 @@ export function ItemSheet({ item, onClose }: { item: Item; onClose: () => void }
     void shelf.removeFromList(id);
     notices.show({
       key: 'shelf.removed',
-      action: { label: 'shelf.undo', run: () => shelf.returnToList(id) },
+      action: { label: 'common.undo', run: () => shelf.returnToList(id) },
     });
   }
   const otherStatuses = (['finished', 'unread'] as const).filter(

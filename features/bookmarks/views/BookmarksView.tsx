@@ -15,7 +15,7 @@ const TABS = [
 export function BookmarksView() {
   const [shown, setShown] = useState<(typeof TABS)[number]>(TABS[0]);
   return (
-    <OpenWorkScreen title={t(shown.title)}>
+    <OpenWorkScreen title={t('bookmarks.andHighlights')}>
       {(open) => (
         <>
           <View role="radiogroup" style={styles.tabs}>

@@ -229,10 +229,10 @@ describe('a picture', () => {
   test('opens over the whole screen', async () => {
     await showReader(ILLUSTRATED);
     await actOnPage('Next page');
-    await actOnPage('Enlarge picture 1');
+    await actOnPage('Enlarge image 1');
     const { image, ...box } = screen.UNSAFE_getByType(Image).props;
     expect([image.width(), box]).toMatchObject([200, { x: 0, width: 320, height: 160 }]);
-    await press('Close picture');
+    await press('Close image');
     expect(screen.getByTestId('page-text')).toBeTruthy();
   });
 });

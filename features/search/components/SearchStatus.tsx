@@ -1,4 +1,5 @@
 import { StyleSheet, View } from 'react-native';
+import { formatCount, formatNumber } from '@/lib/i18n/formatCount';
 import { t } from '@/lib/i18n/strings';
 import { AppText } from '@/shared/components/AppText';
 import { ProgressLine } from '@/shared/components/ProgressLine';
@@ -7,10 +8,10 @@ import { GAP } from '@/theme/measures';
 import type { SearchResults } from '../lib/startSearch';
 
 function summaryOf({ matches: { length }, status }: Pick<SearchResults, 'matches' | 'status'>): string {
-  const count = length.toLocaleString('en-US');
+  const count = formatNumber(length);
   if (status === 'searching') return t(length === 0 ? 'search.searching' : 'search.soFar', { count });
   if (status !== 'done') return t(`search.${status}`, { count });
-  return t(length === 0 ? 'search.none' : length === 1 ? 'search.one' : 'search.many', { count });
+  return length === 0 ? t('search.none') : formatCount(length, 'match');
 }
 
 /** How many matches there are, and how far the search has come. `results` is null until its first report. */

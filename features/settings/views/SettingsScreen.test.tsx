@@ -31,7 +31,7 @@ test("a screen reader's step, which is no drag, is saved at once", () => {
 });
 
 test('the preview shows readings even while the page hides them', () => {
-  fireEvent(screen.getByLabelText('Show readings'), 'valueChange');
+  fireEvent(screen.getByLabelText('Show ruby'), 'valueChange');
   expect([previewed().showRuby, currentSettings().showRuby]).toEqual([true, false]);
 });
 

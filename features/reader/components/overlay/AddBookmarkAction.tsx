@@ -26,7 +26,7 @@ export function AddBookmarkAction({ workId, reading }: { workId: string; reading
     isAdding.current = true;
     await library.bookmarks.add(workId, await bookmarkedPlace(reading));
     isAdding.current = false;
-    AccessibilityInfo.announceForAccessibility(t('overlay.bookmarked'));
+    AccessibilityInfo.announceForAccessibility(t('bookmarks.added'));
   }
 
   return (

@@ -1,15 +1,11 @@
 import { StyleSheet, View } from 'react-native';
 import type { Reading } from '@/engine/book/reading';
+import { formatCount } from '@/lib/i18n/formatCount';
 import { t } from '@/lib/i18n/strings';
 import { useReadingState } from '@/lib/reading/openReading';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { GAP } from '@/theme/measures';
-
-function pagesLeftText(count: number): string {
-  if (count === 0) return t('overlay.chapterEnds');
-  return count === 1 ? t('overlay.onePageLeft') : t('overlay.pagesLeft', { count });
-}
 
 interface Props {
   reading: Reading;
@@ -31,7 +27,7 @@ export function ChapterLine({ reading, draggedPage }: Props) {
       </AppText>
       {named && named.charOffset === chapter?.charOffset && pagesLeftInChapter !== null && (
         <AppText kind="detail" tone="inkQuiet">
-          {pagesLeftText(pagesLeftInChapter)}
+          {pagesLeftInChapter === 0 ? t('overlay.chapterEnds') : formatCount(pagesLeftInChapter, 'pageLeft')}
         </AppText>
       )}
     </View>

@@ -17,7 +17,7 @@ export function MenuActions({ workId, reading, onLeaveFor, onQuickPane, style }:
   return (
     <View style={[styles.actions, style]}>
       <MenuAction icon="list" label={t('headings.title')} onPress={() => onLeaveFor('/headings')} />
-      <MenuAction icon="bookmark" label={t('bookmarks.title')} onPress={() => onLeaveFor('/bookmarks')} />
+      <MenuAction icon="bookmark" label={t('overlay.bookmarks')} onPress={() => onLeaveFor('/bookmarks')} />
       <AddBookmarkAction workId={workId} reading={reading} />
       <MenuAction icon="type" label={t('overlay.display')} onPress={onQuickPane} />
       <MenuAction icon="settings" label={t('settings.title')} onPress={() => onLeaveFor('/settings')} />
