@@ -65,6 +65,7 @@ module.exports = defineConfig([
     rules: {
       'import/no-restricted-paths': ['error', { zones: [...layerZones, ...featureZones, toolZone] }],
       'import/no-nodejs-modules': 'error',
+      'import/no-extraneous-dependencies': ['error', { devDependencies: false }],
       'no-restricted-globals': ['error', { name: 'Worker', message: NOT_IN_HERMES }],
       'no-restricted-properties': [
         'error',

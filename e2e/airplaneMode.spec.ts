@@ -8,6 +8,8 @@ import type { Colour } from '../test/ink';
 const RED: Colour = [200, 0, 0];
 const SKY: Colour = [200, 220, 255];
 const OTHER_FONT = require.resolve('@expo-google-fonts/biz-udmincho/700Bold/BIZUDMincho_700Bold.ttf');
+/** Four for the page, and the icons. */
+const BUNDLED_FONTS = 5;
 /** The built-in font lacks ⅓, which the spare one must supply. */
 const SPARE_GAIJI = '※［＃3分の1、1-7-88］';
 
@@ -18,7 +20,12 @@ const ARCHIVE = zipOf({
 });
 
 test('12. Airplane mode', async ({ app, page, context }) => {
-  await page.waitForLoadState('networkidle');
+  // A browser has the whole app, as a phone has once it is installed, when the last font has arrived.
+  await page.waitForFunction(
+    (count) =>
+      performance.getEntriesByType('resource').filter(({ name }) => name.endsWith('.ttf')).length >= count,
+    BUNDLED_FONTS,
+  );
   await context.setOffline(true);
   const errors: string[] = [];
   page.on('requestfailed', (request) => errors.push(request.url()));

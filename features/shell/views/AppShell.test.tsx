@@ -1,7 +1,6 @@
 import { act, press, screen, settle, showApp } from '@/test/screens';
 import { router } from 'expo-router';
 import { strToU8 } from 'fflate';
-import { Linking } from 'react-native';
 import { implementNative } from '@/test/nativeModule';
 import { DURATION } from '@/theme/measures';
 
@@ -21,7 +20,7 @@ test('a file from another app goes straight to the Reader, cold or warm, with th
     getLinkingURL: () => url,
     clearInitialURL: () => (url = null),
   });
-  const listen = jest.spyOn(Linking, 'addEventListener');
+  const listen = jest.spyOn(jest.requireMock('expo-linking'), 'addEventListener');
   const app = await showApp();
   const readerOf = (title) => `/reader/${app.library.shelf.recent().find((work) => work.title === title).id}`;
   expect(app.getPathname()).toBe(readerOf('cold'));
