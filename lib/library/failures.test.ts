@@ -20,11 +20,11 @@ jest.mock('@/lib/reading/validate');
 
 const STRAY = 'books/1-00';
 const SERIAL = {
-  'ch2.txt': '二の巻。\n栞のある文。',
-  'ch3.txt': '三の巻。\n今読んでいる文。\nその次の文。',
-  'ch4.txt': '四の巻。',
+  'part2.txt': '二の巻。\n栞のある文。',
+  'part3.txt': '三の巻。\n今読んでいる文。\nその次の文。',
+  'part4.txt': '四の巻。',
 };
-const UPDATED = { 'ch1.txt': '一の巻。', ...SERIAL, 'ch3.txt': `書き足した文。\n${SERIAL['ch3.txt']}` };
+const UPDATED = { 'part1.txt': '一の巻。', ...SERIAL, 'part3.txt': `書き足した文。\n${SERIAL['part3.txt']}` };
 
 /** Starts a library as on another day, when it cleans up. */
 async function startNextDay(storage) {

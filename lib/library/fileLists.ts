@@ -66,3 +66,12 @@ export function workFileFields(
 }
 
 export const keysOf = (files: readonly StoredFile[]): string[] => files.flatMap(({ key }) => key ?? []);
+
+/** Whether the same bytes are read from the same places in the same order, whatever their names. */
+export function areSameFiles(first: WorkFiles, second: WorkFiles): boolean {
+  const [a, b] = [first, second].map(({ texts, pictures }) => [...texts, ...pictures]);
+  return (
+    a.length === b.length &&
+    a.every(({ key, entry, size }, i) => key === b[i].key && entry === b[i].entry && size === b[i].size)
+  );
+}

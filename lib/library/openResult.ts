@@ -22,7 +22,7 @@ export interface OpenedWork {
 /** The text may belong to a work in the Library. Nothing has changed until it is answered. */
 export interface UpdateQuestion {
   kind: 'question';
-  reason: 'nextChapter' | 'sameTitle' | 'someChapters';
+  reason: 'nextChapter' | 'revisedChapter' | 'sameTitle' | 'someChapters';
   work: Work;
   answer(choice: 'update' | 'separate', options?: OpenOptions): Promise<OpenResult>;
 }

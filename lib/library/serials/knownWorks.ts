@@ -7,8 +7,7 @@ import type { Arrival } from '../importing/arrival';
 import type { UpdateQuestion } from '../openResult';
 import { isWork, type Work } from '../records';
 import type { Stores } from '../stores';
-import { sequencesAcrossFolders } from './mergeTexts';
-import { pairUnchanged, type Pairs } from './pairTexts';
+import { isRevisionOf, pairUnchanged, sequencesAcrossFolders, type Pairs } from './pairTexts';
 
 type NamedText = Pick<BookEntry, 'name' | 'size'>;
 
@@ -93,14 +92,27 @@ export class KnownWorks {
 
   async recognise(arrival: Arrival): Promise<Recognition | null> {
     const { members, openedIndex, mayJoin } = arrival;
-    const found = await this.ranked(this.candidatesFor(members, mayJoin), members);
+    const candidates = this.candidatesFor(members, mayJoin);
+    const found = await this.ranked(candidates, members);
     if (found.length > 0) {
       const [{ shared, isSameWork }] = found;
       const likeliest = found.filter((other) => other.shared === shared && other.isSameWork === isSameWork);
       const comparison = likeliest.find(({ unchanged }) => unchanged.has(openedIndex)) ?? found[0];
       return { work: comparison.work, comparison, doubt: isSameWork ? null : 'someChapters' };
     }
-    return this.guessByName(arrival) ?? this.guessByTitle(arrival);
+    const revised = await this.guessByLines(candidates, members[openedIndex]);
+    return revised ?? this.guessByName(arrival) ?? this.guessByTitle(arrival);
+  }
+
+  /** The sequence that has an earlier version of a text under the same name. */
+  private async guessByLines(candidates: readonly Work[], text: BookEntry): Promise<Recognition | null> {
+    for (const work of candidates.filter(({ textCount }) => textCount > 1)) {
+      const { texts } = await knownFilesOf(this.stores, work);
+      const namesakes = texts.filter(({ name }) => baseNameOf(name) === baseNameOf(text.name));
+      const [old] = await this.stores.books.entriesOf(namesakes);
+      if (old && (await isRevisionOf(old, text, this.pacer))) return { work, doubt: 'revisedChapter' };
+    }
+    return null;
   }
 
   /** The sequence whose last text comes most closely before the arrival's first. */

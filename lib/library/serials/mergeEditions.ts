@@ -45,8 +45,10 @@ export async function mergeEditions(
   const pairs = await pairRevised(known.unchanged, known.texts, entries, pacer);
   for (const [index, { before, after }] of mergeTexts(known.texts, entries, pairs).entries()) {
     const isSame = after !== null && known.unchanged.has(after);
-    const keepsOld = before !== null && (after === null || newer.texts[after].key === null);
-    edition.texts.push(keepsOld ? moved(known.files.texts[before]) : newer.texts[after!]);
+    const text = after === null ? null : newer.texts[after];
+    // A download that fails leaves a damaged or an empty file.
+    const keepsOld = before !== null && (!text?.key || (text.size === 0 && !isSame));
+    edition.texts.push(keepsOld ? moved(known.files.texts[before]) : text!);
     if (before !== null) edition.oldTexts[before] = { index, isUnchanged: isSame || keepsOld };
     if (after !== null) edition.newTexts[after] = { index, isUnchanged: isSame || !keepsOld };
     if (before === null) edition.added++;

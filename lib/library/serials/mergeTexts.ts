@@ -1,17 +1,9 @@
-import { baseNameOf } from '@/engine/source/paths';
-import { sequencesAmong } from '@/engine/source/sequence';
-import type { Pairs } from './pairTexts';
+import { sequencesAcrossFolders, type Pairs } from './pairTexts';
 
 /** One text of an updated work, by its indexes among the old and the new texts. At most one is null. */
 export interface MergedText {
   before: number | null;
   after: number | null;
-}
-
-/** The sequences that these would form if they were in one folder, each in numeric order. */
-export function sequencesAcrossFolders<T>(items: readonly T[], pathOf: (item: T) => string): T[][] {
-  const named = items.map((item) => ({ item, name: baseNameOf(pathOf(item)) }));
-  return sequencesAmong(named, 'both').map((sequence) => sequence.map(({ item }) => item));
 }
 
 /**

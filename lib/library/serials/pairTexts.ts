@@ -3,6 +3,7 @@ import { strFromU8 } from 'fflate';
 import type { Pacer } from '@/engine/pacing';
 import { groupedBy } from '@/engine/source/groupedBy';
 import { baseNameOf } from '@/engine/source/paths';
+import { sequencesAmong } from '@/engine/source/sequence';
 import { unlessRefused, type BookEntry } from '../bookFile';
 import { forEachFile } from '../importing/copying';
 
@@ -11,6 +12,12 @@ const SAMPLE_BYTES = 4096;
 
 /** Which old text each new one stands for, by their indexes. No old text is named twice. */
 export type Pairs = Map<number, number>;
+
+/** The sequences that these would form if they were in one folder, each in numeric order. */
+export function sequencesAcrossFolders<T>(items: readonly T[], pathOf: (item: T) => string): T[][] {
+  const named = items.map((item) => ({ item, name: baseNameOf(pathOf(item)) }));
+  return sequencesAmong(named, 'both').map((sequence) => sequence.map(({ item }) => item));
+}
 
 /** Adds to `pairs` the texts that are still free and have the same label. A namesake is preferred. */
 function pairByLabel(
@@ -76,7 +83,9 @@ async function sampleLines(text: BookEntry, pacer: Pacer): Promise<string[]> {
   return bytes ? [...new Set(strFromU8(bytes, true).match(/[^\r\n]+/g))] : [];
 }
 
-/** Pairs texts that share at least half the lines of the shorter. A line that recurs among the old ones counts for none. */
+const lengthOf = (lines: readonly string[]): number => lines.join('').length;
+
+/** Pairs texts whose common lines make up half of the shorter sample. Lines that several old texts have do not count. */
 async function pairByLines(
   pairs: Pairs,
   before: readonly BookEntry[],
@@ -94,14 +103,20 @@ async function pairByLines(
     const sample = await sampleLines(after[index], pacer);
     for (const line of sample) {
       const [old, another] = holders.get(line) ?? [];
-      if (free.has(old) && another === undefined) votes.set(old, (votes.get(old) ?? 0) + 1);
+      if (free.has(old) && another === undefined) votes.set(old, (votes.get(old) ?? 0) + line.length);
     }
     const [old] =
       [...votes].find(
-        ([candidate, shared]) => shared * 2 >= Math.min(sample.length, lines.get(candidate)!.length),
+        ([candidate, shared]) => shared * 2 >= Math.min(lengthOf(sample), lengthOf(lines.get(candidate)!)),
       ) ?? [];
     if (old !== undefined && free.delete(old)) pairs.set(index, old);
   }
+}
+
+export async function isRevisionOf(old: BookEntry, text: BookEntry, pacer: Pacer): Promise<boolean> {
+  const pairs: Pairs = new Map();
+  await pairByLines(pairs, [old], [text], pacer);
+  return pairs.size > 0;
 }
 
 /** Adds the revised texts to the `unchanged` ones: by their lines, since an insertion renumbers files, then by name. */
@@ -111,7 +126,10 @@ export async function pairRevised(
   after: readonly BookEntry[],
   pacer: Pacer,
 ): Promise<Pairs> {
-  if (before.length === 1 && after.length === 1) return new Map([[0, 0]]);
+  // One text in place of one is its revision, unless the two are named as chapters.
+  const isOneForOne = before.length === 1 && after.length === 1;
+  if (isOneForOne && sequencesAcrossFolders([...before, ...after], ({ name }) => name).length === 0)
+    return new Map([[0, 0]]);
   const pairs = new Map(unchanged);
   await pairByLines(pairs, before, after, pacer);
   pairByLabel(pairs, before, after, ({ name }) => baseNameOf(name));

@@ -119,6 +119,34 @@ test('a chapter that is damaged in the new archive does not replace the sound on
   expect(await textsOf(library, workId)).toEqual(Object.values(serial(1, 2, 3, 4)));
 });
 
+test('a chapter that was downloaded empty does not replace the sound one', async () => {
+  const workId = await openWork(library, serial(1, 2, 3));
+  await openWork(library, { ...serial(1, 2, 3, 4), '第2話.txt': '' });
+  expect(await textsOf(library, workId)).toEqual(Object.values(serial(1, 2, 3, 4)));
+});
+
+test('chapters that only swap their numbers take the place with them', async () => {
+  const workId = await openWork(library, serial(1, 2, 3));
+  await turnTo(library, workId, await positionOf(library, workId, sentence(2, 4)));
+  await openWork(library, { ...serial(1), '第2話.txt': chapterOf(3), '第3話.txt': chapterOf(2) });
+  expect(await placeOf(workId)).toBe(sentence(2, 4));
+});
+
+test('an open Reader is told to reload when the files that it reads are replaced, and only then', async () => {
+  const workId = await openWork(library, serial(1, 2, 3));
+  await openWork(library, serial(1, 2, 3));
+  expect(library.works.find(workId).edition).toBe(0);
+  await openWork(library, zipped(serial(1, 2, 3)));
+  expect(library.works.find(workId).edition).toBeGreaterThan(0);
+});
+
+test('a second chapter that repeats the head of the first is added, and does not replace it', async () => {
+  const [first, second] = [1, 2].map((number) => `港\n山田花子\n\n${chapterOf(number, [1, 2])}`);
+  const workId = await openWork(library, { '第1話.txt': first });
+  await (await openText(library, { '第2話.txt': second })).answer('update');
+  expect(await textsOf(library, workId)).toEqual([first, second]);
+});
+
 test('another serial with the same file names is another work, and nothing is asked', async () => {
   const workId = await openWork(library, serial(1, 2, 3));
   expect(await openWork(library, { '第1話.txt': chapterOf(7), '第2話.txt': chapterOf(8) })).not.toBe(workId);
@@ -126,6 +154,12 @@ test('another serial with the same file names is another work, and nothing is as
 
 describe.each([
   ['nextChapter', serial(1, 2, 3), serial(4), serial(1, 2, 3, 4)],
+  [
+    'revisedChapter',
+    serial(1, 2, 3),
+    { '第2話.txt': chapterOf(2, [1, 2, 3, 9]) },
+    [chapterOf(1), chapterOf(2, [1, 2, 3, 9]), chapterOf(3)],
+  ],
   ['someChapters', serial(1, 2, 3, 4), serial(4, 5), serial(1, 2, 3, 4, 5)],
   [
     'sameTitle',

@@ -2,8 +2,8 @@ import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import type { ProgressListener } from '@/engine/source/sourceFile';
 import { asStoredFile, unlessRefused } from '../bookFile';
-import { discardUnusedBooks } from '../cleanUp';
-import { keysOf, workFileFields, type WorkFiles } from '../fileLists';
+import { discardReplacedBooks } from '../cleanUp';
+import { areSameFiles, keysOf, workFileFields, type WorkFiles } from '../fileLists';
 import { fileNameOf, openedAt, type Arrival } from '../importing/arrival';
 import { forEachFile, TextCopier } from '../importing/copying';
 import type { OpenedWork } from '../openResult';
@@ -39,16 +39,27 @@ async function copyArrival(
   return { texts, pictures: copier.pictures };
 }
 
-/** The work's latest record, with its place and marks in the new texts. */
-async function relocated({ catalogue, marks }: Stores, id: string, relocator: Relocator): Promise<Work> {
+function latestRecord({ catalogue }: Stores, id: string): Work {
+  const work = catalogue.findWork(id);
+  if (!work) throw new Refusal('vanished');
+  return work;
+}
+
+/** The work's latest record as a new edition, with its place and marks in the new texts. */
+async function relocated(stores: Stores, id: string, relocator: Relocator): Promise<Work> {
   for (;;) {
-    const work = catalogue.findWork(id);
-    if (!work) throw new Refusal('vanished');
-    const before = await marks.read(work.marks);
+    const work = latestRecord(stores, id);
+    const before = await stores.marks.read(work.marks);
     const [place, after] = [await relocator.place(work), await relocator.marks(before)];
     // The work may be open, and the reader may have moved meanwhile.
-    if (work === catalogue.findWork(id))
-      return { ...work, ...place, otherPlaces: {}, marks: before.replacedBy(after) };
+    if (work === latestRecord(stores, id))
+      return {
+        ...work,
+        ...place,
+        otherPlaces: {},
+        marks: before.replacedBy(after),
+        edition: nextEdition(work),
+      };
   }
 }
 
@@ -84,7 +95,6 @@ export async function updateWork(
       arrival.members,
       pacer,
     );
-    const hasChanged = next.added + next.changed > 0;
     const relocator = new Relocator(
       known.texts,
       await books.entriesOf(next.texts),
@@ -92,7 +102,9 @@ export async function updateWork(
       encodingMode,
       pacer,
     );
-    const work = hasChanged ? await relocated(stores, id, relocator) : (catalogue.findWork(id) ?? known.work);
+    const work = areSameFiles(known.files, next)
+      ? latestRecord(stores, id)
+      : await relocated(stores, id, relocator);
 
     stores.unstored.delete(id);
     await catalogue.put([
@@ -100,7 +112,6 @@ export async function updateWork(
         ...work,
         ...workFileFields(documents, next),
         ...(next.newTexts[0].index === 0 && namesAfter(work, arrival)),
-        ...((hasChanged || work.missingFiles > 0) && { edition: nextEdition(work) }),
         ...(next.added > 0 && work.status === 'finished' && { status: 'reading' }),
         setId: arrival.setId ?? work.setId,
         listed: true,
@@ -111,8 +122,6 @@ export async function updateWork(
 
   const { added, changed, texts, pictures, newTexts } = edition;
   if (added + changed > 0) notices.show({ key: 'serial.updated', values: { added, changed } });
-  const kept = new Set(keysOf([...texts, ...pictures]));
-  const replaced = keysOf([...known.files.texts, ...known.files.pictures]).filter((key) => !kept.has(key));
-  if (replaced.length > 0) stores.background.follow(discardUnusedBooks(stores, replaced));
+  discardReplacedBooks(stores, [...known.files.texts, ...known.files.pictures], [...texts, ...pictures]);
   return openedAt(stores, id, texts, newTexts[arrival.openedIndex].index);
 }
