@@ -3,11 +3,9 @@ import type { Pacer } from '@/engine/pacing';
 import type { ProgressListener } from '@/engine/source/sourceFile';
 import { pickZip } from '@/lib/device/pickZip';
 import { saveZip } from '@/lib/device/saveZip';
-import type { Library } from '@/lib/library/library';
+import type { Backup, RestoreResult } from '@/lib/library/transfer/backup';
 import { readBackup } from './readBackup';
 import { writeBackup } from './writeBackup';
-
-type Backup = Library['backup'];
 
 export interface Watcher {
   /** Cancelling it makes the task reject with `Cancelled`. */
@@ -34,12 +32,12 @@ export async function saveBackup(
 export async function restoreBackup(
   backup: Backup,
   { pacer, onStart, onProgress }: Watcher,
-): Promise<Awaited<ReturnType<Backup['restore']>> | null> {
+): Promise<RestoreResult | null> {
   const lend = await pickZip();
   if (!lend) return null;
   onStart();
   return lend(async (file) => {
-    const listing = await readBackup(file, pacer);
-    return listing.kind === 'refused' ? listing : backup.restore(listing.entries, { pacer, onProgress });
+    const contents = await readBackup(file, pacer);
+    return contents.kind === 'refused' ? contents : backup.restore(contents.entries, { pacer, onProgress });
   });
 }

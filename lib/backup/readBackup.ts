@@ -4,17 +4,12 @@ import type { SourceFile } from '@/engine/source/sourceFile';
 import { isArchive } from '@/engine/source/zip/archive';
 import { readDirectory } from '@/engine/source/zip/directory';
 import { extractEntry } from '@/engine/source/zip/extract';
+import type { BackupEntry } from '@/lib/library/transfer/backup';
 
 const READ_AHEAD_BYTES = 1024 * 1024;
 
-interface BackupEntry {
-  name: string;
-  size: number;
-  /** All of it, with its checksum verified. Rejects with a `Refusal`. */
-  read(pacer: Pacer): Promise<Uint8Array>;
-}
-
-type Listing = { kind: 'listed'; entries: BackupEntry[] } | { kind: 'refused'; cause: 'foreign' | 'damaged' };
+type BackupContents =
+  { kind: 'listed'; entries: BackupEntry[] } | { kind: 'refused'; cause: 'foreign' | 'damaged' };
 
 /** A backup is thousands of small entries that are read in order, so one long read serves many of them. */
 function withReadAhead(file: SourceFile): SourceFile {
@@ -37,7 +32,7 @@ function enclosingFolderOf(names: string[]): string {
 }
 
 /** Lists a backup's entries without loading any. The limits on a book's archive do not apply to it. */
-export async function readBackup(picked: SourceFile, pacer: Pacer): Promise<Listing> {
+export async function readBackup(picked: SourceFile, pacer: Pacer): Promise<BackupContents> {
   const file = withReadAhead(picked);
   if (!(await isArchive(file))) return { kind: 'refused', cause: 'foreign' };
   const directory = await readDirectory(file, pacer, Infinity).catch((error) => {
@@ -48,7 +43,6 @@ export async function readBackup(picked: SourceFile, pacer: Pacer): Promise<List
   const folder = enclosingFolderOf(directory.records.map(({ name }) => name));
   const entries = directory.records.map((record): BackupEntry => ({
     name: record.name.slice(folder.length),
-    size: record.size,
     read: (entryPacer) => extractEntry(file, record, entryPacer),
   }));
   return { kind: 'listed', entries };

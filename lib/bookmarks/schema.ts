@@ -32,7 +32,6 @@ export const highlightSchema = z.object({
 export type Bookmark = z.infer<typeof bookmarkSchema>;
 export type BookmarkedPlace = Pick<Bookmark, 'charOffset' | 'pageAtSave' | 'snippet'>;
 export type Highlight = z.infer<typeof highlightSchema>;
-export type HighlightColor = Highlight['color'];
 
 /** All that the reader has marked in one work. */
 export interface WorkMarks {

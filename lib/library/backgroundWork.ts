@@ -8,7 +8,7 @@ import { progressCounter } from './progressCounter';
 const FIRST_PAGE_TIMEOUT_MS = 1000;
 
 /** Counted in files. */
-export interface StoringProgress {
+interface StoringProgress {
   done: number;
   total: number;
 }

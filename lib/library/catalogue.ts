@@ -121,7 +121,7 @@ export class Catalogue {
     return this.drafts.has(id);
   }
 
-  /** Every item, once storage holds no other. Rejects if a volume is unreadable, or the last change is not stored. */
+  /** Every item, for deciding what to delete. Rejects if a volume is unreadable or the last change is not stored. */
   async stored(): Promise<readonly Item[]> {
     await this.loadAll();
     const items = this.all();
@@ -131,7 +131,7 @@ export class Catalogue {
     return items;
   }
 
-  /** The keys of the documents in use, on the same terms. */
+  /** The keys of the documents in use. Rejects if the last change is not stored. */
   async storedDocumentKeys(): Promise<string[]> {
     const ofItems = this.all().flatMap(documentsOf);
     const { volumes, setAside } = await this.root.stored();
@@ -172,7 +172,7 @@ export class Catalogue {
     if (!before || !root.items.includes(before)) return this.change(id, changes);
     const work = this.revised({ ...before, ...changes });
     this.root.state.set({ ...root, items: unitedById([work], root.items) });
-    // The place in another work or edition must be in the root before this one is written over it.
+    // `place` holds one work's progress. If that is another's, the root is written first so as not to lose it.
     const held = this.place.state.get() ?? work;
     const holdsAnother = held.id !== id || held.edition !== work.edition;
     if (holdsAnother && !(await this.put([]))) return false;

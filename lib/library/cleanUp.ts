@@ -68,9 +68,9 @@ async function sweepBackgrounds(stores: Stores): Promise<void> {
     await sweep(stores, 'backgrounds', async () => [(await settings.stored()).bgImageUri ?? '']);
 }
 
-/** Deletes the files that no record names, but never on the word of a record that failed to load. */
+/** Deletes the files that no record names, except in a folder whose record failed to load. */
 export async function cleanUp(stores: Stores): Promise<void> {
-  // These come first, before Settings can have stored a background that it has yet to save.
+  // These come first: Settings stores a background before it saves the setting that names it.
   await Promise.allSettled([sweepBackgrounds(stores), sweepFonts(stores)]);
   await stores.catalogue.loadAll();
   await stores.cache.discard(

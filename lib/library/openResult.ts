@@ -19,12 +19,14 @@ export interface OpenedWork {
   startAt?: number;
 }
 
+export type UpdateChoice = 'update' | 'separate';
+
 /** The text may belong to a work in the Library. Nothing has changed until it is answered. */
 export interface UpdateQuestion {
   kind: 'question';
   reason: 'nextChapter' | 'revisedChapter' | 'sameTitle' | 'someChapters';
   work: Work;
-  answer(choice: 'update' | 'separate', options?: OpenOptions): Promise<OpenResult>;
+  answer(choice: UpdateChoice, options?: OpenOptions): Promise<OpenResult>;
 }
 
 export type OpenResult =

@@ -45,7 +45,7 @@ export const progressSchema = placeSchema.extend({
   movedAt: z.iso.datetime().nullable(),
   /** Rises with every change, and so tells which of two stored places is the newer. */
   revision: count,
-  /** Rises when positions change their meaning: after an update, or in another encoding. */
+  /** Rises when the work's files or its encoding change. An open Reader then loads it again. */
   edition: count,
 });
 
@@ -132,7 +132,7 @@ export function withOwnTitle(
   return originalTitle === null ? { title: own, originalTitle } : { title, originalTitle: own };
 }
 
-/** A time, so that an edition that never reached storage shares its number, and its cache, with no later one. */
+/** From the clock, because a counter would repeat after a failed write and pick up that edition's cached pages. */
 export const nextEdition = ({ edition }: Work): number => Math.max(edition + 1, Date.now());
 
 /** What every work starts with. */

@@ -50,7 +50,7 @@ function statusOf(row: Listed): ReadingStatus {
   return (row.kind === 'work' ? row : row.kind === 'entry' ? row.work : null)?.status ?? 'unread';
 }
 
-/** By the work, the set or the file's head, none of which ever changes. */
+/** Folding is slow, so its result is cached for each record and head. Those are replaced, never changed. */
 const searchedTexts = new WeakMap<object, string>();
 
 function searchedTextOf(row: Listed): string {

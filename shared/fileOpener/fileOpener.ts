@@ -2,20 +2,19 @@ import { router, type Href } from 'expo-router';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import { t } from '@/lib/i18n/strings';
-import type { OpenOptions, OpenResult } from '@/lib/library/openResult';
+import type { OpenOptions, OpenResult, UpdateChoice, UpdateQuestion } from '@/lib/library/openResult';
 import { Observable } from '@/lib/observable';
 import { threadPacer } from '@/lib/threadPacer';
 
 /** Most files open well within this, and show no progress at all. */
 const PATIENCE_MS = 300;
 
-export type Question = Extract<OpenResult, { kind: 'question' }>;
 export type Destination = Extract<OpenResult, { kind: 'work' | 'set' | 'font' }>;
 
-export type OpenerSheet =
+type OpenerSheet =
   | { kind: 'progress'; fraction: number | null }
   | { kind: 'message'; title: string; hint?: string }
-  | { kind: 'question'; question: Question; answer: (choice: Parameters<Question['answer']>[0]) => void };
+  | { kind: 'question'; question: UpdateQuestion; answer: (choice: UpdateChoice) => void };
 
 function routeTo(destination: Destination): Href {
   if (destination.kind === 'font') return '/fonts';
@@ -87,7 +86,7 @@ export class FileOpener {
     this.sheet.set(null);
   };
 
-  private ask(question: Question, arrive: typeof goTo): void {
+  private ask(question: UpdateQuestion, arrive: typeof goTo): void {
     this.sheet.set({
       kind: 'question',
       question,

@@ -3,11 +3,12 @@ import { batchesOf } from '@/lib/batches';
 import type { StoringControl } from '../backgroundWork';
 import { asStoredFile, unlessRefused } from '../bookFile';
 import { FILES_IN_LIST, workFileFields } from '../fileLists';
+import { forEachFile } from '../forEachFile';
 import type { OpenedWork } from '../openResult';
 import { NEW_WORK, type StoredFile } from '../records';
 import type { Stores } from '../stores';
 import { fileNameOf, type Arrival } from './arrival';
-import { forEachFile, TextCopier } from './copying';
+import { TextCopier } from './copying';
 
 /** Positions were counted with these sizes, so the sizes stay even if a picker was wrong about one. */
 const unstoredTexts = ({ members, parts }: Arrival): StoredFile[] =>

@@ -126,7 +126,7 @@ export class Opener {
         mayJoin: sequenceMode !== 'off',
         setId: row?.listing.setId ?? null,
       };
-      return this.place(arrival, row, options);
+      return this.addOrUpdate(arrival, row, options);
     });
     if (result.kind === 'set') this.stores.background.follow(this.updateSerialsIn(result.setId));
     if (opened.warning) notices.show({ key: `note.${opened.warning}` });
@@ -144,7 +144,11 @@ export class Opener {
   }
 
   /** Makes a new work of an arrival, or updates the one that it belongs to, or asks which. */
-  private async place(arrival: Arrival, row: ChosenRow | null, options: PacedOptions): Promise<OpenResult> {
+  private async addOrUpdate(
+    arrival: Arrival,
+    row: ChosenRow | null,
+    options: PacedOptions,
+  ): Promise<OpenResult> {
     await this.stores.catalogue.loadAll();
     const known = await new KnownWorks(this.stores, options.pacer).recognise(arrival);
     const settle = async (target: Recognition | null, latest: PacedOptions): Promise<OpenedWork> => {

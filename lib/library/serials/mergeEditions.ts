@@ -12,7 +12,7 @@ import { pairRevised } from './pairTexts';
 import type { Destination } from './relocate';
 
 /** An updated work's files, and what became of each old text. */
-export interface NewEdition extends WorkFiles {
+interface NewEdition extends WorkFiles {
   /** By the index of each old text, and of each new one. */
   oldTexts: Destination[];
   newTexts: Destination[];

@@ -1,7 +1,7 @@
 import { sequencesAcrossFolders, type Pairs } from './pairTexts';
 
 /** One text of an updated work, by its indexes among the old and the new texts. At most one is null. */
-export interface MergedText {
+interface MergedText {
   before: number | null;
   after: number | null;
 }

@@ -5,7 +5,7 @@ import { groupedBy } from '@/engine/source/groupedBy';
 import { baseNameOf } from '@/engine/source/paths';
 import { sequencesAmong } from '@/engine/source/sequence';
 import { unlessRefused, type BookEntry } from '../bookFile';
-import { forEachFile } from '../importing/copying';
+import { forEachFile } from '../forEachFile';
 
 /** Enough of a chapter to know it again after a revision. */
 const SAMPLE_BYTES = 4096;
@@ -19,7 +19,7 @@ export function sequencesAcrossFolders<T>(items: readonly T[], pathOf: (item: T)
   return sequencesAmong(named, 'both').map((sequence) => sequence.map(({ item }) => item));
 }
 
-/** Adds to `pairs` the texts that are still free and have the same label. A namesake is preferred. */
+/** Adds to `pairs` the texts that are still free and have the same label. One with the same file name is preferred. */
 function pairByLabel(
   pairs: Pairs,
   before: readonly BookEntry[],

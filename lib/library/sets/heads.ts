@@ -8,7 +8,7 @@ import { batchesOf } from '@/lib/batches';
 import type { Settings } from '@/lib/settings/schema';
 import { unlessRefused, type BookEntry } from '../bookFile';
 import { FILES_IN_LIST } from '../fileLists';
-import { forEachFile } from '../importing/copying';
+import { forEachFile } from '../forEachFile';
 import type { Head } from '../records';
 import type { Stores } from '../stores';
 import type { Listing } from './listing';

@@ -16,7 +16,7 @@ export class Listing {
   private readonly files = new Map<string, StoredFile>();
   /** The files as they were picked, until all of them are stored. */
   private picked: IndexedSet | null = null;
-  /** The paths opened since that pick. What any other was opened as earlier may be out of date. */
+  /** The paths opened since that pick. Any other file may have changed since its work was made from it. */
   private readonly openedSincePick = new Set<string>();
   private readonly pictures = new Set<string>();
   /** The setting that the files' order and `joinsPrevious` stand for. */
@@ -89,7 +89,7 @@ export class Listing {
     this.stores.background.follow(this.publish());
   }
 
-  /** Whether a work has taken in each of these files as it is now. */
+  /** Whether a work already has the current version of each of these files. */
   isLinked(paths: readonly string[], workId: string): boolean {
     return paths.every(
       (path) => this.file(path)?.workId === workId && (!this.picked || this.openedSincePick.has(path)),
@@ -161,7 +161,7 @@ export class Listing {
     return set !== null && catalogue.put([{ ...this.recordOf(set), ...changes }]);
   }
 
-  /** Shows what has been noted, and stores it too unless the set's files are not stored yet. */
+  /** Shows the changes to the list, and saves them unless the storing of the set will. */
   async publish(): Promise<void> {
     if (this.isPicked) this.stores.catalogue.announce();
     else await this.save();

@@ -16,7 +16,7 @@ import { isSameSet } from './knownSet';
 import { Listing, type PickedSet } from './listing';
 import { storeSet } from './storeSet';
 
-export interface SetContents {
+interface SetContents {
   set: BookSet;
   rows: EntryRow[];
   /** Whether any of its files would join under the setting. */

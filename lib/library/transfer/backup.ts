@@ -2,11 +2,11 @@ import { strFromU8, strToU8 } from 'fflate';
 import { z } from 'zod';
 import { Cancelled, type Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
-import type { ProgressListener } from '@/engine/source/sourceFile';
+import type { ProgressListener, SourceFile } from '@/engine/source/sourceFile';
 import { batchesOf } from '@/lib/batches';
 import { FORMAT_VERSION } from '@/lib/storage/storedRecord';
 import { threadPacer } from '@/lib/threadPacer';
-import { forEachFile } from '../importing/copying';
+import { forEachFile } from '../forEachFile';
 import { isWork } from '../records';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
@@ -16,17 +16,10 @@ import { mergeBackup } from './mergeBackup';
 
 const BUNDLES_IN_FILE = 200;
 
-/** A file to put in a backup. */
+/** A file found in a backup. */
 export interface BackupEntry {
   name: string;
-  size: number;
-  read(start: number, end: number): Promise<Uint8Array>;
-}
-
-/** A file found in a backup. */
-export interface RestoredEntry {
-  name: string;
-  size: number;
+  /** All of it, with its checksum verified. Rejects with a `Refusal`. */
   read(pacer: Pacer): Promise<Uint8Array>;
 }
 
@@ -34,7 +27,7 @@ export type RestoreResult =
   | { kind: 'restored'; works: number }
   | { kind: 'refused'; cause: 'foreign' | 'newer' | 'damaged' | 'notStored' };
 
-function jsonEntry(name: string, value: unknown): BackupEntry {
+function jsonEntry(name: string, value: unknown): SourceFile {
   const bytes = strToU8(JSON.stringify(value));
   return { name, size: bytes.length, read: async (start, end) => bytes.subarray(start, end) };
 }
@@ -55,13 +48,13 @@ export class Backup {
     private readonly sets: Sets,
   ) {}
 
-  async entries(pacer: Pacer = threadPacer()): Promise<BackupEntry[]> {
+  async entries(pacer: Pacer = threadPacer()): Promise<SourceFile[]> {
     const { catalogue, background, files, settings, fonts } = this.stores;
     await background.idle();
     await catalogue.loadAll();
     const items = catalogue.all().filter(({ id }) => !catalogue.isDraft(id));
     const bundles: Bundle[] = [];
-    const records: BackupEntry[] = [];
+    const records: SourceFile[] = [];
     for (const batch of batchesOf(items, BUNDLES_IN_FILE)) {
       const read = (await Promise.all(batch.map((item) => bundleOf(this.stores, item)))).filter(
         (bundle) => bundle !== null,
@@ -82,7 +75,7 @@ export class Backup {
     await forEachFile(named, pacer, async ({ key }) => void ((await files.has(key)) || missing.add(key)));
     const stored = named
       .filter(({ key }) => !missing.has(key))
-      .map(({ key, name, size }): BackupEntry => ({
+      .map(({ key, name, size }): SourceFile => ({
         name,
         size,
         read: (start, end) => files.read(key, start, end),
@@ -96,7 +89,7 @@ export class Backup {
 
   /** Merges a backup into the library. One that is refused, or cancelled, changes nothing. */
   async restore(
-    entries: readonly RestoredEntry[],
+    entries: readonly BackupEntry[],
     { onProgress, pacer = threadPacer() }: { onProgress?: ProgressListener; pacer?: Pacer } = {},
   ): Promise<RestoreResult> {
     const byName = new Map(entries.map((entry) => [entry.name, entry]));

@@ -104,7 +104,7 @@ function statusOf({ lastPage, totalPages }: OldWork): ReadingStatus {
   return lastPage !== null && lastPage === totalPages ? 'finished' : 'reading';
 }
 
-function bundleOf(
+function asBundle(
   { settings }: Stores,
   work: OldWork,
   { texts, pictures }: WorkFiles,
@@ -145,7 +145,7 @@ async function migrate(stores: Stores, sets: Sets): Promise<void> {
     const tryAgainLater = (): null => (unfinished.add(work), null);
     const files = await filesOf(stores, work).catch(tryAgainLater);
     return files
-      ? bundleOf(stores, work, files, (await bookmarksOf(stores, work).catch(tryAgainLater)) ?? [])
+      ? asBundle(stores, work, files, (await bookmarksOf(stores, work).catch(tryAgainLater)) ?? [])
       : [];
   });
   if (unfinished.size > 0) notices.show({ key: 'note.readFailed' });

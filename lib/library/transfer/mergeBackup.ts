@@ -6,7 +6,7 @@ import type { ProgressListener } from '@/engine/source/sourceFile';
 import { FILE_KEY } from '@/lib/files/disk';
 import { asNotStored } from '@/lib/files/fileStore';
 import { keyForContent } from '@/lib/files/keys';
-import { forEachFile } from '../importing/copying';
+import { forEachFile } from '../forEachFile';
 import { progressCounter } from '../progressCounter';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';

@@ -1,0 +1,26 @@
+import pLimit from 'p-limit';
+import type { Pacer } from '@/engine/pacing';
+
+/** Much of a small file's time is spent waiting for the disk, so several are in flight. */
+const FILES_AT_ONCE = 24;
+const SMALL_FILE_BYTES = 1024 * 1024;
+
+/** Runs `step` for each entry, but for one large file at a time. After a failure it starts no more. */
+export async function forEachFile<T extends { size: number }>(
+  entries: readonly T[],
+  pacer: Pacer,
+  step: (entry: T, index: number) => Promise<void>,
+): Promise<void> {
+  const large = pLimit(1);
+  const failures: unknown[] = [];
+  await pLimit(FILES_AT_ONCE).map(entries, async (entry, index) => {
+    try {
+      if (failures.length > 0) return;
+      await pacer.breathe();
+      await (entry.size > SMALL_FILE_BYTES ? large(step, entry, index) : step(entry, index));
+    } catch (error) {
+      failures.push(error);
+    }
+  });
+  if (failures.length > 0) throw failures[0];
+}
