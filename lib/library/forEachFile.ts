@@ -1,9 +1,13 @@
 import pLimit from 'p-limit';
+import { Platform } from 'react-native';
 import type { Pacer } from '@/engine/pacing';
 
-/** Much of a small file's time is spent waiting for the disk, so several are in flight. */
-const FILES_AT_ONCE = 24;
-const SMALL_FILE_BYTES = 1024 * 1024;
+/**
+ * Most of a small file's time is spent waiting, so several are in flight. In a browser they share transactions, and
+ * more is quicker. On a phone a long queue would only delay the Reader's own reads.
+ */
+const FILES_AT_ONCE = Platform.OS === 'web' ? 128 : 8;
+const SMALL_FILE_BYTES = 256 * 1024;
 
 /** Runs `step` for each entry, but for one large file at a time. After a failure it starts no more. */
 export async function forEachFile<T extends { size: number }>(
