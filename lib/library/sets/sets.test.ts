@@ -259,3 +259,15 @@ test('an archive is written once, though an entry is opened while it is being wr
   await library.idle();
   expect(storage.writes.filter(({ key }) => key.startsWith('books/'))).toHaveLength(1);
 });
+
+test('a few files that were picked loose take the name of their folder once that is opened', async () => {
+  const setId = await openSet(WORKS, null);
+  expect(await openSet({ ...WORKS, 'new.txt': '新。' })).toBe(setId);
+  expect(library.sets.find(setId).title).toBe('文庫');
+});
+
+test('a renamed work has its new title in the contents too', async () => {
+  const workId = await openWork(library, WORKS, 'kenji/todai.txt');
+  await library.shelf.rename(workId, '愛読書');
+  expect((await rowsOf(library.works.find(workId).setId, { text: '愛読' })).map(titleOf)).toEqual(['愛読書']);
+});

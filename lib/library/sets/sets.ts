@@ -8,7 +8,7 @@ import type { SequenceMode } from '@/engine/source/sequence';
 import { threadPacer } from '@/lib/threadPacer';
 import { unlessRefused } from '../bookFile';
 import { readFiles } from '../fileLists';
-import { isSet, type BookSet, type Work } from '../records';
+import { isSet, withOwnTitle, type BookSet, type Work } from '../records';
 import { flatMapPaced, matchingRows, sortedRows, type EntryRow, type Query } from '../rows';
 import type { Stores } from '../stores';
 import { readHeads } from './heads';
@@ -23,15 +23,20 @@ interface SetContents {
   hasSequences: boolean;
 }
 
+function namesOf({ set, choices }: PickedSet): Pick<BookSet, 'title' | 'fileName' | 'setName'> {
+  return {
+    title: set.name ?? `${chapterNameOf(choices[0].name)} …`,
+    fileName: set.archive ? baseNameOf(set.archive.name) : (set.name ?? baseNameOf(choices[0].name)),
+    setName: set.name,
+  };
+}
+
 function newSet({ set, choices }: PickedSet): BookSet {
-  const fileName = set.archive ? baseNameOf(set.archive.name) : (set.name ?? baseNameOf(choices[0].name));
   return {
     kind: 'set',
     id: randomUUID(),
-    title: set.name ?? `${chapterNameOf(choices[0].name)} …`,
+    ...namesOf({ set, choices }),
     originalTitle: null,
-    fileName,
-    setName: set.name,
     lastOpenedAt: new Date().toISOString(),
     listed: false,
     fileLists: [],
@@ -119,7 +124,8 @@ export class Sets {
     const { listing } = await this.load(set.id);
     listing.takePick(picked);
     const workCount = listing.arrange(this.modeOf(set)).length;
-    void catalogue.change(set.id, { workCount, lastOpenedAt: new Date().toISOString() });
+    const names = picked.set.name && { ...namesOf(picked), ...withOwnTitle(set, picked.set.name) };
+    void catalogue.change(set.id, { ...names, workCount, lastOpenedAt: new Date().toISOString() });
     if (known || workCount > 1) this.remember(listing, picked);
     return set.id;
   }
@@ -201,6 +207,7 @@ export class Sets {
 
   private rowsOf(set: BookSet, listing: Listing, paths: string[]): EntryRow[] {
     const work = paths.reduce<Work | null>((found, path) => found ?? this.workAt(set, listing, path), null);
+    const isRenamed = paths.length === 1 && work !== null && work.originalTitle !== null;
     return paths.map((path, index) => ({
       kind: 'entry',
       setId: set.id,
@@ -211,7 +218,7 @@ export class Sets {
       },
       isArchive: isArchiveName(path),
       isStored: listing.canOpen(path),
-      head: listing.file(path)?.head ?? null,
+      head: isRenamed ? work : (listing.file(path)?.head ?? null),
       joined: paths.length > 1 ? { first: paths[0], index, count: paths.length } : null,
       work,
     }));
