@@ -1,7 +1,9 @@
 import { StyleSheet, View } from 'react-native';
+import { isDarkColor } from '@/paint/contrast';
 import { AppText } from '@/shared/components/AppText';
 import { BINDING_CLOTHS, TITLE_SLIP } from '@/theme/bindings';
 import { CORNER } from '@/theme/measures';
+import { useTones } from '@/theme/tones';
 
 const STITCHES = ['14%', '38%', '62%', '86%'] as const;
 
@@ -11,14 +13,18 @@ export function clothFor(title: string, volume = 0): string {
   return BINDING_CLOTHS[sum % BINDING_CLOTHS.length];
 }
 
+/** At night the pale title slips would be the brightest things on the screen. */
+export const useTileOpacity = (): number => (isDarkColor(useTones().surface) ? 0.75 : 1);
+
 /** A stitched book, bound on the right, with the title's first letter on its slip. */
 export function CoverTile({ title, width }: { title: string; width: number }) {
   const initial = /[\p{L}\p{N}]/u.exec(title)?.[0];
+  const opacity = useTileOpacity();
   const letter = { fontSize: width * 0.34, lineHeight: width * 0.5 };
   return (
     <View
       aria-hidden
-      style={[styles.cover, { width, height: width * 1.4, backgroundColor: clothFor(title) }]}
+      style={[styles.cover, { width, height: width * 1.4, opacity, backgroundColor: clothFor(title) }]}
     >
       <View style={styles.slip}>
         <AppText kind="bookLarge" allowFontScaling={false} style={[styles.initial, letter]}>

@@ -34,7 +34,6 @@ export function SetEntryRow({ row, namesSet = false, onShowActions }: Props) {
   const opener = useFileOpener();
   const { setId, setTitle, path, size, isStored, joined, work } = row;
   const names = namesOf(row);
-  const place = namesSet ? t('shelf.inSet', { title: setTitle }) : folderOf(path);
   return (
     <ShelfRow
       {...names}
@@ -42,8 +41,8 @@ export function SetEntryRow({ row, namesSet = false, onShowActions }: Props) {
       onOpen={() => opener.open((options) => library.openEntry(setId, path, options))}
       onShowActions={work ? () => onShowActions(work) : undefined}
     >
-      {!!place && <FileLine name={place} />}
-      <FileLine name={baseNameOf(path)} extent={formatSize(size)} />
+      {namesSet && <FileLine name={t('shelf.inSet', { title: setTitle })} />}
+      <FileLine folder={folderOf(path)} name={baseNameOf(path)} extent={formatSize(size)} />
       {joined && (
         <AppText kind="detail" tone="inkBody">
           {t('contents.joinedAs', {

@@ -1,14 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { TITLE_SLIP } from '@/theme/bindings';
 import { CORNER } from '@/theme/measures';
-import { clothFor } from './CoverTile';
+import { clothFor, useTileOpacity } from './CoverTile';
 
 const SPINE_HEIGHTS = ['92%', '100%', '86%'] as const;
 
 /** A few volumes standing side by side, in the room of one cover. */
 export function SetTile({ title, width }: { title: string; width: number }) {
+  const opacity = useTileOpacity();
   return (
-    <View aria-hidden style={[styles.volumes, { width, height: width * 1.4, gap: width / 22 }]}>
+    <View aria-hidden style={[styles.volumes, { width, height: width * 1.4, gap: width / 22, opacity }]}>
       {SPINE_HEIGHTS.map((height, volume) => (
         <View key={height} style={[styles.spine, { height, backgroundColor: clothFor(title, volume) }]}>
           <View style={styles.slip} />

@@ -31,7 +31,7 @@ export function ShelfRow(props: Props) {
         {figure}
         <View style={styles.about}>
           <View style={onShowActions && styles.besideButton}>
-            <AppText kind={raised ? 'bookLarge' : 'book'} numberOfLines={2}>
+            <AppText kind={raised ? 'bookLarge' : 'book'} numberOfLines={raised ? 3 : 2}>
               {title}
             </AppText>
           </View>
