@@ -42,6 +42,11 @@ test.each([
   expect(await pagesOf([texts].flat().map((text) => text.replaceAll('@', '［＃改丁］')))).toEqual(pages);
 });
 
+test.each(['改ぺージ', '改ペ－ジ', '改段。', '改ページ：第二部', '改見開き（底本では改丁）'])(
+  '%s is a break',
+  async (name) => expect(await pagesOf(`あ［＃${name}］い`)).toEqual(['あ', 'い']),
+);
+
 test.each(['底本では改ページ', '原稿では、改丁', '改段落', 'ここから２段組み', '「あ」の後で改頁'])(
   '%s is no break',
   async (note) => {

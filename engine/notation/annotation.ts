@@ -73,12 +73,13 @@ function readAsideCloser(text: string): Command[] | null {
   return [{ type: 'close', effects: [aside], blocks: [] }];
 }
 
+/** The brackets that end a text. A file name in them may hold brackets of its own. */
+const LAST_BRACKETS = /[（(]((?:[^（()）]|[（(][^（()）]{0,99}[）)]){1,500})[）)]$/;
+
 function readPicturePath(text: string): string | null {
   const isInserted = text.endsWith('入る');
-  const body = isInserted ? text.slice(0, -2).trimEnd() : text;
-  const opener = body.endsWith('）') ? '（' : body.endsWith(')') ? '(' : null;
-  if (!opener || !body.includes(opener)) return null;
-  const inside = body.slice(body.lastIndexOf(opener) + 1, -1);
+  const inside = LAST_BRACKETS.exec(isInserted ? text.slice(0, -2).trimEnd() : text)?.[1];
+  if (!inside) return null;
   const extension = isInserted
     ? /\.[a-z][a-z0-9]{1,4}(?=\s*(?:[、，,]|$))/i
     : /\.(?:png|jpe?g|gif)(?=\s*(?:[、，,]|$))/i;

@@ -16,7 +16,7 @@ export const DOT_BOX_SIDE = 100;
  */
 export const DOT_KINDS = {
   sesame: {
-    names: ['傍点', 'ゴマ傍点', '黒ゴマ傍点', '胡麻傍点', '圏点'],
+    names: ['傍点', 'ゴマ傍点', '黒ゴマ傍点', '胡麻傍点'],
     shape: 'M-21-28C-3-22 17-7 23 11C26 21 21 28 13 28C6 28 3 22 0 14C-5 0-12-13-23-24Q-26-29-21-28Z',
     width: 48,
   },
@@ -32,7 +32,7 @@ export const DOT_KINDS = {
   blackTriangle: { names: ['黒三角傍点', '三角傍点'], shape: triangle(19), width: 66 },
   whiteTriangle: { names: ['白三角傍点'], shape: triangle(22) + triangle(15), width: 76 },
   doubleCircle: { names: ['二重丸傍点', '傍点◎'], shape: ring(39, 32) + ring(20.5, 13.5), width: 78 },
-  bullseye: { names: ['蛇の目傍点'], shape: ring(38, 31) + disc(18), width: 76 },
+  bullseye: { names: ['蛇の目傍点', '蛇ノ目傍点'], shape: ring(38, 31) + disc(18), width: 76 },
   cross: {
     names: ['ばつ傍点', 'バツ傍点', '×傍点'],
     shape: 'M0-6L25-31L31-25L6 0L31 25L25 31L0 6L-25 31L-31 25L-6 0L-31-25L-25-31Z',

@@ -54,7 +54,7 @@ const ASIDE_RANGE = /^(?:注記|ルビ)付き$/;
 /** The effect that a normalised keyword names. */
 export function effectNamed(keyword: string): Effect | null {
   const isLeft = keyword.startsWith('左');
-  const name = keyword.replace(/^[左右]側?に?/, '');
+  const name = keyword.replace(/^[左右]側?に?/, '').replace('圏点', '傍点');
   const dots = DOT_VALUES.get(name) ?? (UNKNOWN_DOTS.test(name) ? SESAME.value : 0);
   if (dots) return { family: isLeft ? 'leftDots' : 'rightDots', value: dots };
   const line = LINE_VALUES.get(name);
@@ -65,4 +65,8 @@ export function effectNamed(keyword: string): Effect | null {
   if (length) return { family: 'lineLength', value: amountOf(length[1]) };
   const family = SIMPLE_FAMILIES.get(keyword) ?? STYLES.get(keyword.replace(STEPS, ''));
   return family ? { family, value: amountOf(STEPS.exec(keyword)?.[1]) } : null;
+}
+
+export function ofFamily<Item extends { effect: Effect }>(items: Item[], family: Effect['family']): Item[] {
+  return items.filter(({ effect }) => effect.family === family);
 }

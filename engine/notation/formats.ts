@@ -1,6 +1,7 @@
 import { lastAtMost } from '../binarySearch';
 import { eachIndexOf } from './cells';
-import { ofFamily, type MarkedRange } from './markedRanges';
+import { ofFamily } from './effects';
+import type { MarkedRange } from './markedRanges';
 import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
 import type { ParagraphFormat } from './section';
 import { CONTROL, type DisplayedText } from './textBuffer';

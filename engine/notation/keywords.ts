@@ -22,22 +22,29 @@ const LONE_KEYWORDS: ReadonlyMap<string, Command> = new Map([
 ]);
 
 const KAERITEN = /^(?:レ|[一二三四五六七八九十上中下甲乙丙丁天地人]レ?|[上中下][一二三])$/;
-const BREAK = new RegExp(`^(?:ここで)?(${Object.keys(BREAKS).join('|')})(?:[右左(].*)?$`);
+const BREAK = new RegExp(`^(?:ここで)?(${Object.keys(BREAKS).join('|')})(?:[右左(:。].*)?$`);
 const CENTRE = /^(?:ページの?|頁の?)?左右中央に?$/;
-const INDENT = new RegExp(`^(?:天から|天より|改行)?${NUMBER}字(?:下げ|さげ)[てで]?$`);
-const WRAPPED_INDENT = new RegExp(`^折り?返して?${NUMBER}字(?:下げ|さげ)$`);
-const RAISE = new RegExp(`^地(?:から|より)${NUMBER}字(?:上げ|上がり|あげ|あき|アキ|空き)[てで]?$`);
+const INDENT = new RegExp(`^(?:天から|天より|改行)?${NUMBER}文?字(?:下げ|さげ)[てで]?$`);
+const WRAPPED_INDENT = new RegExp(`^折り?返して?${NUMBER}文?字(?:下げ|さげ)$`);
+const RAISE = new RegExp(
+  `^(?:下げて)?地(?:から|より)${NUMBER}文?字(?:上げ|上がり|あげ|あき|アキ|空き)[てで]?$`,
+);
 const FOOT = new RegExp(`^${NUMBER}字上げ$`);
 const CLOSING = /(?:終わり|終り|おわり|終了|終|ここまで)$/;
+const ABOUT_SOURCE_EDITION = /^[^(]*底本/;
 /** The と of 傍点と傍線. */
 const PAIRED_MARKS =
   /(傍点|[傍鎖破波]線)(?:と|および|及び)(?=[^、,はにでを]{0,6}(?:傍点|[傍鎖破波]線)(?:$|[、,]))/g;
+
+/** ページ, also as it is mistyped: with a hiragana ぺ, or with a dash. */
+const PAGE_WORD = /[ペぺ][-ー‐−—―]ジ/g;
 
 /** The comma-separated keywords, with widths and spaces evened out. */
 function keywordsOf(text: string): string[] {
   return text
     .normalize('NFKC')
     .replace(/\s/g, '')
+    .replace(PAGE_WORD, 'ページ')
     .replace(PAIRED_MARKS, '$1、')
     .split(/[、,]|(?=折り?返)/)
     .filter(Boolean);
@@ -49,7 +56,7 @@ const nameOf = (keyword: string): string =>
 
 function amountsOf(name: string, isBlock: boolean): Partial<Indentation> | null {
   if (/^(?:改行)?天(?:付き?|つき)$/.test(name)) return { first: 0 };
-  if (/^地(?:付き?|つき)で?$/.test(name)) return { raise: 0 };
+  if (/^(?:下げて)?地(?:付き?|つき)で?$/.test(name)) return { raise: 0 };
   let match;
   if ((match = INDENT.exec(name))) return { first: amountOf(match[1]) };
   if ((match = WRAPPED_INDENT.exec(name))) return { wrapped: amountOf(match[1]) };
@@ -104,7 +111,7 @@ export function readCommands(text: string): Command[] {
     if (command) return [command];
     if (KAERITEN.test(first)) return [{ type: 'kaeriten', text: first }];
   }
-  if (first.includes('底本')) return [];
+  if (ABOUT_SOURCE_EDITION.test(first)) return [];
   const isBlock = /^ここ(?:から|より)/.test(first);
   const isClosing = first.startsWith('ここまで') || keywords.some((keyword) => CLOSING.test(keyword));
   const read = keywords.map((keyword) => (isClosing ? closerOf(keyword) : commandOf(keyword, isBlock)));

@@ -28,7 +28,3 @@ export function markedRanges(text: DisplayedText, marks: Mark[]): MarkedRange[] 
   }
   return ranges;
 }
-
-export function ofFamily<Item extends { effect: Effect }>(items: Item[], family: Effect['family']): Item[] {
-  return items.filter(({ effect }) => effect.family === family);
-}

@@ -1,11 +1,16 @@
-import { offsetOfUnit } from './anchors';
-import type { Effect } from './effects';
+import { offsetOfUnit, unitAtOffset } from './anchors';
+import { ofFamily, type Effect } from './effects';
 import { nearestMatches } from './nearestMatches';
 import type { TextBuffer } from './textBuffer';
 
 const BLOCK_LINES = 200;
 /** More open ranges than this in one family are a slip, and would make the work grow with their square. */
 const MOST_OPEN = 8;
+/** A closer typed by hand may leave out its opener's 左に. */
+const ON_LEFT: Partial<Record<Effect['family'], Effect['family']>> = {
+  rightDots: 'leftDots',
+  rightLine: 'leftLine',
+};
 
 /** An effect on a range. It is in source offsets, which stay true when empty lines are dropped from the text. */
 export interface Mark {
@@ -25,8 +30,8 @@ interface OpenMark extends Mark {
 interface PendingTarget {
   first: string | null;
   last: string;
-  /** The unit at which its annotation stands. */
-  before: number;
+  /** The source offset of its annotation. */
+  offset: number;
   marks: Mark[];
 }
 
@@ -35,6 +40,8 @@ export class Marks {
   /** In the order of their annotations. */
   readonly all: Mark[] = [];
   private line = 0;
+  /** The source offset at which the line starts. */
+  private lineStart = 0;
   private targets: PendingTarget[] = [];
   /** The marks that a closer may still end, oldest first. */
   private opened: OpenMark[] = [];
@@ -54,7 +61,7 @@ export class Marks {
   }
 
   open(effect: Effect, offset: number, isBlock: boolean): void {
-    const kin = this.openedLike(effect);
+    const kin = ofFamily(this.opened, effect.family);
     if (kin.length >= MOST_OPEN) {
       const [oldest] = kin;
       if (oldest.end === oldest.start) oldest.end = offset;
@@ -74,7 +81,9 @@ export class Marks {
 
   /** The mark that a closer means. Ranges of two kinds may cross, so its own kind comes before the innermost. */
   findOpen(closer: Effect): Mark | undefined {
-    const kin = this.openedLike(closer).reverse();
+    const kin = ofFamily(this.opened, closer.family).reverse();
+    const family = ON_LEFT[closer.family];
+    if (kin.length === 0 && family) return this.findOpen({ ...closer, family });
     return kin.find(({ effect }) => effect.value === closer.value) ?? kin[0];
   }
 
@@ -89,46 +98,45 @@ export class Marks {
     this.opened = this.opened.filter(({ isClosed }) => !isClosed);
   }
 
-  target(first: string | null, last: string, effects: Effect[]): void {
+  target(first: string | null, last: string, effects: Effect[], offset: number): void {
     if (first === '' || last === '') return;
     const marks = effects.map((effect) => this.add(effect, 0, 0));
-    this.targets.push({ first, last, before: this.buffer.length, marks });
-  }
-
-  /** Looks for the pending targets in the paragraph that starts at unit `from`. */
-  findTargets(from: number): void {
-    if (this.targets.length === 0) return;
-    const { units, anchors } = this.buffer;
-    const targets = this.targets;
-    this.targets = [];
-    const lasts = nearestMatches(
-      units,
-      from,
-      targets.map(({ last, before }) => ({ text: last, before })),
-    );
-    const firsts = nearestMatches(
-      units,
-      from,
-      targets.map(({ first }, i) => ({ text: first ?? '', before: Math.max(from, lasts[i]) })),
-    );
-    targets.forEach(({ last, marks }, i) => {
-      if (lasts[i] < 0 || firsts[i] < 0) return;
-      for (const mark of marks) {
-        mark.start = offsetOfUnit(anchors, firsts[i]);
-        mark.end = offsetOfUnit(anchors, lasts[i] + last.length - 1) + 1;
-      }
-    });
+    this.targets.push({ first, last, offset, marks });
   }
 
   /** Ends with the line what it left open. A block is lengthened later if its closer comes in time. */
   endLine(offset: number): void {
+    if (this.targets.length > 0) this.findTargets();
     this.line++;
+    this.lineStart = offset + 1;
     if (this.opened.length === 0) return;
     for (const mark of this.opened) if (mark.end === mark.start) mark.end = offset;
     this.opened = this.opened.filter(({ lastLine }) => lastLine >= this.line);
   }
 
-  private openedLike({ family }: Effect): OpenMark[] {
-    return this.opened.filter(({ effect }) => effect.family === family);
+  private findTargets(): void {
+    const { units, anchors, length } = this.buffer;
+    const { targets } = this;
+    this.targets = [];
+    const unitAt = (offset: number): number => unitAtOffset(anchors, length, offset);
+    const from = unitAt(this.lineStart);
+    const lasts = nearestMatches(
+      units,
+      from,
+      targets.map(({ last, offset }) => ({ text: last, before: unitAt(offset) })),
+    );
+    const firsts = nearestMatches(
+      units,
+      from,
+      targets.map(({ first }, i) => ({ text: first ?? '', before: lasts[i]?.start ?? from })),
+    );
+    targets.forEach(({ marks }, i) => {
+      const [first, last] = [firsts[i], lasts[i]];
+      if (!first || !last) return;
+      for (const mark of marks) {
+        mark.start = offsetOfUnit(anchors, first.start);
+        mark.end = offsetOfUnit(anchors, last.end - 1) + 1;
+      }
+    });
   }
 }

@@ -1,4 +1,7 @@
-export interface MatchQuery {
+import type { UnitRange } from './section';
+import { isCharacter } from './textBuffer';
+
+interface MatchQuery {
   text: string;
   /** The match must end at or before this unit. */
   before: number;
@@ -10,6 +13,7 @@ interface TrieNode {
   suffix: TrieNode | null;
   shorterQuery: TrieNode | null;
   isQuery: boolean;
+  /** How many characters had been read when it last matched. */
   lastEnd: number;
 }
 
@@ -58,26 +62,37 @@ function endsAt(units: Uint16Array, from: number, { text, before }: MatchQuery):
 }
 
 /**
- * Where the nearest match of each query starts, at or after unit `from`, or -1. Most stand right before
- * their annotation. The rest share one Aho-Corasick pass, so thousands of lost targets cost one reading.
+ * The nearest match of each query, at or after unit `from`. A match may run across breaks and pictures. Most stand
+ * right before their annotation. The rest share one Aho-Corasick pass, so thousands of lost targets cost one reading.
  */
-export function nearestMatches(units: Uint16Array, from: number, queries: MatchQuery[]): number[] {
-  const starts = queries.map((query) => (endsAt(units, from, query) ? query.before - query.text.length : -1));
-  if (!starts.includes(-1)) return starts;
+export function nearestMatches(
+  units: Uint16Array,
+  from: number,
+  queries: MatchQuery[],
+): (UnitRange | null)[] {
+  const matches = queries.map((query) =>
+    endsAt(units, from, query) ? { start: query.before - query.text.length, end: query.before } : null,
+  );
+  if (!matches.includes(null)) return matches;
 
   const root = newNode();
   const distant = queries
-    .flatMap((query, i) => (starts[i] < 0 ? [{ ...query, i, node: insert(root, query.text) }] : []))
+    .flatMap((query, i) => (matches[i] ? [] : [{ ...query, i, node: insert(root, query.text) }]))
     .sort((a, b) => a.before - b.before);
   linkSuffixes(root);
-  let at = from;
+  const characters: number[] = [];
+  let unit = from;
   let state = root;
   for (const { text, before, i, node } of distant) {
-    while (at < before) {
-      state = step(state, units[at++]);
-      for (let found: TrieNode | null = state; found; found = found.shorterQuery) found.lastEnd = at;
+    for (; unit < before; unit++) {
+      if (!isCharacter(units[unit])) continue;
+      const count = characters.push(unit);
+      state = step(state, units[unit]);
+      for (let found: TrieNode | null = state; found; found = found.shorterQuery) found.lastEnd = count;
     }
-    if (node.lastEnd >= 0) starts[i] = node.lastEnd - text.length;
+    const { lastEnd } = node;
+    if (lastEnd >= 0)
+      matches[i] = { start: characters[lastEnd - text.length], end: characters[lastEnd - 1] + 1 };
   }
-  return starts;
+  return matches;
 }

@@ -311,3 +311,20 @@ describe('other wordings', () => {
     },
   );
 });
+
+test.each(['図（上）（図（１）.png、横9×縦9）入る', '図(図（１）.png)'])(
+  'the picture of %s is found',
+  async (inside) => {
+    const { pages } = await typeset(`［＃${inside}］`, {
+      pictures: { '図（１）.png': { width: 99, height: 99 } },
+    });
+    expect(pages[0].pictures).toHaveLength(1);
+  },
+);
+
+test('an indent and a raise may be worded loosely', async () => {
+  const { starts } = await typeset(
+    '［＃２文字下げ］あ\n［＃下げて地より３字あきで］い\n［＃下げて地付きで］う',
+  );
+  expect(starts).toEqual([2, 16, 19]);
+});

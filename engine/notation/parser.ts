@@ -1,5 +1,5 @@
 import type { Blocks } from './blocks';
-import { ofFamily } from './markedRanges';
+import { ofFamily } from './effects';
 import { Scanner, type Corrections } from './scanner';
 import type { NotationContext, Section } from './section';
 import type { SectionWriter } from './sectionWriter';

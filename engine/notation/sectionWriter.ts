@@ -102,6 +102,7 @@ export class SectionWriter {
           first === null ? null : this.plainText(first),
           this.plainText(last),
           effects,
+          start,
         );
       }
       case 'indent':
@@ -206,7 +207,6 @@ export class SectionWriter {
   }
 
   private leaveParagraph(): void {
-    this.marks.findTargets(this.paragraphs.start);
     if (this.gaiji.size > 0) this.gaiji.clear();
     this.wordEnd = this.earlierWordEnd = 0;
   }

@@ -1,5 +1,6 @@
 import type { Cells } from './cells';
-import { ofFamily, type MarkedRange } from './markedRanges';
+import { ofFamily } from './effects';
+import type { MarkedRange } from './markedRanges';
 import { partsToTurn } from './orientation';
 import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
 import type { StyleRun, UnitRange } from './section';

@@ -24,10 +24,13 @@ export interface DisplayedText {
   readonly substitutions: ArrayLike<number>;
 }
 
-/** The text of units `from` to `to`, without the controls. */
+/** False for a control, and for a picture within a line. */
+export const isCharacter = (code: number): boolean => code >= 0x20;
+
+/** The characters of units `from` to `to`. */
 export function textOf(units: Uint16Array, from: number, to: number): string {
   let text = '';
-  for (let i = from; i < to; i++) if (units[i] >= 0x20) text += String.fromCharCode(units[i]);
+  for (let i = from; i < to; i++) if (isCharacter(units[i])) text += String.fromCharCode(units[i]);
   return text;
 }
 

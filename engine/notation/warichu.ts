@@ -1,6 +1,7 @@
 import type { Cells } from './cells';
 import { CLASS_OF, JOINED } from './charClasses';
-import { ofFamily, unitsBetween } from './markedRanges';
+import { ofFamily } from './effects';
+import { unitsBetween } from './markedRanges';
 import type { Mark } from './marks';
 import { byStart, rangeAt } from './ranges';
 import type { UnitRange, Warichu } from './section';
