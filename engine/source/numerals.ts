@@ -1,8 +1,8 @@
-const DIGITS = '0123456789０１２３４５６７８９〇一二三四五六七八九';
-const UNITS: Record<string, number | undefined> = { 十: 10, 百: 100, 千: 1000 };
+const DIGITS = '0123456789０１２３４５６７８９〇一二三四五六七八九零壱弐参';
+const UNITS: Record<string, number | undefined> = { 十: 10, 拾: 10, 百: 100, 千: 1000 };
 
 /** For a character class of a pattern. */
-export const KANJI_NUMERALS = '〇一二三四五六七八九十百千';
+export const KANJI_NUMERALS = '〇一二三四五六七八九十百千零壱弐参拾';
 
 /** Reads 12, １２, 十二 and 一二 alike. */
 export function valueOfNumeral(numeral: string): number {

@@ -21,7 +21,7 @@ const CATALOGUE_NAME = /^\d+_(?:ruby|txt)(?![a-z])/i;
 const CLOSING_NUMBER = /(?<!\d)(\d+)(?:\.(\d+))?$/;
 const LEADING_NUMBER = /^(\d+)(?:\.(\d+))?/;
 const COUNTED_NUMBER = new RegExp(`^第?(?:(\\d+)(?:\\.(\\d+))?|([${KANJI_NUMERALS}]+))([話章回巻部節])`);
-const SEPARATOR = /^[ \u3000_.-]/;
+const SEPARATOR = /^[ \u3000_＿.－-]/;
 
 const stemOf = (name: string): string => withHalfWidthNumbers(chapterNameOf(name));
 
