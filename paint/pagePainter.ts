@@ -22,6 +22,8 @@ export interface Ink {
 
 /** Drawn under pictures on a dark page, since most are black lines on a transparent ground. */
 export const PICTURE_GROUND = '#E9E6DF';
+/** How much of a dark page's colour lies over a picture, whose white would otherwise glare. */
+const NIGHT_VEIL = 0.25;
 const PLACEHOLDER_SIZE = 18;
 
 /** All of a page's text but its readings, which may be hidden. */
@@ -37,6 +39,7 @@ export class PagePainter {
   private readonly glyphs: GlyphPainter;
   private readonly marks: MarkPainter;
   private readonly ground: SkPaint | null;
+  private readonly veil: SkPaint | null;
 
   constructor(
     private readonly skia: SkiaApi,
@@ -48,7 +51,10 @@ export class PagePainter {
     const pens = new Pens(skia, ink.textColor);
     this.glyphs = new GlyphPainter(typefaces, pens, ink.bold);
     this.marks = new MarkPainter(skia, pens);
-    this.ground = isDarkColor(ink.bgColor) || background ? new Pens(skia, PICTURE_GROUND).fill : null;
+    const isDark = isDarkColor(ink.bgColor);
+    this.ground = isDark || background ? new Pens(skia, PICTURE_GROUND).fill : null;
+    this.veil = isDark ? new Pens(skia, ink.bgColor).fill : null;
+    this.veil?.setAlphaf(NIGHT_VEIL);
   }
 
   /** Loads what a page needs, which until then is left out of it. Null once all is here. */
@@ -96,6 +102,7 @@ export class PagePainter {
     if (image === null) return this.paintPlaceholder(canvas, box);
     if (this.ground) canvas.drawRect(box, this.ground);
     paintImage(this.skia, canvas, image, box);
+    if (this.veil) canvas.drawRect(box, this.veil);
   }
 
   /** For a picture whose header was sound, so that it was given room, and whose body was not. */
