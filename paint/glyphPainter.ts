@@ -1,6 +1,6 @@
 import type { SkCanvas, SkPoint } from '@shopify/react-native-skia';
-import { VOICING_MARKS } from '../engine/layout/letters';
 import type { Glyph } from '../engine/layout/page';
+import { VOICING_MARKS } from '../engine/notation/charClasses';
 import { ASCENT, REFERENCE_SIZE, type Face } from './face';
 import type { Pens } from './pens';
 import { firstCodePoint, type Typefaces } from './typefaces';
@@ -19,7 +19,8 @@ const VOICING_SHIFT = { x: 0.78, y: -0.06 };
 /** No font composes a kana with a voicing mark that was typed as a character of its own. */
 function withVoicingApart(glyph: Glyph): Glyph | Glyph[] {
   const { text, form, x, y, size } = glyph;
-  if (text.length === 1 || form === 'tateChuYoko' || !VOICING_MARKS.includes(text.slice(-1))) return glyph;
+  if (text.length === 1 || form === 'tateChuYoko') return glyph;
+  if (!VOICING_MARKS.includes(text.charCodeAt(text.length - 1))) return glyph;
   return [
     { ...glyph, text: text.slice(0, -1) },
     {
@@ -31,6 +32,10 @@ function withVoicingApart(glyph: Glyph): Glyph | Glyph[] {
     },
   ];
 }
+
+/** Condensed into one cell, the full-width forms of （１） or ！？ would be mostly blank, with strokes too thin to read. */
+const withNarrowForms = (text: string): string =>
+  text.length > 1 ? text.replace(/[！-｝]/g, (wide) => wide.normalize('NFKC')) : text;
 
 interface Batch {
   face: Face;
@@ -110,7 +115,7 @@ export class GlyphPainter {
   private paintShaped(canvas: SkCanvas, glyph: Glyph): void {
     const { x, y, length, size, form } = glyph;
     const { picture, width } = this.typefaces.shape(
-      glyph.text,
+      form === 'tateChuYoko' ? withNarrowForms(glyph.text) : glyph.text,
       form === 'vertical',
       this.pens,
       this.weightOf(glyph),

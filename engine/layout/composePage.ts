@@ -93,6 +93,7 @@ function warichuTexts({ cells, section }: SetLine): string[][] {
 function pageLine(line: SetLine): PageLine {
   const limit = line.limit / CELL;
   const hasMarks = line.section.hasMarks(line.start, line.next);
+  const hasStyles = line.cells.some(({ styles }) => styles.length > 0);
   return {
     start: line.top / CELL,
     end: line.bottom / CELL,
@@ -106,8 +107,8 @@ function pageLine(line: SetLine): PageLine {
     ...placeRubies(line),
     dots: hasMarks ? placeDots(line) : [],
     sideLines: hasMarks ? placeSideLines(line) : [],
-    boxes: placeBoxes(line),
-    strikes: placeStrikes(line),
+    boxes: hasStyles ? placeBoxes(line) : [],
+    strikes: hasStyles ? placeStrikes(line) : [],
     divider: placeDivider(line),
   };
 }

@@ -1,7 +1,4 @@
-import { CLASS_OF, JOINED, KANA } from '../notation/charClasses';
-
-/** ゛ and ゜ as characters of their own, which are set on the kana before them. */
-export const VOICING_MARKS = '゛゜';
+import { CLASS_OF, JOINED, voices } from '../notation/charClasses';
 
 /** A character with the marks that sit on it, and its class. */
 export interface Letter {
@@ -15,7 +12,7 @@ export function lettersOf(text: string): Letter[] {
   for (let i = 0; i < text.length; i++) {
     const kind = CLASS_OF[text.charCodeAt(i)];
     const last = letters.at(-1);
-    const isVoicing = last?.kind === KANA && VOICING_MARKS.includes(text[i]);
+    const isVoicing = voices(text.charCodeAt(i), text.charCodeAt(i - 1));
     if (last && (kind === JOINED || isVoicing)) last.text += text[i];
     else letters.push({ text: text[i], kind });
   }

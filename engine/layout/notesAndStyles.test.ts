@@ -48,7 +48,7 @@ describe('ruby on the left', () => {
 
   test('mirrors a reading', async () => {
     const { lines, geometry } = await typeset(`東南《とうなん》${left('東南', 'たつ')}`);
-    expect(placesOf(lines[0].asides[0].glyphs, geometry)).toEqual(['た -0.75 0.25 0.5', 'つ -0.75 1.25 0.5']);
+    expect(placesOf(lines[0].rubies[1].glyphs, geometry)).toEqual(['た -0.75 0.25 0.5', 'つ -0.75 1.25 0.5']);
   });
 
   test.each([
@@ -64,9 +64,18 @@ describe('ruby on the left', () => {
 
   test('shares the gap with a reading of the next line', async () => {
     const { lines } = await typeset(`山${left('山', 'やま')}\n海《うみ》`);
-    const [aside, reading] = [lines[0].asides[0].glyphs[0], lines[1].rubies[0].glyphs[0]];
+    const [aside, reading] = [lines[0].rubies[0].glyphs[0], lines[1].rubies[0].glyphs[0]];
     expect([aside.size, reading.size, aside.x - reading.x]).toEqual([7.875, 7.875, 10.125]);
   });
+});
+
+test('a voicing mark in a reading takes no room', async () => {
+  expect((await typeset('山｜叫《あ゛ぁ゛》山')).ends).toEqual([3]);
+});
+
+test('二重取消線 is a line on each side of the middle', async () => {
+  const [{ strikes, x }] = (await typeset(ranged('二重取消線', '山川'))).lines;
+  expect(strikes.map((strike) => Math.sign(strike.x - x))).toEqual([1, -1]);
 });
 
 test('a short note on a long base stays together in its middle', async () => {
@@ -82,7 +91,7 @@ test("a gaiji's description wraps, and its reading stays together at its start",
   expect(lineTexts).toEqual(['あいうえ〔山の下に川', 'と海〕と']);
   expect(rubies).toEqual([['〔山の下に川と海〕', 'さけび']]);
   const [first, , last] = lines[0].rubies[0].glyphs;
-  expect([first.y, last.y].map((y) => y - lines[0].glyphs[4].y)).toEqual([0, 18]);
+  expect([first.y, last.y].map((y) => y - lines[0].glyphs[4].y)).toEqual([9, 27]);
 });
 
 describe('warichu', () => {

@@ -113,9 +113,9 @@ export interface PageLine {
   kanbun: PageKanbun[];
   /** The text of each warichu's right row and left row. */
   warichu: string[][];
-  /** The readings. */
+  /** The readings, on both sides. */
   rubies: PageRuby[];
-  /** The other ruby: margin notes, side marks and readings on the left. */
+  /** The other ruby: margin notes and side marks. */
   asides: PageRuby[];
   dots: PageDot[];
   sideLines: PageSideLine[];

@@ -1,6 +1,6 @@
-import { CLASS_OF, isSideways, JOINED } from '../notation/charClasses';
+import { CLASS_OF, isSideways, JOINED, OPENER } from '../notation/charClasses';
 import type { Ruby, Side } from '../notation/section';
-import { endOf, startOf, type Cell } from './cells';
+import { endOf, middleOf, startOf, type Cell } from './cells';
 import { closeGaps, glyphForm } from './glyphForm';
 import { lettersOf } from './letters';
 import { outward, SIDES, type Glyph, type PageRuby } from './page';
@@ -35,8 +35,11 @@ function roomFor(
   const top = startOf(first);
   const base = endOf(last) - top;
   if (natural <= base && first.padBefore === 0) {
-    const length = ruby.wraps ? natural : Math.max(natural, base - last.kanbunLength);
-    return { top, length, meets: { above: false, below: false } };
+    const meets = { above: false, below: false };
+    if (!ruby.wraps) return { top, length: Math.max(natural, base - last.kanbunLength), meets };
+    // A gaiji's description opens with a bracket, whose upper half is blank.
+    const blank = first.kind === OPENER ? middleOf(first) - top : 0;
+    return { top: top + Math.min(blank, base - natural), length: natural, meets };
   }
   const above = first.row ? undefined : cells[cells.indexOf(first) - 1];
   const below = last.row ? undefined : cells[cells.indexOf(last) + 1];
@@ -96,7 +99,7 @@ function claimRoom(line: SetLine, side: Side, glyphs: Glyph[]): void {
   line.claims.push({ layer: 'ruby', side, top, bottom, depth: first.size, settle });
 }
 
-/** A line's readings, and the other ruby on both its sides. */
+/** A line's readings and asides. */
 export function placeRubies(line: SetLine): { rubies: PageRuby[]; asides: PageRuby[] } {
   const placed = { rubies: [] as PageRuby[], asides: [] as PageRuby[] };
   for (const side of SIDES) {
@@ -112,6 +115,5 @@ export function placeRubies(line: SetLine): { rubies: PageRuby[]; asides: PageRu
       placed[ruby.isAside ? 'asides' : 'rubies'].push(entry);
     }
   }
-  placed.asides.sort((a, b) => a.start - b.start);
   return placed;
 }

@@ -1,5 +1,6 @@
 import { DIVIDER } from '../notation/charClasses';
 import type { Side, UnitRange } from '../notation/section';
+import type { StyleKind } from '../notation/styleKinds';
 import { endOf, shiftOf, startOf, type Cell } from './cells';
 import { outward, SIDES, type PageBox, type PageRule } from './page';
 import { spanAlong } from './placeMarks';
@@ -8,7 +9,11 @@ import type { Layer, SetLine, Span } from './setLine';
 
 /** In em. */
 const HAIRLINE = 1 / 24;
-const STRIKE_THICKNESS = 1 / 16;
+/** The lines of each strike, by their distance from the middle of the text. In em. */
+const STRIKES: { style: StyleKind; offsets: number[]; thickness: number }[] = [
+  { style: 'struck', offsets: [0], thickness: 1 / 16 },
+  { style: 'struckTwice', offsets: [0.1, -0.1], thickness: 1 / 22 },
+];
 /** How far a box's outer edge is from what it encloses, in em: round characters, and round whole lines. */
 const PADDING = { box: 0.14, frame: 0.35 } satisfies Partial<Record<Layer, number>>;
 /** The share of the line that a dividing rule leaves empty at each end. */
@@ -23,12 +28,16 @@ export function placeDivider({ section, start, geometry, x }: SetLine): PageRule
 
 export function placeStrikes(line: SetLine): PageRule[] {
   const { bodySize } = line.geometry;
-  const runs = runsOf(line.cells, (cell) => (cell.styles.includes('struck') ? shiftOf(cell) : null));
-  return runs.map(({ value: shift, first, last }) => ({
-    x: line.x + shift * bodySize,
-    ...spanAlong(line, first, last),
-    thickness: bodySize * first.scale * STRIKE_THICKNESS,
-  }));
+  return STRIKES.flatMap(({ style, offsets, thickness }) => {
+    const runs = runsOf(line.cells, (cell) => (cell.styles.includes(style) ? shiftOf(cell) : null));
+    return runs.flatMap(({ value: shift, first, last }) =>
+      offsets.map((offset) => ({
+        x: line.x + (shift + offset * first.scale) * bodySize,
+        ...spanAlong(line, first, last),
+        thickness: bodySize * first.scale * thickness,
+      })),
+    );
+  });
 }
 
 function claimEdge(line: SetLine, layer: keyof typeof PADDING, box: PageBox, side: Side): void {

@@ -14,6 +14,7 @@ import {
   OPENER,
   STOP,
   TRAILING_KANA,
+  voices,
   WIDE_SPACE,
 } from '../notation/charClasses';
 import type { Ruby, Section, Side } from '../notation/section';
@@ -99,7 +100,9 @@ export class Ruler {
     let length = 0;
     for (let i = 0; i < ruby.text.length; i++) {
       const code = ruby.text.charCodeAt(i);
-      length += this.metrics.inRuby(code, CLASS_OF[code]);
+      const kind = CLASS_OF[code];
+      if (kind === KANA || !voices(code, ruby.text.charCodeAt(i - 1)))
+        length += this.metrics.inRuby(code, kind);
     }
     return Math.ceil(length * this.rubyScale(ruby));
   }

@@ -21,6 +21,7 @@ const GLYPH_STYLES: Record<StyleKind, GlyphStyle> = {
   horizontal: {},
   boxed: {},
   struck: {},
+  struckTwice: {},
 };
 
 const UNSTYLED: GlyphStyle = {};

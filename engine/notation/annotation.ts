@@ -1,5 +1,5 @@
 import { LRUCache } from 'lru-cache';
-import { ASIDE, type Effect } from './effects';
+import { rubyEffect, type Effect } from './effects';
 import { readCommands, readTargetEffects, type Command } from './keywords';
 
 /** Effects on quoted text: on `last` alone, or on everything from `first` to `last`. Both are still markup. */
@@ -47,30 +47,28 @@ function readTargets(text: string): Targeted[] {
   return targets;
 }
 
-const ASIDE_KEYWORD = /(?:[」｣]\s*[のと]?|の)(注記|傍記|ルビ)(?:\s*[、，,]([^「」]{0,40}))?$/;
-const BEFORE_QUOTED_ASIDE = /[」｣]\s*(?:の?([左右])側?)?に\s*[「｢]/;
-const BEFORE_BARE_ASIDE = /[」｣]\s*(?:の?([左右])側?)?に(?=[^「」]{1,10}$)/;
+const RUBY_KEYWORD = /(?:[」｣]\s*[のと]?|の)(注記|傍記|ルビ)(?:\s*[、，,]([^「」]{0,40}))?$/;
+const BEFORE_QUOTED_RUBY = /[」｣]\s*(?:の?([左右])側?)?に\s*[「｢]/;
+const BEFORE_BARE_RUBY = /[」｣]\s*(?:の?([左右])側?)?に(?=[^「」]{1,10}$)/;
 
 /** 「X」に「Y」の注記 and its like. Some works leave the quotes off a short Y. */
-function readAside(text: string): Targeted[] | null {
-  const keyword = ASIDE_KEYWORD.exec(text);
+function readRuby(text: string): Targeted[] | null {
+  const keyword = RUBY_KEYWORD.exec(text);
   if (!keyword) return null;
   const body = text.slice(1, keyword.index);
-  const joint = (keyword[0].startsWith('の') ? BEFORE_BARE_ASIDE : BEFORE_QUOTED_ASIDE).exec(body);
+  const joint = (keyword[0].startsWith('の') ? BEFORE_BARE_RUBY : BEFORE_QUOTED_RUBY).exec(body);
   if (!joint) return null;
-  const value = (joint[1] === '左' ? ASIDE.onLeft : 0) | (keyword[1] === '傍記' ? ASIDE.sideMark : 0);
-  const aside: Effect = { family: 'aside', value, text: body.slice(joint.index + joint[0].length) };
-  const effects = [aside, ...effectsOf(keyword[2] ?? '')];
+  const ruby = rubyEffect(keyword[1], joint[1] === '左', body.slice(joint.index + joint[0].length));
+  const effects = [ruby, ...effectsOf(keyword[2] ?? '')];
   return [{ type: 'target', first: null, last: body.slice(0, joint.index), effects }];
 }
 
-const ASIDE_CLOSER = /^(?:ここで)?(?:([左右])に)?\s*[「｢](.*)[」｣]\s*の(?:注記|ルビ)付き終わ?り$/;
+const RUBY_CLOSER = /^(?:ここで)?(?:([左右])に)?\s*[「｢](.*)[」｣]\s*の(注記|ルビ)付き終わ?り$/;
 
-function readAsideCloser(text: string): Command[] | null {
-  const match = ASIDE_CLOSER.exec(text);
+function readRubyCloser(text: string): Command[] | null {
+  const match = RUBY_CLOSER.exec(text);
   if (!match) return null;
-  const aside: Effect = { family: 'aside', value: match[1] === '左' ? ASIDE.onLeft : 0, text: match[2] };
-  return [{ type: 'close', effects: [aside], blocks: [] }];
+  return [{ type: 'close', effects: [rubyEffect(match[3], match[1] === '左', match[2])], blocks: [] }];
 }
 
 /** The brackets that end a text. A file name in them may hold brackets of its own. */
@@ -96,8 +94,8 @@ export function readAnnotation(inside: string): readonly Directive[] {
   if (path) return [{ type: 'picture', path }];
   const isQuoted = text[0] === '「' || text[0] === '｢';
   if (text.includes('記') || text.includes('ルビ')) {
-    const aside = readAsideCloser(text) ?? (isQuoted ? readAside(text) : null);
-    if (aside) return aside;
+    const ruby = readRubyCloser(text) ?? (isQuoted ? readRuby(text) : null);
+    if (ruby) return ruby;
   }
   if (isQuoted) return readTargets(text);
   const okurigana = OKURIGANA.exec(text);

@@ -1,5 +1,5 @@
 import { unitAtOffset } from './anchors';
-import { placeAsides } from './asides';
+import { annotatedRubies } from './annotatedRuby';
 import { Cells, settleClusters } from './cells';
 import { CLASS_BITS, IRREGULAR, takesDot } from './charClasses';
 import { ofFamily } from './effects';
@@ -110,7 +110,7 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
 
   cells = new Cells(text.classes);
   const kanbun = kanbunByCell(draft, cells);
-  const asides = placeAsides(text, cells, ofFamily(ranges, 'aside'), draft.spelledOut);
+  const annotated = annotatedRubies(text, cells, ofFamily(ranges, 'ruby'), draft.spelledOut);
   const boxes = ofFamily(ranges, 'boxed').map((range) => cells.startingIn(range));
   const inlineBoxes = withoutOverlaps(
     boxes.filter((box) => box.start < box.end && !framesParagraphs(text, box)),
@@ -118,17 +118,17 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
   const headings = listHeadings(text, ofFamily(ranges, 'heading'));
 
   for (const format of draft.formats) format.raiseFrom &&= cells.holding(format.raiseFrom).start;
-  for (const { start, end } of asides.right) flagRubyBase(text.classes, start, end);
+  for (const { start, end } of annotated.right) flagRubyBase(text.classes, start, end);
   for (const start of kanbun.keys()) text.classes[start] |= IRREGULAR;
-  for (const range of [...styles.filter(({ scale }) => scale !== 1), ...asides.left, ...inlineBoxes])
+  for (const range of [...styles.filter(({ scale }) => scale !== 1), ...annotated.left, ...inlineBoxes])
     flagIrregular(text, range);
 
   return new Section({
     text,
     rubies: new RubyTable(
-      asides.right.length > 0 ? [...draft.rubies, ...asides.right].sort(byStart) : draft.rubies,
+      annotated.right.length > 0 ? [...draft.rubies, ...annotated.right].sort(byStart) : draft.rubies,
     ),
-    leftRubies: asides.left,
+    leftRubies: annotated.left,
     layers: layersOf(text, ranges),
     styles,
     warichus: warichus.inTwoRows,

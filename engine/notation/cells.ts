@@ -1,20 +1,18 @@
 import {
   CLASS_BITS,
-  CLASS_OF,
   INLINE_PICTURE,
   isControl,
   JOINED,
-  KANA,
   RUBY_START,
-  TRAILING_KANA,
   UPRIGHT,
+  voices,
+  VOICING_MARKS,
 } from './charClasses';
 import type { UnitRange } from './section';
 import type { DisplayedText } from './textBuffer';
 
 const ZERO_WIDTH_JOINER = 0x200d;
 const EMOJI_LEAD = 0xd83c;
-const SOUND_MARKS = [0x309b, 0x309c];
 
 /**
  * Calls `visit` at each place that holds `value`, going on after the index that it returns, if any. The search
@@ -52,10 +50,9 @@ export function settleClusters({ units, classes }: DisplayedText): void {
     join(i + 2);
     return i + 2;
   });
-  for (const mark of SOUND_MARKS) {
+  for (const mark of VOICING_MARKS) {
     eachIndexOf(units, mark, (i) => {
-      const before = CLASS_OF[units[i - 1]];
-      if (before === KANA || before === TRAILING_KANA) join(i);
+      if (voices(mark, units[i - 1])) join(i);
     });
   }
   eachIndexOf(classes, JOINED | RUBY_START, (i) => reclassify(classes, i, UPRIGHT));

@@ -106,3 +106,10 @@ function buildTable(): Uint8Array {
 }
 
 export const CLASS_OF = buildTable();
+
+/** ゛ and ゜ as characters of their own. */
+export const VOICING_MARKS = [0x309b, 0x309c];
+
+/** Whether a character is a voicing mark that is set on the kana before it. */
+export const voices = (code: number, before: number): boolean =>
+  VOICING_MARKS.includes(code) && (CLASS_OF[before] === KANA || CLASS_OF[before] === TRAILING_KANA);

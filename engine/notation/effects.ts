@@ -16,15 +16,21 @@ const SIMPLE_EFFECTS = {
 /** What an annotation does to a range of text. */
 export interface Effect {
   /** A closer ends an open range of its own family. */
-  family: Layer | StyleKind | keyof typeof SIMPLE_EFFECTS | 'lineLength' | 'aside';
-  /** The kind of dot, line or aside, the heading's level, the steps of a size, or the cells of a line. */
+  family: Layer | StyleKind | keyof typeof SIMPLE_EFFECTS | 'lineLength' | 'ruby';
+  /** The kind of dot or line, the flags of ruby, the heading's level, the steps of a size, or the cells of a line. */
   value: number;
-  /** What an aside says. */
+  /** What ruby says. */
   text?: string;
 }
 
-/** The values of an aside. A side mark (傍記) is repeated beside each character. */
-export const ASIDE = { onLeft: 1, sideMark: 2 };
+/** The flags of ruby that an annotation gives. A side mark (傍記) is repeated beside each character. */
+export const RUBY_FLAGS = { onLeft: 1, sideMark: 2, reading: 4 };
+
+/** `keyword` is 注記, 傍記 or ルビ. */
+export function rubyEffect(keyword: string, isLeft: boolean, text?: string): Effect {
+  const kind = keyword === '傍記' ? RUBY_FLAGS.sideMark : keyword === 'ルビ' ? RUBY_FLAGS.reading : 0;
+  return { family: 'ruby', value: kind | (isLeft ? RUBY_FLAGS.onLeft : 0), text };
+}
 
 export const SESAME: Effect = { family: 'rightDots', value: DOT_KIND_LIST.indexOf('sesame') + 1 };
 
@@ -49,7 +55,7 @@ const UNKNOWN_DOTS = /^[^はにでのを]{0,6}傍点(?:\(.*\)|[^ぁ-ん一-鿿])
 const HEADING = /^[大中小]見出し?$/;
 const STEPS = new RegExp(`^${NUMBER}段階`);
 const LINE_LENGTH = new RegExp(`^${NUMBER}?字詰め?$`);
-const ASIDE_RANGE = /^(?:注記|ルビ)付き$/;
+const RUBY_RANGE = /^(注記|ルビ)付き$/;
 
 /** The effect that a normalised keyword names. */
 export function effectNamed(keyword: string): Effect | null {
@@ -59,7 +65,8 @@ export function effectNamed(keyword: string): Effect | null {
   if (dots) return { family: isLeft ? 'leftDots' : 'rightDots', value: dots };
   const line = LINE_VALUES.get(name);
   if (line) return { family: isLeft ? 'leftLine' : 'rightLine', value: line };
-  if (ASIDE_RANGE.test(name)) return { family: 'aside', value: isLeft ? ASIDE.onLeft : 0 };
+  const ruby = RUBY_RANGE.exec(name);
+  if (ruby) return rubyEffect(ruby[1], isLeft);
   if (HEADING.test(keyword)) return { family: 'heading', value: '大中小'.indexOf(keyword[0]) + 1 };
   const length = LINE_LENGTH.exec(keyword);
   if (length) return { family: 'lineLength', value: amountOf(length[1]) };

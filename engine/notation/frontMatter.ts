@@ -11,6 +11,7 @@ const RULE = /^\s*[-－]{5,}\s*$/;
 const LEGEND_WORDS = /記号について|表記について|：ルビ|［＃］/;
 const MAY_SHOW_NOTHING = /^\s*[［[<※]/;
 const SYNOPSIS = /^\P{L}*あらすじ(?!\p{L})/u;
+const ROW_OF_SYMBOLS = /^\s*([^\p{L}\p{N}\s])(?:\s*\1){2,}\s*$/u;
 const PROSE = /^\s|[。」]\s*$/;
 const SENTENCE = /^\s*「[^「」]*」\s*$|[。！？]/;
 const ROLE = /(?:訳|編|編集|編纂|校訂|校注|監修)$/;
@@ -63,14 +64,14 @@ const isEmpty = (text: string): boolean => text.trim() === '';
 const showsNothing = (line: string): boolean =>
   isEmpty(line) || (MAY_SHOW_NOTHING.test(line) && partsOf(line, false).every(isEmpty));
 
-/** What the top lines display, up to a break, a line of annotations alone or a synopsis. */
+/** What the top lines display, up to a break, a line of annotations alone, a synopsis or a row like ＊＊＊. */
 function displayedLines(lines: string[], hasLegend: boolean): string[] {
   const displayed: string[] = [];
   for (const line of lines) {
     const parts = partsOf(line, hasLegend);
     const first = displayed.length === 0 ? parts.findIndex((part) => !isEmpty(part)) : 0;
     const text = parts[first] ?? '';
-    if (isEmpty(text) || SYNOPSIS.test(text)) break;
+    if (isEmpty(text) || SYNOPSIS.test(text) || (displayed.length > 0 && ROW_OF_SYMBOLS.test(text))) break;
     if (displayed.push(text) > HEAD_LINES || parts.length > first + 1) break;
   }
   return displayed;
@@ -92,7 +93,7 @@ function headLinesOf(topLines: string[], hasLegend: boolean): string[] {
   return head.length > HEAD_LINES ? [] : head.map((line) => line.trim());
 }
 
-function readHead([title = '', ...rest]: string[]): Head {
+function headFrom([title = '', ...rest]: string[]): Head {
   const authorAt = rest.map((line) => ROLE.test(line)).lastIndexOf(false);
   const isSentence = title.endsWith('。') && authorAt < 0;
   if (!title || isSentence || [...title].length > TITLE_LENGTH)
@@ -123,7 +124,7 @@ export function readFrontMatter(fileStart: string): FrontMatter {
     if (line && isLegend) legend = { start, end: line.end };
   }
   return {
-    ...readHead(headLinesOf(topLines, legend !== null)),
+    ...headFrom(headLinesOf(topLines, legend !== null)),
     legend,
     isComplete: line !== undefined && line.end < fileStart.length,
   };

@@ -71,7 +71,9 @@ const SYMBOLS_BY_NAME = {
   縦線: '｜',
   米印: '※',
   井げた: '＃',
+  アステリスク: '＊',
   二の字点: '〻',
+  ゆすり点: '〻',
   濁点: '゛',
   半濁点: '゜',
   歌記号: '〽',
@@ -115,9 +117,12 @@ export function readGaiji(inside: string, canDraw: (character: string) => boolea
   const codes = fields.map(codePart);
   const described = fields.filter((_, i) => i === 0 || !REFERENCE.test(codes[i])).join('、');
   const description = described.replace(/^「※」は、?/, '').replace(/^「([^「」]*)」$/, '$1');
-  const character = characterOf(codes, canDraw) ?? NAMED_SYMBOLS.get(description.normalize('NFKC'));
-  const marks = character ? null : exclamationsNamed(description);
-  return { character: character ?? marks, isCondensed: marks !== null, description };
+  const character = characterOf(codes, canDraw);
+  if (character) return { character, isCondensed: false, description };
+  const name = description.normalize('NFKC').replace(/\s/g, '').replace(/^終り/, '終わり');
+  const symbol = NAMED_SYMBOLS.get(name);
+  const marks = symbol ? null : exclamationsNamed(name);
+  return { character: symbol ?? marks, isCondensed: marks !== null, description };
 }
 
 const REMARK_ON_MARK = /^\s*(?:「[^「」]*※」は、?(?:底本|ママ)|底本|$)/;

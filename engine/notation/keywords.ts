@@ -121,7 +121,7 @@ export function readCommands(text: string): Command[] {
 }
 
 /** These make sense only between an opener and a closer. */
-const NEVER_TARGETED: Effect['family'][] = ['aside', 'foreword', 'afterword', 'runningHead'];
+const NEVER_TARGETED: Effect['family'][] = ['ruby', 'foreword', 'afterword', 'runningHead'];
 
 /** The effects that the words after a quoted target ask for. */
 export function readTargetEffects(text: string): Effect[] {

@@ -1,5 +1,5 @@
 import { FLUSH, indentationOf, type Blocks, type Indentation } from './blocks';
-import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, SHEET_BREAK } from './charClasses';
+import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, SHEET_BREAK, SPACE } from './charClasses';
 import type { BreakKind } from './keywords';
 import type { ParagraphFormat } from './section';
 import { CONTROL, type TextBuffer } from './textBuffer';
@@ -136,13 +136,16 @@ export class Paragraphs {
 
   /** Ends the paragraph being written, or drops it if it holds only spaces. */
   private endParagraph(offset: number): void {
+    const { buffer } = this;
     if (this.isBlank) {
-      this.buffer.truncate(this.start);
+      buffer.truncate(this.start);
       this.begin();
       return;
     }
+    // Unseen in an editor, these would lift raised text or spill on to a line of their own.
+    while (buffer.classes[buffer.length - 1] === SPACE) buffer.truncate(buffer.length - 1);
     this.recordFormat();
-    this.buffer.put(CONTROL, PARAGRAPH_END, offset);
+    buffer.put(CONTROL, PARAGRAPH_END, offset);
     this.endContent();
   }
 

@@ -76,6 +76,15 @@ describe('ruby', () => {
     expect((await typeset(text)).rubies).toEqual([[base, 'やま']]),
   );
 
+  test.each([
+    ['を就［＃レ］中《なかんずく》', '就中'],
+    ['を徘［＃「徘」は底本では「俳」］徊《はいくわい》', '徘徊'],
+    ['を欲［＃レ］渡《ワタラント》', '渡'],
+    ['と Paris 《パリ》へ', 'Paris'],
+  ])('in a file with a legend, the base in %s is %s', async (text, base) =>
+    expect((await typeset(LEGEND + text)).rubies).toEqual([[base, expect.any(String)]]),
+  );
+
   test('the nearer of two bars starts the base', async () => {
     expect(await typeset('甲｜乙｜丙《へい》')).toMatchObject({ text: '甲｜乙丙', rubies: [['丙', 'へい']] });
   });
@@ -88,6 +97,7 @@ describe('displayed text', () => {
     ['※[#「てへん＋丑」,第4水準2-12-93]', '扭'],
     ['※［＃「※」は「木＋靈」、第3水準1-86-29］', '欞'],
     ['※［＃感嘆符三つ、26-3］', '!!!'],
+    ['※［＃始め 二重山括弧］※［＃終り二重山括弧］', '《》'],
     ['※［＃「石＋夢」、第3水準1-99-99］', '〔石＋夢〕'],
     ['※［＃「口＋※［＃二の字点、1-2-22］」、5-上-2］', '〔口＋〻〕'],
     ['※［＃「壊れた字」、U+D800］', '〔壊れた字〕'],
@@ -327,4 +337,14 @@ test('an indent and a raise may be worded loosely', async () => {
     '［＃２文字下げ］あ\n［＃下げて地より３字あきで］い\n［＃下げて地付きで］う',
   );
   expect(starts).toEqual([2, 16, 19]);
+});
+
+test('half-width spaces at the ends of lines change nothing', async () => {
+  const { lineTexts, starts } = await typeset('一二三四。   \n［＃地付き］五 \n六［＃地付き］ ', {
+    chars: 4,
+  });
+  expect([lineTexts, starts]).toEqual([
+    ['一二三四。', '五', '六'],
+    [0, 3, 0],
+  ]);
 });

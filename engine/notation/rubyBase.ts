@@ -19,23 +19,24 @@ export function scriptOf(code: number): Script {
 }
 
 /**
- * Where the base of a reading with no ｜ starts, looking back no further than `floor`. It is the end of the
- * buffer if there is no base. `gaiji` maps the end of each gaiji to its start: they count as kanji.
+ * Where the base of a reading with no ｜ starts, looking back from `end` no further than `floor`. It is `end` if
+ * there is no base. `gaiji` maps the end of each gaiji to its start: they count as kanji.
  */
 export function findRubyBase(
-  { units, classes, length }: TextBuffer,
+  { units, classes }: TextBuffer,
   floor: number,
+  end: number,
   gaiji: Map<number, number>,
   reading: string,
   hasLegend: boolean,
 ): number {
-  let start = length;
+  let start = end;
   // Nearly every base is a few common kanji after a kana or a punctuation mark.
   while (start > floor && units[start - 1] >= 0x4e00 && units[start - 1] <= 0x9fff) start--;
-  if (start < length && gaiji.size === 0 && (classes[start - 1] === KANA || classes[start - 1] === STOP))
+  if (start < end && gaiji.size === 0 && (classes[start - 1] === KANA || classes[start - 1] === STOP))
     return start;
 
-  let script: Script | null = start < length ? 'kanji' : null;
+  let script: Script | null = start < end ? 'kanji' : null;
   while (start > floor) {
     const gaijiStart = gaiji.size > 0 ? gaiji.get(start) : undefined;
     let cell = gaijiStart ?? start - 1;
@@ -45,8 +46,8 @@ export function findRubyBase(
       gaijiStart !== undefined || kind === INLINE_PICTURE ? 'kanji' : scriptOf(units[cell]);
     if (script === null && found !== 'kanji') {
       const isWord = found === 'katakana' || found === 'letter';
-      if (!hasLegend && !(isWord && KANA_READING.test(reading))) return length;
-      if (isSpace(kind) || kind === OPENER || kind === STOP) return length;
+      if (!hasLegend && !(isWord && KANA_READING.test(reading))) return end;
+      if (isSpace(kind) || kind === OPENER || kind === STOP) return end;
       // The two halves of a くの字点 are one symbol.
       if (found === 'symbol') return units[cell] === 0x3035 ? Math.max(floor, cell - 1) : cell;
     }

@@ -245,7 +245,9 @@ export class Scanner {
     const barAt = this.barAt;
     this.barAt = -1;
     const typed = this.source.slice(at + 1, end - 1);
-    return this.writer.addRuby(isPlain ? typed : this.plainText(typed), barAt) ? end : 0;
+    const text = isPlain ? typed : this.plainText(typed);
+    const { readings } = this.writer;
+    return (barAt < 0 ? readings.addToRun(text) : readings.addFrom(barAt, text)) ? end : 0;
   }
 
   private readBar(at: number): number {
@@ -316,7 +318,8 @@ export class Scanner {
     const { start, reading = '', effect, next } = this.enclosed.pop()!;
     this.enclosedEnd = this.enclosed.at(-1)?.end ?? this.source.length;
     const text = this.plainText(reading.trim());
-    if (text) writer.addRuby(text, unitAtOffset(writer.buffer.anchors, writer.buffer.length, base + start));
+    const { anchors, length } = writer.buffer;
+    if (text) writer.readings.addFrom(unitAtOffset(anchors, length, base + start), text);
     if (effect) writer.marks.add(effect, base + start, base + at);
     // Markup that began inside may have run on past the tag's end.
     return Math.max(at, next);

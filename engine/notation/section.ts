@@ -21,7 +21,7 @@ export interface UnitRange {
 /** Small text beside a base. */
 export interface Ruby extends UnitRange {
   text: string;
-  /** A margin note, a side mark or a reading on the left: not how the base is read out. */
+  /** A margin note or a side mark, rather than a reading. */
   isAside: boolean;
   /** The base holds a gaiji's description or a placeholder, so a line may end inside it. */
   wraps: boolean;

@@ -5,9 +5,9 @@ import { DIVIDER, INLINE_PICTURE, PICTURE } from './charClasses';
 import type { Effect } from './effects';
 import { Marks } from './marks';
 import { Paragraphs } from './paragraphs';
-import { findRubyBase } from './rubyBase';
-import type { Kanbun, NotationContext, PictureRef, Ruby, Section, UnitRange } from './section';
-import { flagRubyBase, TextBuffer } from './textBuffer';
+import { Readings } from './readings';
+import type { Kanbun, NotationContext, PictureRef, Section } from './section';
+import { TextBuffer } from './textBuffer';
 
 export const PICTURE_PLACEHOLDER = '[image]';
 const INLINE_PICTURE_PIXELS = 64;
@@ -20,15 +20,7 @@ export class SectionWriter {
   readonly buffer = new TextBuffer();
   readonly marks = new Marks(this.buffer);
   readonly paragraphs: Paragraphs;
-  private readonly rubies: Ruby[] = [];
-  private lastBaseEnd = 0;
-  /** The last two units at which an annotation ended a word. A base with no bar does not reach back over one. */
-  private wordEnd = 0;
-  private earlierWordEnd = 0;
-  /** The end and start of each gaiji in the paragraph. */
-  private readonly gaiji = new Map<number, number>();
-  private readonly spelledOut: UnitRange[] = [];
-  private spelledOutEnd = 0;
+  readonly readings: Readings;
   private readonly kanbun: SectionDraft['kanbun'] = [];
   private readonly rowBreaks: number[] = [];
   private readonly pictures = new Map<number, PictureRef>();
@@ -41,52 +33,38 @@ export class SectionWriter {
     private readonly plainText: (markup: string) => string,
   ) {
     this.paragraphs = new Paragraphs(this.buffer, blocks, opensFile);
+    this.readings = new Readings(this.buffer, this.paragraphs, context.hasLegend);
   }
 
   addGaiji(text: string, start: number, end: number): void {
-    this.gaiji.set(this.buffer.length + text.length, this.buffer.length);
     this.buffer.substitute(text, start, end);
+    this.readings.noteGaiji(this.buffer.length - text.length);
   }
 
   /** Writes words in place of a character or picture that cannot be shown. */
   spellOut(text: string, start: number, end: number): void {
-    this.addGaiji(text, start, end);
-    this.spelledOutEnd = this.buffer.length;
-    this.spelledOut.push({ start: this.spelledOutEnd - text.length, end: this.spelledOutEnd });
-  }
-
-  /** Puts a reading on the text from unit `from`, or with -1 on the run before it. False if there is no base. */
-  addRuby(text: string, from: number): boolean {
-    const { buffer } = this;
-    const end = buffer.length;
-    const wordStart = this.wordEnd < end ? this.wordEnd : this.earlierWordEnd;
-    const floor = Math.max(from >= 0 ? from : wordStart, this.lastBaseEnd, this.paragraphs.start);
-    const start = from >= 0 ? floor : findRubyBase(buffer, floor, this.gaiji, text, this.context.hasLegend);
-    if (start >= end) return false;
-    flagRubyBase(buffer.classes, start, end);
-    if (from >= 0) this.paragraphs.keepFrom(start);
-    this.rubies.push({ start, end, text, isAside: false, wraps: start < this.spelledOutEnd });
-    this.lastBaseEnd = end;
-    return true;
+    this.buffer.substitute(text, start, end);
+    this.readings.noteSpelledOut(this.buffer.length - text.length);
   }
 
   /** Does what the annotation or tag between two offsets asks for. */
   obey(directives: readonly Directive[], start: number, end: number): void {
     this.paragraphs.noteAnnotation();
     // The library writes a bar wherever a base runs across an annotation.
-    if (this.context.hasLegend && directives[0]?.type !== 'picture') this.endWord();
+    if (this.context.hasLegend && directives[0]?.type !== 'picture') this.readings.endWord();
     // Each directive gets two offsets of its own, since it may end a paragraph and then add a control.
     for (let i = 0; i < directives.length; i++) this.obeyOne(directives[i], start, end, start + 2 * i);
   }
 
   endLine(offset: number): void {
-    this.leaveParagraph();
+    this.readings.endParagraph();
     this.marks.endLine(offset);
     this.paragraphs.endLine(offset);
   }
 
   finish(): Section {
-    const { rubies, spelledOut, kanbun, rowBreaks, pictures } = this;
+    const { kanbun, rowBreaks, pictures } = this;
+    const { all: rubies, spelledOut } = this.readings;
     const [text, marks, formats] = [this.buffer.finish(), this.marks.all, this.paragraphs.finishFormats()];
     const draft = { text, marks, formats, rubies, spelledOut, kanbun, rowBreaks, pictures };
     return buildSection(draft, this.context.autoTcy);
@@ -126,7 +104,7 @@ export class SectionWriter {
       case 'divider':
         return this.addRow(DIVIDER, offset);
       case 'break':
-        this.leaveParagraph();
+        this.readings.endParagraph();
         return paragraphs.addBreak(directive.kind, offset);
     }
   }
@@ -134,7 +112,7 @@ export class SectionWriter {
   /** Does what an effect needs at each annotation that names it, and resolves the markup in its text. */
   private prepare(effect: Effect): Effect {
     const { family, text } = effect;
-    if (family === 'warichu') this.endWord();
+    if (family === 'warichu') this.readings.endWord();
     // A running head is taken out later, so it cannot be what a section ends on.
     if (family === 'caption' || family === 'runningHead') this.paragraphs.keepWithNextLine();
     return text ? { ...effect, text: this.plainText(text) } : effect;
@@ -180,13 +158,7 @@ export class SectionWriter {
   private addKanbun(type: keyof Kanbun, text: string, offset: number): void {
     if (text === '' || text.length > LONGEST_OKURIGANA) return;
     this.kanbun.push({ type, text, offset });
-    this.endWord();
-  }
-
-  private endWord(): void {
-    if (this.wordEnd === this.buffer.length) return;
-    this.earlierWordEnd = this.wordEnd;
-    this.wordEnd = this.buffer.length;
+    this.readings.endWord();
   }
 
   private addPicture(path: string | null, start: number, end: number): void {
@@ -202,12 +174,7 @@ export class SectionWriter {
   }
 
   private addRow(kind: typeof PICTURE | typeof DIVIDER, offset: number): void {
-    this.leaveParagraph();
+    this.readings.endParagraph();
     this.paragraphs.addRow(kind, offset);
-  }
-
-  private leaveParagraph(): void {
-    if (this.gaiji.size > 0) this.gaiji.clear();
-    this.wordEnd = this.earlierWordEnd = 0;
   }
 }

@@ -14,7 +14,7 @@ export const STYLE_KINDS = {
   smaller: { names: ['小さな文字', '小さい文字'], scales: [0.85, 0.75], group: 'size' },
   larger: { names: ['大きな文字', '大きい文字'], scales: [1.15, 1.3], group: 'size' },
   smallRight: {
-    names: ['行右小書き', '上付き小文字', '上付き小書き', '上付き', '小書き'],
+    names: ['行右小書き', '上付き小文字', '上付き小書き', '上付き', '小書き', '指数'],
     scales: [0.6],
     group: 'script',
   },
@@ -25,7 +25,8 @@ export const STYLE_KINDS = {
   },
   boxed: { names: ['罫囲み', '枠囲み'] },
   caption: { names: ['キャプション'], scales: [0.85] },
-  struck: { names: ['取消線', '取り消し線', '二重取消線', '二重取り消し線'] },
+  struck: { names: ['取消線', '取り消し線'] },
+  struckTwice: { names: ['二重取消線', '二重取り消し線'] },
   horizontal: { names: ['横組み', '横組'] },
 } as const satisfies Record<string, StyleRow>;
 

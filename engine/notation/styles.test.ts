@@ -14,11 +14,12 @@ test.each([
   ['2段階小さな文字 ５段階小さな文字', 'smaller', 75],
   ['１段階大きな文字', 'larger', 115],
   ['２段階大きな文字 ３段階大きな文字', 'larger', 130],
-  ['行右小書き 上付き小文字 小書き', 'smallRight', 60],
+  ['行右小書き 上付き小文字 小書き 指数', 'smallRight', 60],
   ['行左小書き 下付き小文字', 'smallLeft', 60],
   ['罫囲み 枠囲み', 'boxed', 100],
   ['キャプション', 'caption', 85],
-  ['取消線 取り消し線 二重取消線', 'struck', 100],
+  ['取消線 取り消し線', 'struck', 100],
+  ['二重取消線', 'struckTwice', 100],
   ['横組み', 'horizontal', 100],
 ])('%s: %s at %i%% in every form', async (names, kind, scale) => {
   for (const name of names.split(' ')) {
@@ -46,7 +47,7 @@ test.each([
   ['あ［＃「あ」は底本では太字］［＃太字終わり］', []],
   ['［＃ここから太字］\nあ', []],
   ['［＃横組み］Ｘの値［＃横組み終わり］', []],
-  ['［＃横組み］Ｘ（y）sine［＃横組み終わり］', ['Ｘ', '（', 'y', '）'].map((text) => `${text} horizontal`)],
+  ['［＃横組み］Ｘ（y）sine［＃横組み終わり］', [...'Ｘ（y）'].map((text) => `${text} horizontal`)],
 ])('the styles of %j', async (text, styled) => expect(styledIn(await typeset(text))).toEqual(styled));
 
 test('sizes that shrink do not add up', async () => {

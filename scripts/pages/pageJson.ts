@@ -1,5 +1,7 @@
-import { lineText, type Page, type PageLine } from '../../engine/layout/page';
+import { lineText, type Page, type PageLine, type PageRuby } from '../../engine/layout/page';
 import { runsOf } from '../../engine/layout/runs';
+import { byStart } from '../../engine/notation/ranges';
+import type { Side } from '../../engine/notation/section';
 import { PICTURE_PLACEHOLDER } from '../../engine/notation/sectionWriter';
 import { STYLE_KIND_LIST } from '../../engine/notation/styleKinds';
 import type { PictureCache } from '../../paint/pictureCache';
@@ -18,22 +20,27 @@ function styledRuns({ glyphs }: PageLine): object[] {
     runsOf(glyphs, ({ styles }) => (styles.includes(kind) ? kind : null)),
   );
   runs.sort((a, b) => a.first.start - b.first.start);
-  return runs.map(({ items, value: kind }) => ({ text: textOf(items), kind }));
+  return runs.map(({ items, value: kind }) => ({
+    text: textOf(items),
+    kind: kind === 'struckTwice' ? 'struck' : kind,
+  }));
 }
 
 function lineJson(line: PageLine): object {
+  const readingsOn = (side: Side): PageRuby[] => line.rubies.filter((ruby) => ruby.side === side);
+  const asides = [...line.asides, ...readingsOn('left')].sort(byStart);
   return {
     text: lineText(line),
     start: rounded(line.start),
     end: rounded(line.end),
     continues: line.continues || undefined,
-    ruby: unlessEmpty(line.rubies.map(({ base, reading }) => ({ base, reading }))),
+    ruby: unlessEmpty(readingsOn('right').map(({ base, reading }) => ({ base, reading }))),
     dots: unlessEmpty(dotRuns(line)),
     sideLines: unlessEmpty(line.sideLines.map(({ text, kind, side }) => ({ text, kind, side }))),
     tcy: unlessEmpty(line.glyphs.filter(({ form }) => form === 'tateChuYoko').map(({ text }) => text)),
     limit: line.limit ?? undefined,
     rule: line.divider ? true : undefined,
-    asides: unlessEmpty(line.asides.map(({ base, reading, side }) => ({ base, text: reading, side }))),
+    asides: unlessEmpty(asides.map(({ base, reading, side }) => ({ base, text: reading, side }))),
     kanbun: unlessEmpty(
       line.kanbun.map(({ after, okurigana, kaeriten }) => ({
         after,
