@@ -33,9 +33,13 @@ export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Prop
 
   return (
     <TopLayer>
+      {/* A flattened view would not get VoiceOver's escape gesture. */}
       <View
+        collapsable={false}
         role="dialog"
         aria-modal
+        accessibilityViewIsModal
+        onAccessibilityEscape={onDismiss}
         aria-label={title}
         style={[styles.fill, { backgroundColor: tones.veil }]}
       >
@@ -49,7 +53,6 @@ export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Prop
         <KeyboardAvoidingView
           testID="above-keyboard"
           behavior="padding"
-          onAccessibilityEscape={onDismiss}
           style={[styles.fill, styles.foot, { paddingTop: top + GAP.x2 }]}
         >
           <SheetBody onDismiss={onDismiss}>

@@ -1,5 +1,5 @@
 import { createPicture, SkiaPictureView, type SkPicture } from '@shopify/react-native-skia';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { drawPage, usePageDrawing, type PageDrawing } from './usePageDrawing';
 
 const record = (drawing: PageDrawing): SkPicture =>
@@ -14,5 +14,7 @@ export function rehearsePage(drawing: PageDrawing): void {
 export function PageCanvas(props: PageDrawing) {
   const drawing = usePageDrawing(props);
   const picture = useMemo(() => record(drawing), [drawing]);
+  // It holds the page's decoded images, which the garbage collector cannot see. The view has its own reference.
+  useEffect(() => () => picture.dispose(), [picture]);
   return <SkiaPictureView picture={picture} style={{ width: props.width, height: props.height }} />;
 }

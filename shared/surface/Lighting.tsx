@@ -1,5 +1,3 @@
-import { NavigationBar } from 'expo-navigation-bar';
-import { StatusBar } from 'expo-status-bar';
 import { createContext, use, useLayoutEffect, useReducer, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
@@ -19,7 +17,7 @@ export function useReadingLight(): void {
   }, [countOpenBooks]);
 }
 
-/** Chooses day or night for the interface and the system's bars: by the page while a book is open, else by the system. */
+/** Chooses day or night for the interface: by the page while a book is open, else by the system. */
 export function Lighting({ children }: { children: ReactNode }) {
   const [openBooks, countOpenBooks] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const settings = useSettings();
@@ -29,12 +27,9 @@ export function Lighting({ children }: { children: ReactNode }) {
   useReaderBrightness(settings.brightness, openBooks > 0);
 
   const tones = isNight ? TONES.night : TONES.day;
-  const barIcons = isNight ? 'light' : 'dark';
   const scrollBars = Platform.OS === 'web' && { colorScheme: isNight ? 'dark' : 'light' };
   return (
     <View style={{ flex: 1, backgroundColor: tones.canvas, ...scrollBars }}>
-      <StatusBar style={barIcons} />
-      <NavigationBar style={barIcons} />
       <CountOpenBooks value={countOpenBooks}>
         <TonesContext value={tones}>{children}</TonesContext>
       </CountOpenBooks>

@@ -1,5 +1,4 @@
 import { Redirect, useIsFocused, useNavigation } from 'expo-router';
-import { StatusBar } from 'expo-status-bar';
 import { useEffect } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useFullScreen } from '@/lib/device/useFullScreen';
@@ -44,7 +43,6 @@ function OpenWork({ work, at }: Pick<Props, 'at'> & { work: Work }) {
 
   return (
     <View style={[styles.reader, { backgroundColor: bgColor }]}>
-      {isInFront && <StatusBar hidden={settings.fullScreen} />}
       {session && painter ? (
         <OpenPages {...{ work, session, painter, settings, areas, isInFront }} />
       ) : (

@@ -54,12 +54,8 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
 
   const edged = { backgroundColor: tones.surface, borderColor: tones.edge };
   return (
-    <TouchBarrier accessibilityViewIsModal style={StyleSheet.absoluteFill}>
-      <KeyboardAvoidingView
-        behavior="padding"
-        onAccessibilityEscape={stepBack}
-        style={StyleSheet.absoluteFill}
-      >
+    <TouchBarrier accessibilityViewIsModal onAccessibilityEscape={stepBack} style={StyleSheet.absoluteFill}>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         {pane === 'menu' && (
           <View style={[styles.bar, edged, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
             <TitleBar

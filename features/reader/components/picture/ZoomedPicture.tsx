@@ -1,4 +1,4 @@
-import { Canvas, Group, Image, Rect, type SkImage } from '@shopify/react-native-skia';
+import { Canvas, FilterMode, Group, Image, MipmapMode, Rect, type SkImage } from '@shopify/react-native-skia';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
@@ -8,6 +8,8 @@ import { PICTURE_GROUND } from '@/paint/pagePainter';
 
 /** The largest texture that every phone's graphics chip takes. */
 const LONGEST_SIDE = 4096;
+/** Without mipmaps, a map that is shrunk to fit loses its thin lines. */
+const SAMPLING = { filter: FilterMode.Linear, mipmap: MipmapMode.Linear };
 
 export interface ZoomedPictureProps {
   bytes: Uint8Array;
@@ -23,7 +25,9 @@ export function ZoomedPicture({ bytes, size, onError }: ZoomedPictureProps) {
   const [image, setImage] = useState<SkImage | null>(null);
   const fail = useEffectEvent(onError);
   useEffect(() => {
-    void decodeInBackground(bytes, LONGEST_SIDE).then((decoded) => (decoded ? setImage(decoded) : fail()));
+    const decoding = decodeInBackground(bytes, LONGEST_SIDE);
+    void decoding.then((decoded) => (decoded ? setImage(decoded) : fail()));
+    return () => void decoding.then((decoded) => decoded?.dispose());
   }, [bytes]);
 
   const centre = { x: screen.width / 2, y: screen.height / 2 };
@@ -34,7 +38,7 @@ export function ZoomedPicture({ bytes, size, onError }: ZoomedPictureProps) {
         {image && (
           <Group origin={centre} transform={transform}>
             <Rect {...box} color={PICTURE_GROUND} />
-            <Image {...box} image={image} fit="fill" />
+            <Image {...box} image={image} fit="fill" sampling={SAMPLING} />
           </Group>
         )}
       </Canvas>

@@ -48,7 +48,8 @@ export function SelectionHandle({ end, box, text, selector }: Props) {
       <View
         collapsable={false}
         accessible
-        role="slider"
+        // With `role="slider"`, iOS would not let VoiceOver adjust it.
+        accessibilityRole="adjustable"
         aria-label={t(`selection.${end}`)}
         aria-valuetext={text}
         aria-hidden={!box}
