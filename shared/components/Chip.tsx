@@ -23,7 +23,7 @@ export function Chip({ label, chosen, style, ...rest }: Props) {
       {...rest}
       style={[styles.chip, !chosen && styles.thinEdge, colors, style]}
     >
-      <AppText kind="action" tone={chosen ? 'vermilion' : 'inkBody'}>
+      <AppText kind="action" tone={chosen ? 'vermilion' : 'inkBody'} style={styles.label}>
         {label}
       </AppText>
     </Tappable>
@@ -38,5 +38,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: CORNER.round,
   },
+  label: { textAlign: 'center' },
   thinEdge: { borderWidth: 1, marginHorizontal: 1 },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
 import { useIsInForeground } from '@/lib/device/useIsInForeground';
@@ -14,18 +14,8 @@ interface Options {
   work: Work;
   startAt: number | null;
   fonts: ReadingFonts | null;
-  settings: TextOptions;
+  settings: Omit<TextOptions, 'encodingMode'>;
   geometry: PageGeometry;
-}
-
-/** A work keeps its own encoding. The setting reaches it only by being changed while the work is open. */
-function useEncodingChanges(workId: string, setting: TextOptions['encodingMode']): void {
-  const { works } = useLibrary();
-  const lastSetting = useRef(setting);
-  useEffect(() => {
-    if (setting !== lastSetting.current) void works.setEncoding(workId, setting);
-    lastSetting.current = setting;
-  }, [works, workId, setting]);
 }
 
 /** Keeps the work open in the current settings, and its place saved. Throws if it cannot be opened. */
@@ -33,7 +23,6 @@ export function useSession({ work, startAt, fonts, settings, geometry }: Options
   const library = useLibrary();
   const { id: workId, encodingMode, edition } = work;
   const { autoTcy, showImages } = settings;
-  useEncodingChanges(workId, settings.encodingMode);
 
   const [keeper] = useState(() => new PlaceKeeper(library, work, startAt));
   // React renders a change of a store at once. A change of state would leave an empty frame before the page.

@@ -1,6 +1,7 @@
 import { actOnPage, openInReader, pointOf, shownText, showReader, touchPage } from '@/test/reader';
 import { act, fireEvent, press, screen, settle } from '@/test/screens';
 import { Image } from '@shopify/react-native-skia';
+import { within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { Share } from 'react-native';
 import { numberedPages, PAGE_BREAK, solidPng, textOfPage } from '@/test/books';
@@ -80,12 +81,21 @@ test('another font takes over with the page and the menu still there', async () 
 });
 
 test('a changed encoding decodes the open work anew and no other, and changing it back restores the place', async () => {
+  async function chooseEncoding(from, to) {
+    await actOnPage('Reading menu');
+    await press('Settings');
+    const choice = (name) => within(screen.getByLabelText('Encoding')).getByRole('radio', { name });
+    expect(choice(from)).toBeChecked();
+    fireEvent.press(choice(to));
+    await settle();
+    await leave();
+  }
   const { library, workId } = await showReader(LAMP);
   await leave();
   const otherId = await act(() => openWork(library, NUMBERED));
   await openInReader(otherId);
   await actOnPage('Next page');
-  await change(library, { encodingMode: 'sjis' });
+  await chooseEncoding('Auto', 'Shift_JIS');
   expect(shownText()).not.toContain('本文');
 
   await leave();
@@ -93,9 +103,10 @@ test('a changed encoding decodes the open work anew and no other, and changing i
   expect(shownText()).toContain('ランプ');
 
   await leave();
+  await change(library, { encodingMode: 'auto' });
   await openInReader(otherId);
   expect(shownText()).not.toContain('本文');
-  await change(library, { encodingMode: 'auto' });
+  await chooseEncoding('Shift_JIS', 'Auto');
   expect(shownText()).toBe(textOfPage(2));
 });
 

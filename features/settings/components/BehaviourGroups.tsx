@@ -5,6 +5,7 @@ import { BrightnessControl } from '@/shared/components/BrightnessControl';
 import { useSpaceUsed } from '@/shared/shelf/useSpaceUsed';
 import { AmountField } from './AmountField';
 import { ChoiceField } from './ChoiceField';
+import { EncodingField } from './EncodingField';
 import { Field } from './Field';
 import { Group } from './Group';
 import { LinkField } from './LinkField';
@@ -35,7 +36,7 @@ export function BehaviourGroups({ settings }: { settings: Settings }) {
         <ChoiceField name="rotation" value={settings.rotation} />
       </Group>
       <Group title={t('settings.group.files')}>
-        <ChoiceField name="encodingMode" value={settings.encodingMode} />
+        <EncodingField />
         <ChoiceField name="sequenceMode" value={settings.sequenceMode} hint={t('settings.sequenceHint')} />
         <LinkField label={t('storage.title')} value={space && formatSize(space.total)} screen="/storage" />
       </Group>

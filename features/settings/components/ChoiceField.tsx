@@ -8,16 +8,27 @@ import { Chip } from '@/shared/components/Chip';
 import { GAP } from '@/theme/measures';
 import { Field } from './Field';
 
-interface Props {
-  name: keyof typeof SETTING_CHOICES;
-  value: string;
+type ChoiceName = keyof typeof SETTING_CHOICES;
+type Choice<Name extends ChoiceName> = (typeof SETTING_CHOICES)[Name][number];
+
+interface Props<Name extends ChoiceName> {
+  name: Name;
+  value: Choice<Name>;
   hint?: string;
+  /** Called as the choice is saved. */
+  onChoose?: (choice: Choice<Name>) => void;
 }
 
-export const ChoiceField = memo(function ChoiceField({ name, value, hint }: Props) {
+function Choices<Name extends ChoiceName>({ name, value, hint, onChoose }: Props<Name>) {
   const { settings } = useLibrary();
   const label = t(`settings.${name}.label`);
-  const choices = SETTING_CHOICES[name];
+  const choices: readonly Choice<Name>[] = SETTING_CHOICES[name];
+
+  function choose(choice: Choice<Name>) {
+    void settings.save({ [name]: choice });
+    onChoose?.(choice);
+  }
+
   return (
     <Field label={label} hint={hint}>
       <View role="radiogroup" aria-label={label} style={styles.choices}>
@@ -26,17 +37,19 @@ export const ChoiceField = memo(function ChoiceField({ name, value, hint }: Prop
             key={choice}
             label={t(`settings.${name}.${choice}` as StringKey)}
             chosen={choice === value}
-            onPress={() => settings.save({ [name]: choice })}
+            onPress={() => choose(choice)}
             style={choices.length === 3 ? styles.third : styles.half}
           />
         ))}
       </View>
     </Field>
   );
-});
+}
+
+export const ChoiceField = memo(Choices) as typeof Choices;
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2 },
   third: { flexGrow: 1, minWidth: '22%', paddingHorizontal: GAP.x2 },
-  half: { flexGrow: 1, minWidth: '48%', paddingHorizontal: GAP.x2 },
+  half: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: GAP.x2 },
 });
