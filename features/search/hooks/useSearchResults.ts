@@ -11,27 +11,30 @@ interface Searching {
 
 export function useSearchResults({ reading, search }: OpenReading, query: string): Searching {
   const [results, setResults] = useState<SearchResults | null>(null);
-  /** A search that the Reader shows runs on after this screen has closed. */
-  const queryOnPage = useRef<string | null>(null);
+  /** What was last handed to the Reader. Its search runs on after this screen has closed, while the Reader shows it. */
+  const handedOver = useRef<SearchResults | null>(null);
   if (query === '' && results) setResults(null);
 
   useEffect(() => {
     if (query === '') return;
-    const isOnPage = (): boolean => queryOnPage.current === query;
+    const isHandedOver = (): boolean => handedOver.current?.query === query;
     const stop = startSearch(reading, query, (latest) => {
       setResults(latest);
+      if (!isHandedOver()) return;
       const shown = search.get();
-      if (isOnPage() && shown?.query === query) search.set({ ...shown, matches: latest.matches });
+      if (!shown || shown.matches !== handedOver.current?.matches) return stop();
+      handedOver.current = latest;
+      search.set({ ...shown, matches: latest.matches });
     });
     return () => {
-      if (!isOnPage()) stop();
+      if (!isHandedOver()) stop();
     };
   }, [reading, search, query]);
 
-  function showOnPage({ query: shownQuery, matches }: SearchResults, index: number): void {
-    queryOnPage.current = shownQuery;
-    search.set({ query: shownQuery, matches, index });
-    reading.goToPosition(matches[index].start);
+  function showOnPage(chosen: SearchResults, index: number): void {
+    handedOver.current = chosen;
+    search.set({ query: chosen.query, matches: chosen.matches, index });
+    reading.goToPosition(chosen.matches[index].start);
   }
 
   return { results, showOnPage };

@@ -44,6 +44,16 @@ test('a match shows its chapter and page, and can be chosen while the search run
   expect(search.get()).toEqual({ query: '峠', matches: at(10, 450, 900), index: 1 });
 });
 
+test('a search that is ended in the Reader stops running', async () => {
+  const { search, searches } = await showSearch();
+  await type('峠');
+  await afterwards(() => searches[0].onFound(at(10), 0.2));
+  await press(/本文10/);
+  await afterwards(() => search.set(null));
+  await afterwards(() => searches[0].onFound(at(900), 0.5));
+  expect([search.get(), searches[0].signal.aborted]).toEqual([null, true]);
+});
+
 test('typing on cancels the search, and so does leaving', async () => {
   const { searches } = await showSearch();
   await type('峠');
