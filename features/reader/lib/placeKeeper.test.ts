@@ -130,6 +130,16 @@ describe('the way back', () => {
     expect(wayBack()).toBeNull();
   });
 
+  test('can itself be undone, once pages have been read after the jump', async () => {
+    const { jumpTo, turn, wayBack } = await shelveBook();
+    await jumpTo(20);
+    await turn(2);
+    await jumpTo(1);
+    expect(wayBack()).toBe(22);
+    await jumpTo(22);
+    expect(wayBack()).toBeNull();
+  });
+
   test('goes on that page, and is there again if a slider only passes it', async () => {
     const { jumpTo, turn, wayBack } = await shelveBook();
     await turn(3);

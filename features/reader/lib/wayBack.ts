@@ -7,6 +7,17 @@ export const TURNS_TO_SETTLE = 6;
 
 type Moment = Pick<SessionState, 'turns' | 'pageRange'>;
 
+function afterTurn(wayBack: WayBack | null): WayBack | null {
+  if (!wayBack || wayBack.turnsSince + 1 >= TURNS_TO_SETTLE) return null;
+  return { ...wayBack, turnsSince: wayBack.turnsSince + 1 };
+}
+
+function afterJump(wayBack: WayBack | null, from: number, { pageRange }: Moment): WayBack {
+  // Taking the way back may be a slip too, which must not lose the pages that were read meanwhile.
+  const leavesReading = !wayBack || (wayBack.turnsSince > 0 && holds(pageRange, wayBack.charOffset));
+  return { charOffset: leavesReading ? from : wayBack.charOffset, turnsSince: 0 };
+}
+
 /** The way back once the reader has moved from the place `from`, by a turn or by a jump. */
 export function wayBackAfterMove(
   wayBack: WayBack | null,
@@ -14,9 +25,6 @@ export function wayBackAfterMove(
   before: Moment,
   after: Moment,
 ): WayBack | null {
-  const isJump = after.turns === before.turns;
-  const kept = isJump
-    ? { charOffset: wayBack?.charOffset ?? from, turnsSince: 0 }
-    : wayBack && { ...wayBack, turnsSince: wayBack.turnsSince + 1 };
-  return kept && kept.turnsSince < TURNS_TO_SETTLE && !holds(after.pageRange, kept.charOffset) ? kept : null;
+  const next = after.turns === before.turns ? afterJump(wayBack, from, after) : afterTurn(wayBack);
+  return next && !holds(after.pageRange, next.charOffset) ? next : null;
 }
