@@ -37,7 +37,7 @@ function Toast({ notice }: { notice: Notice }) {
   }
 
   return (
-    <View role="alert" style={styles.toast}>
+    <View role="alert" style={[styles.toast, action && styles.wide]}>
       <View style={styles.words}>
         <AppText kind="detail" numberOfLines={6}>
           {text}
@@ -94,7 +94,14 @@ const styles = StyleSheet.create({
     backgroundColor: TONES.night.well,
     pointerEvents: 'box-none',
   },
-  words: { flexShrink: 1, paddingHorizontal: GAP.x4, paddingVertical: GAP.x1, pointerEvents: 'none' },
+  wide: { width: '100%', maxWidth: 360 },
+  words: {
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: GAP.x4,
+    paddingVertical: GAP.x1,
+    pointerEvents: 'none',
+  },
   overhang: { marginVertical: (HEIGHT - THUMB) / 2 - 1, marginLeft: -GAP.x4 },
   action: { justifyContent: 'center', paddingLeft: GAP.x3, paddingRight: GAP.x4 },
 });

@@ -7,6 +7,8 @@ import type { Settings } from '@/lib/settings/schema';
 export interface ScreenAreas {
   width: number;
   height: number;
+  /** All that is clear of the system's bars and cutouts. */
+  safe: Region;
   header: Region;
   footer: Region;
   geometry: PageGeometry;
@@ -39,6 +41,6 @@ export function useScreenAreas(settings: Settings): ScreenAreas {
   return useMemo(() => {
     const safe = { x: left, y: top, width: width - left - right, height: height - top - bottom };
     const { header, page, footer } = divideScreen(safe, settings);
-    return { width, height, header, footer, geometry: pageGeometry(page, settings) };
+    return { width, height, safe, header, footer, geometry: pageGeometry(page, settings) };
   }, [width, height, top, bottom, left, right, settings]);
 }

@@ -8,10 +8,10 @@ import { AppText } from '@/shared/components/AppText';
 import { useFileOpener } from '@/shared/fileOpener/context';
 import { goInstead } from '@/shared/fileOpener/fileOpener';
 import { GAP } from '@/theme/measures';
-import { MarginLink } from './MarginLink';
+import { MarginLink, type LinkRoom } from './MarginLink';
 
 /** Says that the work is finished, and leads to the next text of its set, or else to the Library. */
-export function FinishedLink({ workId }: { workId: string }) {
+export function FinishedLink({ workId, room }: { workId: string; room: LinkRoom }) {
   const library = useLibrary();
   const opener = useFileOpener();
   const [next, setNext] = useState<EntryRow | null>();
@@ -25,7 +25,7 @@ export function FinishedLink({ workId }: { workId: string }) {
 
   const label = next ? t('reader.nextText', { title: next.head?.title ?? next.path }) : t('reader.toLibrary');
   return (
-    <MarginLink label={label} onPress={goOn} style={styles.link}>
+    <MarginLink label={label} room={room} onPress={goOn}>
       <AppText kind="book" tone="vermilion" maxFontSizeMultiplier={1.2} style={styles.seal}>
         {t('reader.finished')}
       </AppText>
@@ -34,7 +34,5 @@ export function FinishedLink({ workId }: { workId: string }) {
 }
 
 const styles = StyleSheet.create({
-  // A long title stops short of the page number.
-  link: { maxWidth: '42%' },
   seal: { fontSize: 13, lineHeight: 18, marginRight: GAP.x1, flexShrink: 0 },
 });

@@ -1,35 +1,38 @@
 import { StyleSheet, View } from 'react-native';
 import type { Reading } from '@/engine/book/reading';
-import type { Region } from '@/engine/layout/geometry';
-import { t } from '@/lib/i18n/strings';
-import type { Work } from '@/lib/library/records';
+import { useSettings } from '@/lib/library/context';
 import { useReadingState } from '@/lib/reading/openReading';
-import { Icon } from '@/shared/components/Icon';
 import { placed } from '@/shared/page/placed';
 import { GAP, THUMB } from '@/theme/measures';
-import { holds } from '../../lib/ranges';
+import type { ScreenAreas } from '../../hooks/useScreenAreas';
+import { LEAST_PILL_HEIGHT, paperRoundText } from '../../lib/marginRoom';
 import { FinishedLink } from './FinishedLink';
-import { MarginLink } from './MarginLink';
+import { WayBackLink } from './WayBackLink';
 
-function WayBackLink({ reading, place }: { reading: Reading; place: number }) {
-  const label = t('reader.backToPage', { page: reading.pageOf(place) ?? '…' });
-  return (
-    <MarginLink label={label} onPress={() => reading.goToPosition(place)}>
-      <Icon name="rotate-ccw" size={12} tone="vermilion" />
-    </MarginLink>
-  );
+/** The width of "1234 / 5678", with a gap on each side. */
+const PAGE_NUMBER_EMS = 6.5;
+
+interface Props {
+  workId: string;
+  reading: Reading;
+  areas: ScreenAreas;
 }
 
-/** In the footer's corners: the way on from the last page, and the way back after a jump. */
-export function FooterLinks({ work, reading, footer }: { work: Work; reading: Reading; footer: Region }) {
-  const { isLastPage, pageRange } = useReadingState(reading);
-  const wayBack = work.wayBack && !holds(pageRange, work.wayBack.charOffset) ? work.wayBack : null;
-  if (!isLastPage && !wayBack) return null;
+/** On both sides of the page number: the way on from the last page, and the way back after a jump. */
+export function FooterLinks({ workId, reading, areas }: Props) {
+  const { isLastPage } = useReadingState(reading);
+  const { pageNumSize } = useSettings();
+  const { safe } = areas;
+  const room = {
+    width: (safe.width - PAGE_NUMBER_EMS * pageNumSize) / 2 - GAP.x2,
+    height: paperRoundText(areas).below,
+  };
   return (
-    <View style={[placed({ ...footer, y: footer.y + footer.height - THUMB, height: THUMB }), styles.row]}>
-      {isLastPage && <FinishedLink workId={work.id} />}
+    <View style={[placed({ ...safe, y: safe.y + safe.height - THUMB, height: THUMB }), styles.row]}>
+      {isLastPage && <FinishedLink workId={workId} room={room} />}
       <View style={styles.between} />
-      {wayBack && <WayBackLink reading={reading} place={wayBack.charOffset} />}
+      {/* It stays for several pages, so it must never hide text. The menu has it too. */}
+      {room.height >= LEAST_PILL_HEIGHT && <WayBackLink {...{ workId, reading, room }} />}
     </View>
   );
 }

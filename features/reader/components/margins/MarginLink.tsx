@@ -1,32 +1,47 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import { fitPill } from '../../lib/marginRoom';
+
+const HEIGHT = 24;
+
+/** The empty paper that a link may cover. */
+export interface LinkRoom {
+  width: number;
+  height: number;
+}
 
 interface Props {
   label: string;
+  /** What a screen reader says, where `label` is abridged. */
+  fullLabel?: string;
   /** What stands before the label. */
   children: ReactNode;
+  room: LinkRoom;
   onPress: () => void;
-  style?: ViewStyle;
 }
 
-/** A pill as low as the footer, so that it covers no text. Its touch target reaches up into the margin. */
-export function MarginLink({ label, children, onPress, style }: Props) {
+/** A low pill at the foot of its room. Its touch target reaches further up. */
+export function MarginLink({ label, fullLabel, children, room, onPress }: Props) {
   const { surface, edge } = useTones();
   const coverLastTouch = useCoverLastTouch();
+  const { height, inset } = fitPill(HEIGHT, room.height);
   function press() {
     coverLastTouch();
     onPress();
   }
   return (
-    <TouchBarrier style={[styles.shrinking, style]}>
-      <Tappable onPress={press} style={styles.target}>
-        <View style={[styles.pill, { backgroundColor: surface, borderColor: edge }]}>
+    <TouchBarrier style={{ maxWidth: room.width }}>
+      <Tappable aria-label={fullLabel} onPress={press} style={[styles.target, { paddingBottom: inset }]}>
+        <View
+          testID="margin-pill"
+          style={[styles.pill, { height, backgroundColor: surface, borderColor: edge }]}
+        >
           {children}
           <AppText
             kind="caption"
@@ -44,10 +59,8 @@ export function MarginLink({ label, children, onPress, style }: Props) {
 }
 
 const styles = StyleSheet.create({
-  shrinking: { flexShrink: 1 },
-  target: { justifyContent: 'flex-end', paddingBottom: GAP.x1 },
+  target: { justifyContent: 'flex-end' },
   pill: {
-    height: 26,
     flexDirection: 'row',
     alignItems: 'center',
     gap: GAP.x1,

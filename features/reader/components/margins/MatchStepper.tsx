@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
 import { StyleSheet, View } from 'react-native';
-import type { Region } from '@/engine/layout/geometry';
+import { formatNumber } from '@/lib/i18n/formatCount';
 import { t } from '@/lib/i18n/strings';
 import { useObserved } from '@/lib/observable';
 import type { OpenReading } from '@/lib/reading/openReading';
@@ -9,11 +9,15 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { CORNER, GAP } from '@/theme/measures';
+import { CORNER, GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import type { ScreenAreas } from '../../hooks/useScreenAreas';
+import { fitPill, paperRoundText } from '../../lib/marginRoom';
+
+const HEIGHT = 32;
 
 /** In place of the header while a search's matches are marked. The next one lies to the left, as the pages do. */
-export function MatchStepper({ reading, search, header }: OpenReading & { header: Region }) {
+export function MatchStepper({ reading, search, areas }: OpenReading & { areas: ScreenAreas }) {
   const { surface, edge } = useTones();
   const coverLastTouch = useCoverLastTouch();
   const shown = useObserved(search);
@@ -29,11 +33,18 @@ export function MatchStepper({ reading, search, header }: OpenReading & { header
     search.set(null);
   }
 
-  const count = { number: index + 1, total: matches.length };
-  const place = { left: header.x, width: header.width, top: header.y };
+  const count = { number: formatNumber(index + 1), total: formatNumber(matches.length) };
+  const { safe } = areas;
+  const { height, inset } = fitPill(HEIGHT, paperRoundText(areas).above);
+  // The buttons' touch targets are higher than the pill, and reach past it on both sides.
+  const overhang = (THUMB - height) / 2;
+  const place = { left: safe.x, width: safe.width, top: safe.y + inset - overhang };
   return (
     <TouchBarrier style={[styles.bar, place]}>
-      <View style={[styles.pill, { backgroundColor: surface, borderColor: edge }]} />
+      <View
+        testID="margin-pill"
+        style={[styles.pill, { top: overhang, height, backgroundColor: surface, borderColor: edge }]}
+      />
       <IconButton
         icon="chevron-left"
         label={t('matches.next')}
@@ -64,12 +75,9 @@ export function MatchStepper({ reading, search, header }: OpenReading & { header
 }
 
 const styles = StyleSheet.create({
-  bar: { position: 'absolute', marginTop: -GAP.x1, flexDirection: 'row', paddingHorizontal: GAP.x2 },
-  // Lower than the buttons' touch targets, so that it stays clear of the text.
+  bar: { position: 'absolute', flexDirection: 'row', paddingHorizontal: GAP.x2 },
   pill: {
     position: 'absolute',
-    top: 6,
-    bottom: 6,
     left: GAP.x2,
     right: GAP.x2,
     borderWidth: StyleSheet.hairlineWidth,

@@ -18,8 +18,9 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { useDoubleTapGuard } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
 import { useStepBack } from '@/shared/surface/useStepBack';
-import { GAP } from '@/theme/measures';
+import { GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import { WayBackLink } from '../margins/WayBackLink';
 import { MenuActions } from './MenuActions';
 import { PageControls } from './PageControls';
 import { QuickPane } from './QuickPane';
@@ -67,12 +68,17 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
             />
           </View>
         )}
-        <Pressable
-          role="button"
-          aria-label={t(pane === 'menu' ? 'overlay.close' : 'overlay.backToMenu')}
-          onPress={stepBack}
-          style={styles.outside}
-        />
+        <View style={[styles.outside, { paddingRight: right + GAP.x2 }]}>
+          <Pressable
+            role="button"
+            aria-label={t(pane === 'menu' ? 'overlay.close' : 'overlay.backToMenu')}
+            onPress={stepBack}
+            style={StyleSheet.absoluteFill}
+          />
+          {pane === 'menu' && (
+            <WayBackLink workId={workId} reading={reading} room={{ width, height: THUMB }} />
+          )}
+        </View>
         {pane === 'quick' ? (
           // The text starts at the right, so in landscape the pane leaves whole lines in view there.
           <SheetBody key={pane} atLeft={isLandscape} onDismiss={stepBack}>
@@ -104,7 +110,14 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-  outside: { flex: 1, minHeight: GAP.x4 },
+  outside: {
+    flex: 1,
+    minHeight: GAP.x4,
+    alignItems: 'flex-end',
+    justifyContent: 'flex-end',
+    paddingBottom: GAP.x1,
+    overflow: 'hidden',
+  },
   stacked: { gap: GAP.x3 },
   sideBySide: { flexDirection: 'row', gap: GAP.x3 },
   brightnessBeside: { flex: 5 },

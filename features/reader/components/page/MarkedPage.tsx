@@ -1,9 +1,9 @@
+import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
 import type { Page, TextRange } from '@/engine/layout/page';
 import { boxesOf, rubiesIn } from '@/engine/layout/pagePositions';
 import type { Bookmark, Highlight } from '@/lib/bookmarks/schema';
 import type { ShownSearch } from '@/lib/reading/openReading';
-import type { Settings } from '@/lib/settings/schema';
 import type { PagePainter } from '@/paint/pagePainter';
 import { PageCanvas } from '@/shared/page/PageCanvas';
 import { placed } from '@/shared/page/placed';
@@ -25,12 +25,11 @@ export interface Marks {
   selection: TextRange | null;
 }
 
-interface Props {
+interface Props extends Marks {
   page: Page;
   painter: PagePainter;
-  settings: Settings;
   areas: ScreenAreas;
-  marks: Marks;
+  showRuby: boolean;
 }
 
 const tint = (kind: MarkKind): ViewStyle => ({ backgroundColor: washOf(kind) });
@@ -50,11 +49,10 @@ function NoteDot({ page, highlight }: { page: Page; highlight: Highlight }) {
 }
 
 /** A painted page under its marks. They are views, so that dragging a selection need not paint the page again. */
-export function MarkedPage({ page, painter, settings, areas, marks }: Props) {
+export const MarkedPage = memo(function MarkedPage({ page, painter, areas, showRuby, ...marks }: Props) {
   const { bookmarks, search, selection } = marks;
   const highlights = overlapping(page, marks.highlights);
-  const revealed =
-    selection && !settings.showRuby && rubiesIn(page, selection).length > 0 ? selection : undefined;
+  const revealed = selection && !showRuby && rubiesIn(page, selection).length > 0 ? selection : undefined;
   return (
     <>
       <PageCanvas {...{ page, painter, revealed }} width={areas.width} height={areas.height} />
@@ -81,7 +79,7 @@ export function MarkedPage({ page, painter, settings, areas, marks }: Props) {
       {bookmarksOn(page, bookmarks).length > 0 && <Ribbon header={areas.header} />}
     </>
   );
-}
+});
 
 const styles = StyleSheet.create({
   wash: { borderRadius: 2 },

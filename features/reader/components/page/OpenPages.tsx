@@ -35,18 +35,16 @@ interface Props {
 /** An open work: its pages, what stands in their margins, and whatever has been opened over them. */
 export function OpenPages({ work, session, painter, settings, areas, isInFront }: Props) {
   const { id: workId, title } = work;
-  const { width, header, footer } = areas;
+  const { width, safe, header, footer } = areas;
   const state = useSyncExternalStore(session.subscribe, session.getState);
   const shared = useSharedReading(workId, session);
   const selector = useMemo(() => new TextSelector(session), [session]);
   useEffect(() => selector.followPages(), [selector]);
-  const marks = {
-    bookmarks: useBookmarks(workId),
-    highlights: useHighlights(workId),
-    search: useObserved(shared.search),
-    selection: useObserved(selector.selection),
-  };
-  const { highlights, selection } = marks;
+  const bookmarks = useBookmarks(workId);
+  const highlights = useHighlights(workId);
+  const search = useObserved(shared.search);
+  const selection = useObserved(selector.selection);
+  const marks = { bookmarks, highlights, search, selection };
 
   const [cover, setCover] = useState<PageCover | null>(null);
   const onClose = () => setCover(null);
@@ -62,11 +60,9 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
       <View testID="pages" collapsable={false} aria-hidden={cover !== null} style={styles.pages}>
         <Pager {...{ state, painter, settings, areas, marks, touches, actions }} />
         <RunningLines {...{ title, state, settings, header, footer }} />
-        {state.totalPages === null && (
-          <CountingLine fraction={state.indexed} bottom={footer.y + footer.height} />
-        )}
-        <MatchStepper {...shared} header={header} />
-        {!cover && <FooterLinks work={work} reading={session} footer={footer} />}
+        {state.totalPages === null && <CountingLine fraction={state.indexed} bottom={safe.y + safe.height} />}
+        <MatchStepper {...shared} areas={areas} />
+        {!cover && <FooterLinks workId={workId} reading={session} areas={areas} />}
       </View>
       {isInFront && !cover && (
         <>
@@ -75,7 +71,7 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
             onPrevious={() => onTurn('previous')}
             onMenu={() => setCover({ kind: 'menu' })}
           />
-          {selection && <SelectionTools {...{ shared, selector, selection, page, areas }} />}
+          {selection && <SelectionTools {...{ shared, selector, selection, page, safe }} />}
         </>
       )}
       {isInFront && cover?.kind === 'menu' && (

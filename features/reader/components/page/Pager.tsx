@@ -53,7 +53,7 @@ export function Pager({ state, painter, settings, areas, marks, touches, actions
             position={slide.position}
             width={width}
           >
-            {(page) => <MarkedPage {...{ page, painter, settings, areas, marks }} />}
+            {(page) => <MarkedPage {...{ page, painter, areas }} {...marks} showRuby={settings.showRuby} />}
           </SlidingPage>
         );
       })}

@@ -40,7 +40,7 @@ export function SelectionPanel({ text, reading, actions, boxes, room }: Props) {
     >
       <ScrollView bounces={false}>
         {reading !== '' && (
-          <AppText kind="book" numberOfLines={2} style={[styles.reading, { backgroundColor: tones.well }]}>
+          <AppText kind="book" style={[styles.reading, { backgroundColor: tones.well }]}>
             {reading}
           </AppText>
         )}

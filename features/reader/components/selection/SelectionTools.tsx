@@ -1,10 +1,10 @@
+import type { Region } from '@/engine/layout/geometry';
 import type { Page } from '@/engine/layout/page';
 import { boxesOf, rubiesIn } from '@/engine/layout/pagePositions';
 import { useSettings } from '@/lib/library/context';
 import type { OpenReading } from '@/lib/reading/openReading';
 import { useStepBack } from '@/shared/surface/useStepBack';
 import { GAP } from '@/theme/measures';
-import type { ScreenAreas } from '../../hooks/useScreenAreas';
 import { useSelectionActions } from '../../hooks/useSelectionActions';
 import { overlapping } from '../../lib/ranges';
 import type { TextSelection, TextSelector } from '../../lib/textSelector';
@@ -16,11 +16,11 @@ interface Props {
   selector: TextSelector;
   selection: TextSelection;
   page: Page;
-  areas: ScreenAreas;
+  safe: Region;
 }
 
 /** The handles of the selected text, and the menu beside it. */
-export function SelectionTools({ shared, selector, selection, page, areas: { header, footer } }: Props) {
+export function SelectionTools({ shared, selector, selection, page, safe }: Props) {
   const { showRuby } = useSettings();
   const actions = useSelectionActions(shared, selector);
   useStepBack(() => selector.clear());
@@ -28,12 +28,14 @@ export function SelectionTools({ shared, selector, selection, page, areas: { hea
   const boxes = boxesOf(page, selection);
   const glyphs = page.lines.flatMap((line) => overlapping(selection, line.glyphs));
   const text = glyphs.map((glyph) => glyph.text).join('');
-  const hiddenReadings = showRuby ? [] : rubiesIn(page, selection).map((ruby) => ruby.reading);
+  // The page shows every selected reading. That of a single word is also spelt out at full size.
+  const revealed = showRuby ? [] : rubiesIn(page, selection);
+  const reading = revealed.length === 1 ? revealed[0].reading : '';
   const room = {
-    x: header.x + GAP.x2,
-    y: header.y + GAP.x2,
-    width: header.width - 2 * GAP.x2,
-    height: footer.y + footer.height - header.y - 2 * GAP.x2,
+    x: safe.x + GAP.x2,
+    y: safe.y + GAP.x2,
+    width: safe.width - 2 * GAP.x2,
+    height: safe.height - 2 * GAP.x2,
   };
   return (
     <>
@@ -48,7 +50,7 @@ export function SelectionTools({ shared, selector, selection, page, areas: { hea
         {...{ selector, text }}
       />
       {!selection.isDragged && boxes.length > 0 && (
-        <SelectionPanel reading={hiddenReadings.join('・')} {...{ text, actions, boxes, room }} />
+        <SelectionPanel {...{ text, reading, actions, boxes, room }} />
       )}
     </>
   );
