@@ -32,10 +32,14 @@ test('a double tap opens the menu, and presses nothing in it', async ({ app }) =
   await expect(app.button('Add bookmark')).toBeVisible();
 });
 
-test('a double tap on a book opens it, and turns no page', async ({ app }) => {
+test('a double tap on a book opens it and turns no page, and the next tap opens the menu', async ({
+  app,
+}) => {
   await app.leaveBook();
   const { y } = await centreOf(app.fileRows);
   await doubleTap(app, { x: 60, y }, app.pageText);
+  await app.tap('centre');
+  await expect(app.button('Close menu')).toBeVisible();
   await app.expectPage(1);
 });
 

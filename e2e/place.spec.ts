@@ -26,7 +26,7 @@ test('an app that is killed, with no chance to save, keeps the place', async ({ 
 
   const restarted = new ReaderApp(await context.newPage());
   await restarted.start();
-  await restarted.fileRows.click();
+  await restarted.fileRows.tap();
   await restarted.expectPage(2, textOfPage(2));
   await restarted.paintedPage(1);
 });
@@ -65,7 +65,7 @@ test('with resuming off, a work opens at page 1', async ({ app }) => {
   await app.goToPage(4);
   await app.inSettings(() => app.toggle('Resume where I left off'));
   await app.leaveBook();
-  await app.fileRows.click();
+  await app.fileRows.tap();
   await app.expectPage(1, textOfPage(1));
 });
 
@@ -77,7 +77,7 @@ test('a removed work comes back with its place and bookmarks', async ({ app }) =
   await app.goToPage(6);
   await app.leaveBook();
   await app.longPress(app.fileRows, 'Remove from list');
-  await app.button('Remove from list').click();
+  await app.button('Remove from list').tap();
   await expect(app.fileRows).toHaveCount(0);
 
   await app.pick(files);
@@ -85,7 +85,6 @@ test('a removed work comes back with its place and bookmarks', async ({ app }) =
   await app.chooseFromMenu('Bookmarks');
   await app.swipe(app.button(/p\. 4/), -160);
   await expect(app.button(/p\. \d/)).toHaveText([/Where you left off/]);
-  await app.ink();
   await app.button('Undo').tap();
   await expect(app.button(/p\. 4/)).toBeInViewport({ ratio: 1 });
 });
@@ -110,29 +109,29 @@ test('the blank page before a sheet break is turned through both ways, and resum
   await app.leaveBook();
   await app.expectPlaceStored(2);
   await page.reload();
-  await app.fileRows.click();
+  await app.fileRows.tap();
   await app.expectPage(2, 'Blank page');
 });
 
 test('another member of a sequence opens at its start, and the place waits for a turn', async ({ app }) => {
   await app.pick({ 'ch1.txt': numberedPages(5), 'ch2.txt': numberedPages(5) });
   const [first, second] = [app.button(/ch1\.txt/), app.button(/ch2\.txt/)];
-  await first.click();
+  await first.tap();
   await app.goToPage(3);
   await app.leaveBook();
-  await second.click();
+  await second.tap();
   await app.expectPage(6);
   await app.leaveBook();
-  await first.click();
+  await first.tap();
   await app.expectPage(3);
   await app.leaveBook();
 
-  await second.click();
+  await second.tap();
   await app.expectPage(6);
   await app.tap('left');
   await app.expectPage(7);
   await app.leaveBook();
-  await first.click();
+  await first.tap();
   await app.expectPage(7);
 });
 

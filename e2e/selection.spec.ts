@@ -98,6 +98,19 @@ test('a highlight takes a colour and a note, is listed and exported, and outlast
   await app.expectPage(1);
 });
 
+test('a highlight stays on its word through a change of margin and of size', async ({ app, page }) => {
+  await selectWordAt(app, 4, 9);
+  await app.button('Highlight').tap();
+  await expectTinted(app, ['4:8-10']);
+  await app.inSettings(() => app.slide('Top margin', 16 + 2 * 18));
+  await expectTinted(app, ['4:10-12']);
+  await app.inSettings(() => app.slide('Body size', 48));
+  await app.chooseFromMenu('Bookmarks');
+  await page.getByRole('radio', { name: 'Highlights' }).tap();
+  await app.button(/^ランプ/).tap();
+  await app.expectPage(2, /ランプを/);
+});
+
 test('deleting a highlight can be undone, at night too', async ({ app, page }) => {
   await page.emulateMedia({ colorScheme: 'dark' });
   await selectWordAt(app, 4, 9);

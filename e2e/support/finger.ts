@@ -1,3 +1,4 @@
+import { setTimeout } from 'node:timers/promises';
 import { expect, type CDPSession, type Locator, type Page } from '@playwright/test';
 
 export interface Point {
@@ -10,6 +11,9 @@ export async function centreOf(target: Locator): Promise<Point> {
   const { x, y, width, height } = (await target.boundingBox())!;
   return { x: x + width / 2, y: y + height / 2 };
 }
+
+/** Chromium takes a finger that lifts sooner after a move for a fling, and swallows the tap that follows. */
+const REST_MS = 120;
 
 /** One finger on the screen. Playwright itself can only tap, so holding and dragging go through Chromium. */
 export class Finger {
@@ -30,6 +34,7 @@ export class Finger {
       this.at = { x: from.x + ((x - from.x) * step) / steps, y: from.y + ((y - from.y) * step) / steps };
       await this.send('touchMove', [this.at]);
     }
+    await setTimeout(REST_MS);
   }
 
   async up(): Promise<void> {
