@@ -1,6 +1,7 @@
 // Folding writes text so that the spellings which a reader takes for the same are equal.
 import { LRUCache } from 'lru-cache';
 import { once } from '../once';
+import { stringOfCodes } from '../stringOfCodes';
 import KANJI_FORMS from './kanjiForms.json';
 
 /** Pairs of a character and what it folds to, beyond what widths, cases and katakana give. */
@@ -21,7 +22,6 @@ const VOICING = '\u3099';
 /** A spacing mark such as ゛ decomposes into a space and the combining one. */
 const SPACE_BEFORE_VOICING = /^ (?=[\u3099\u309a])/;
 const LEANS_ON_PREVIOUS = /^[\u0300-\u036f\u3099\u309aゝゞ]$/;
-const ARGUMENTS_AT_ONCE = 4096;
 
 const sameAs = once(
   () => new Map(SAME_AS.flatMap((row) => row.split(' ')).map((pair) => [...pair] as [string, string])),
@@ -95,11 +95,7 @@ export function fold(original: string): Folded {
     index += character.length;
   }
   origins[count] = length;
-  let text = '';
-  for (let from = 0; from < count; from += ARGUMENTS_AT_ONCE) {
-    text += String.fromCharCode(...units.slice(from, from + ARGUMENTS_AT_ONCE));
-  }
-  return { text, origins };
+  return { text: stringOfCodes(units), origins };
 }
 
 export const foldForSearch = (text: string): string => fold(text).text;

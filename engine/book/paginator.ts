@@ -78,7 +78,7 @@ export class Paginator {
     return composePage({ ...content, findPicture: (path) => part.findPicture(path) }, this.geometry);
   }
 
-  /** Before a file's first page, a blank one takes the spare position that ends the file before. */
+  /** Before a file's first page, a blank one takes the unused position after the last character of the file before. */
   private blankPageAt(sheetBreak: Cursor): PageCut {
     const { book } = this;
     const position = opensPart(sheetBreak)

@@ -1,8 +1,9 @@
+import { lastAtMost } from '../binarySearch';
+import type { NotationContext } from '../notation/context';
 import { FILE_START, SectionParser, type ParserState } from '../notation/parser';
-import type { NotationContext, Section } from '../notation/section';
+import type { Section } from '../notation/section';
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
-import { lastAtMost } from '../binarySearch';
 import type { Encoding, EncodingMode } from '../source/encoding';
 import type { PictureSize, TextPart } from '../source/textPart';
 import { decodeWholeLines } from '../source/wholeLines';

@@ -1,7 +1,7 @@
 import type { TextRange } from '../layout/page';
-import type { HeadingLevel } from '../notation/section';
-import type { Excerpt } from './sentences';
+import type { HeadingLevel } from '../notation/content';
 import type { OnFound } from './search';
+import type { Excerpt } from './sentences';
 import type { Word } from './words';
 
 export type Direction = 'next' | 'previous';

@@ -8,7 +8,7 @@ import { passagesIn, type Passage, type PassageReading } from './passages';
 export type OnFound = (matches: TextRange[], progress: number) => void;
 
 /** Indexes in a text. */
-type Span = [from: number, to: number];
+type IndexRange = [from: number, to: number];
 
 /** A character and its variation selector are four units at most. */
 const MOST_UNITS_A_CHARACTER = 4;
@@ -23,7 +23,7 @@ function indexesOf(needle: string, text: string): number[] {
 }
 
 /** Every place where a text, once folded, holds a folded query. They may overlap. */
-function spansIn(original: string, needle: string): Span[] {
+function rangesIn(original: string, needle: string): IndexRange[] {
   const { text, origins } = fold(original);
   // A repeat mark that opens the query has nothing to repeat, so it is matched as the mark itself.
   const starts = OPENS_WITH_REPEAT.test(needle)
@@ -44,7 +44,7 @@ function spansIn(original: string, needle: string): Span[] {
 }
 
 /** The same in the text as it is read, with each reading in place of its base. */
-function spansAsRead(text: string, readings: PassageReading[], needle: string): Span[] {
+function rangesAsRead(text: string, readings: PassageReading[], needle: string): IndexRange[] {
   if (readings.length === 0) return [];
   let spoken = '';
   const starts = readings.map(({ from, text: reading }, i) => {
@@ -54,14 +54,14 @@ function spansAsRead(text: string, readings: PassageReading[], needle: string): 
   spoken += text.slice(readings[readings.length - 1].to);
 
   /** What is displayed for one spoken unit. */
-  const shownFor = (index: number): Span => {
+  const shownFor = (index: number): IndexRange => {
     const i = lastAtMost(starts.length, (n) => starts[n], index);
     if (i < 0) return [index, index + 1];
     const { from, to, text: reading } = readings[i];
     const beyond = index - starts[i] - reading.length;
     return beyond < 0 ? [from, to] : [to + beyond, to + beyond + 1];
   };
-  return spansIn(spoken, needle).map(([from, to]) => [shownFor(from)[0], shownFor(to - 1)[1]]);
+  return rangesIn(spoken, needle).map(([from, to]) => [shownFor(from)[0], shownFor(to - 1)[1]]);
 }
 
 /** The matches that start in a passage, in order, the longest first. They may overlap. */
@@ -69,7 +69,7 @@ function matchesIn(passage: Passage, needle: string): TextRange[] {
   // Where a long paragraph was cut, a match may run on into the next passage.
   const wide = passage.widened(MOST_UNITS_A_CHARACTER * (needle.length + 1));
   const first = passage.start.unit - wide.start.unit;
-  return [...spansIn(wide.text, needle), ...spansAsRead(wide.text, wide.readings(), needle)]
+  return [...rangesIn(wide.text, needle), ...rangesAsRead(wide.text, wide.readings(), needle)]
     .sort((a, b) => a[0] - b[0] || b[1] - a[1])
     .filter(
       ([from], i, all) => from >= first && from < first + passage.text.length && from !== all[i - 1]?.[0],

@@ -1,5 +1,5 @@
 import { CLASS_BITS, IRREGULAR, isSideways, JOINED, OPENER, UPRIGHT } from '../notation/charClasses';
-import type { Ruby, Side } from '../notation/section';
+import type { Ruby, Side } from '../notation/content';
 import type { StyleKind } from '../notation/styleKinds';
 import type { LineRuler } from './lineRuler';
 import { CELL } from './metrics';

@@ -1,5 +1,5 @@
 import { INLINE_PICTURE, PARAGRAPH_END, PICTURE } from '../notation/charClasses';
-import type { PictureRef } from '../notation/section';
+import type { PictureRef } from '../notation/content';
 import type { PictureFile, PictureSize } from '../source/textPart';
 import { middleOf, shiftOf } from './cells';
 import { fitPicture } from './fitPicture';

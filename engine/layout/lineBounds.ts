@@ -1,4 +1,4 @@
-import type { ParagraphFormat } from '../notation/section';
+import type { ParagraphFormat } from '../notation/content';
 import { CELL } from './metrics';
 
 /** The bounds of a paragraph's lines, in ticks from the top. */

@@ -21,7 +21,7 @@ const MOST_SQUEEZE = 1.5 * CELL;
  * page go through the same steps, and any page can be laid out alone.
  */
 export class LineBreaker extends LineRuler {
-  /** The uneven units round the last line filled, and the one at which it stopped. The next is usually near. */
+  /** The list of uneven units that the last line used, and the index at which it stopped. The next line goes on there. */
   private uneven: UnevenUnits = { start: 0, end: 0, units: [], evenUpTo: [] };
   private unevenIndex = 0;
 
@@ -31,7 +31,7 @@ export class LineBreaker extends LineRuler {
     const first = section.traitsAt(start);
     if ((first & CLASS_BITS) >= PARAGRAPH_END) return start + 1;
     this.enter(start);
-    // An opening bracket is uneven when it starts a line, which no list can know.
+    // An opening bracket may lose its blank at the start of a line, so it is measured here, not counted as a cell.
     let end =
       (first & ~RUBY_REST) === OPENER
         ? this.findEnd(start + 1, this.advanceInLine(start))

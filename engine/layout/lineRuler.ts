@@ -10,7 +10,7 @@ import {
   RUBY_START,
   STOP,
 } from '../notation/charClasses';
-import type { Ruby, Side, Warichu } from '../notation/section';
+import type { Ruby, Side, Warichu } from '../notation/content';
 import { allowsBreak } from './breakRules';
 import { lineBoundsOf } from './lineBounds';
 import { Ruler } from './ruler';
@@ -127,9 +127,9 @@ export class LineRuler extends Ruler {
   /** A base that wraps keeps together only as much of its start as its ruby needs. */
   private holdsTogether(ruby: Ruby, unit: number): boolean {
     const { leastRoom } = this.bounds;
-    if (!ruby.wraps) return this.lengthOf(ruby.start, ruby.end, leastRoom) <= leastRoom;
+    if (!ruby.wraps) return this.lengthBetween(ruby.start, ruby.end, leastRoom) <= leastRoom;
     const needed = Math.min(ruby.text.length * this.metrics.rubyEm, leastRoom);
-    return this.lengthOf(ruby.start, unit, needed) < needed;
+    return this.lengthBetween(ruby.start, unit, needed) < needed;
   }
 
   /** Whether nothing is set beside, below or round a unit, so that it can be shortened or left hanging. */

@@ -1,6 +1,6 @@
+import type { Kanbun, Side } from '../notation/content';
 import type { DotKind } from '../notation/dotKinds';
 import type { LineKind } from '../notation/lineKinds';
-import type { Kanbun, Side } from '../notation/section';
 import type { StyleKind } from '../notation/styleKinds';
 import type { PictureFile } from '../source/textPart';
 import type { Region } from './geometry';

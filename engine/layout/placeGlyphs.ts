@@ -1,4 +1,4 @@
-import type { Side } from '../notation/section';
+import type { Side } from '../notation/content';
 import { endOf, lengthOf, middleOf, shiftOf, startOf, type Cell } from './cells';
 import { closeGaps, drawnText, glyphForm } from './glyphForm';
 import { lettersOf } from './letters';

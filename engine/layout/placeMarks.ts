@@ -1,7 +1,7 @@
 import { CLOSER, OPENER, STOP } from '../notation/charClasses';
+import type { Side } from '../notation/content';
 import { DOT_BOX_SIDE, DOT_KINDS, type DotKind } from '../notation/dotKinds';
 import { LINE_KINDS } from '../notation/lineKinds';
-import type { Side } from '../notation/section';
 import { middleOf, type Cell } from './cells';
 import { DOT_BOX_EM } from './geometry';
 import { outward, SIDES, type PageDot, type PageSideLine } from './page';

@@ -1,5 +1,5 @@
 import { CLASS_OF, isSideways, JOINED, OPENER } from '../notation/charClasses';
-import type { Ruby, Side } from '../notation/section';
+import type { Ruby, Side } from '../notation/content';
 import { endOf, middleOf, startOf, type Cell } from './cells';
 import { closeGaps, glyphForm } from './glyphForm';
 import { lettersOf } from './letters';

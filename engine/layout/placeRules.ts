@@ -1,11 +1,12 @@
 import { DIVIDER } from '../notation/charClasses';
-import type { Side, UnitRange } from '../notation/section';
+import type { Side } from '../notation/content';
+import type { UnitRange } from '../notation/ranges';
 import type { StyleKind } from '../notation/styleKinds';
 import { endOf, shiftOf, startOf, type Cell } from './cells';
 import { outward, SIDES, type PageBox, type PageRule } from './page';
 import { spanAlong } from './placeMarks';
 import { runsOf } from './runs';
-import type { Layer, SetLine, Span } from './setLine';
+import type { GapLayer, SetLine, Span } from './setLine';
 
 /** In em. */
 const HAIRLINE = 1 / 24;
@@ -15,7 +16,7 @@ const STRIKES: { style: StyleKind; offsets: number[]; thickness: number }[] = [
   { style: 'struckTwice', offsets: [0.1, -0.1], thickness: 1 / 22 },
 ];
 /** How far a box's outer edge is from what it encloses, in em: round characters, and round whole lines. */
-const PADDING = { box: 0.14, frame: 0.35 } satisfies Partial<Record<Layer, number>>;
+const PADDING = { box: 0.14, frame: 0.35 } satisfies Partial<Record<GapLayer, number>>;
 /** The share of the line that a dividing rule leaves empty at each end. */
 const DIVIDER_INSET = 1 / 8;
 

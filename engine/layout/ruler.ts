@@ -17,7 +17,8 @@ import {
   voices,
   WIDE_SPACE,
 } from '../notation/charClasses';
-import type { Ruby, Section, Side } from '../notation/section';
+import type { Ruby, Side } from '../notation/content';
+import type { Section } from '../notation/section';
 import { sharesBlank } from './breakRules';
 import { lettersOf } from './letters';
 import { CELL, type Metrics } from './metrics';
@@ -61,7 +62,7 @@ export class Ruler {
   }
 
   /** The length of a range of units. It stops counting once it is past `enough`. */
-  lengthOf(from: number, to: number, enough: number): number {
+  lengthBetween(from: number, to: number, enough: number): number {
     let length = 0;
     for (let unit = from; unit < to && length <= enough; unit++) length += this.length(unit);
     return length;
@@ -127,7 +128,7 @@ export class Ruler {
    */
   spread(side: Side, ruby: Ruby, startsLine: boolean, endsLine: boolean, longest: number): number {
     const { start, end } = ruby;
-    const base = this.lengthOf(start, end, longest);
+    const base = this.lengthBetween(start, end, longest);
     const atMost = ruby.text.length * this.metrics.rubyEm;
     if (atMost <= base || base >= longest || ruby.wraps) return 0;
     const after = endsLine ? 0 : this.overhang(side, end, 1);

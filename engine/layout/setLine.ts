@@ -1,5 +1,6 @@
 import type { SourceRanges } from '../notation/anchors';
-import type { Section, Side } from '../notation/section';
+import type { Side } from '../notation/content';
+import type { Section } from '../notation/section';
 import { endOf, openWarichu, startOf, type Cell } from './cells';
 import type { PageGeometry } from './geometry';
 import { justify } from './justify';
@@ -16,12 +17,12 @@ export interface Span {
 }
 
 /** What may stand beside a line, from the text outward. */
-export const LAYERS = ['box', 'sideLine', 'ruby', 'dot', 'frame'] as const;
-export type Layer = (typeof LAYERS)[number];
+export const GAP_LAYERS = ['box', 'sideLine', 'ruby', 'dot', 'frame'] as const;
+export type GapLayer = (typeof GAP_LAYERS)[number];
 
 /** A request for room beside a line. `shareGaps` answers it once all of a page's requests are known. */
 export interface Claim extends Span {
-  layer: Layer;
+  layer: GapLayer;
   side: Side;
   /** How far across the gap it reaches at full size, in dp. */
   depth: number;

@@ -1,15 +1,15 @@
-import type { Side } from '../notation/section';
+import type { Side } from '../notation/content';
 import { endOf, shiftOf, startOf } from './cells';
 import type { PageGeometry, Region } from './geometry';
 import { outward } from './page';
 import { runsOf } from './runs';
-import { LAYERS, type Claim, type Layer, type SetLine, type Span } from './setLine';
+import { GAP_LAYERS, type Claim, type GapLayer, type SetLine, type Span } from './setLine';
 
 /**
  * In em. `least` is the depth that the layers inside one leave for it, and `clearance` the space between it
  * and anything of the facing line.
  */
-const NEEDS: Record<Layer, { least: number; clearance: number }> = {
+const NEEDS: Record<GapLayer, { least: number; clearance: number }> = {
   box: { least: 1 / 12, clearance: 1 / 12 },
   sideLine: { least: 1 / 10, clearance: 1 / 12 },
   ruby: { least: 1 / 4, clearance: 1 / 8 },
@@ -99,7 +99,7 @@ function shareGap(
   const claimsOn = (side: Side): Claim[] => lines[side]?.claims.filter((claim) => claim.side === side) ?? [];
   const claims = [...claimsOn('right'), ...claimsOn('left')];
   if (claims.length === 0) return;
-  claims.sort((a, b) => LAYERS.indexOf(a.layer) - LAYERS.indexOf(b.layer));
+  claims.sort((a, b) => GAP_LAYERS.indexOf(a.layer) - GAP_LAYERS.indexOf(b.layer));
   const right = lines.right && new Flank(lines.right, 'right');
   const left = lines.left && new Flank(lines.left, 'left');
   const usable = (free: number, later: Claim[]): number =>

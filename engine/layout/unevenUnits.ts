@@ -1,5 +1,6 @@
 import { isPunctuation, JOINED, RUBY_REST, RUBY_START } from '../notation/charClasses';
-import type { Section, UnitRange } from '../notation/section';
+import type { UnitRange } from '../notation/ranges';
+import type { Section } from '../notation/section';
 import { sharesBlank } from './breakRules';
 import { CELL } from './metrics';
 

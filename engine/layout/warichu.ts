@@ -1,4 +1,4 @@
-import type { Warichu } from '../notation/section';
+import type { Warichu } from '../notation/content';
 import type { Ruler } from './ruler';
 
 /** How the part of a warichu that one line holds is set. */

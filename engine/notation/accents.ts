@@ -1,3 +1,5 @@
+import type { Substitute } from './substitutes';
+
 /** For each typed mark, the combining accent that it stands for and the letters that take it. */
 const ACCENTS: [mark: string, accent: string, letters: string][] = [
   ['`', '\u0300', 'aeinouAEINOU'],
@@ -24,11 +26,11 @@ const LETTERS: ReadonlyMap<string, string> = new Map([
 const CANDIDATE = /[ao]e&|[AO]E&|[!?]@|[cC],(?=[A-Za-z])|[A-Za-z][`'^~:&_/](?<![qQ][uU]')/g;
 const CANDIDATE_HERE = new RegExp(CANDIDATE.source, 'y');
 
-/** The accented letter typed at `at`, and where its pair ends. */
-export function accentAt(source: string, at: number): { letter: string; end: number } | null {
+/** The accented letter typed at `at`. */
+export function accentAt(source: string, at: number): Substitute | null {
   CANDIDATE_HERE.lastIndex = at;
-  const letter = LETTERS.get(CANDIDATE_HERE.exec(source)?.[0] ?? '');
-  return letter ? { letter, end: CANDIDATE_HERE.lastIndex } : null;
+  const text = LETTERS.get(CANDIDATE_HERE.exec(source)?.[0] ?? '');
+  return text ? { text, end: CANDIDATE_HERE.lastIndex } : null;
 }
 
 export const withAccents = (typed: string): string =>

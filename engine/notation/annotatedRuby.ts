@@ -1,9 +1,9 @@
 import type { Cells } from './cells';
 import { IN_RUBY } from './charClasses';
+import type { Ruby, Side } from './content';
 import { RUBY_FLAGS } from './effects';
 import type { MarkedRange } from './markedRanges';
-import { byStart, rangeAt } from './ranges';
-import type { Ruby, Side, UnitRange } from './section';
+import { byStart, rangeAt, type UnitRange } from './ranges';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
 interface UnplacedRuby {

@@ -2,19 +2,9 @@ import { unitAtOffset } from './anchors';
 import { annotatedRubies } from './annotatedRuby';
 import { Cells, settleClusters } from './cells';
 import { CLASS_BITS, IRREGULAR, takesDot } from './charClasses';
-import { ofFamily } from './effects';
-import { overParagraphs, withMarkedFormats } from './formats';
-import { listHeadings } from './headings';
-import { markedRanges, type MarkedRange } from './markedRanges';
-import type { Mark } from './marks';
-import { setAutomaticTateChuYoko, setSideways, setTateChuYoko } from './orientation';
-import { settleQuotes } from './quotes';
-import { byStart, rangeAt, withoutOverlaps } from './ranges';
-import { RubyTable } from './rubyTable';
 import {
   DOT_ON_PUNCTUATION,
   LAYERS,
-  Section,
   type Kanbun,
   type Layer,
   type ParagraphFormat,
@@ -22,10 +12,18 @@ import {
   type Ruby,
   type SectionContent,
   type StyleRun,
-  type UnitRange,
-} from './section';
-import { CONTROL, flagRubyBase, type DisplayedText } from './textBuffer';
+} from './content';
+import { ofFamily } from './effects';
+import { overParagraphs, withMarkedFormats } from './formats';
+import { listHeadings } from './headings';
+import { markedRanges, type MarkedRange } from './markedRanges';
+import type { Mark } from './marks';
+import { setAutomaticTateChuYoko, setSideways, setTateChuYoko } from './orientation';
+import { settleQuotes } from './quotes';
+import { byStart, rangeAt, withoutOverlaps, type UnitRange } from './ranges';
+import { Section } from './section';
 import { styleRuns } from './styleRuns';
+import { CONTROL, flagRubyBase, type DisplayedText } from './textBuffer';
 import { findWarichus } from './warichu';
 
 /** What the writer has collected by the end of a section. */
@@ -76,7 +74,7 @@ function kanbunByCell({ text, kanbun }: SectionDraft, cells: Cells): Map<number,
   return byCell;
 }
 
-/** One cell has one style, so 22 with its second 2 raised has to stay two. */
+/** A cell has one style, so m2 with its 2 raised cannot become one cell of tate-chu-yoko. */
 function hasOneUprightStyle(styles: StyleRun[], { start, end }: UnitRange): boolean {
   const style = rangeAt(styles, start);
   for (let unit = start + 1; unit < end; unit++) if (rangeAt(styles, unit) !== style) return false;
@@ -93,7 +91,7 @@ function framesParagraphs({ units }: DisplayedText, { start, end, form }: Marked
   return form === 'block' && (isWhole || units.subarray(start, end).includes(CONTROL));
 }
 
-/** Applies the marks to the text. Styles need the cells, and decide which further cells are joined. */
+/** Applies the marks to the text. */
 export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
   const { text, marks } = draft;
   const ranges = markedRanges(text, marks);
@@ -108,6 +106,7 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
   for (const run of styles) if (run.kinds.includes('horizontal')) setSideways(text, run);
   if (autoTcy) setAutomaticTateChuYoko(text, (stretch) => hasOneUprightStyle(styles, stretch));
 
+  // Automatic tate-chu-yoko has joined more units into cells.
   cells = new Cells(text.classes);
   const kanbun = kanbunByCell(draft, cells);
   const annotated = annotatedRubies(text, cells, ofFamily(ranges, 'ruby'), draft.spelledOut);
@@ -125,9 +124,8 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
 
   return new Section({
     text,
-    rubies: new RubyTable(
+    rightRubies:
       annotated.right.length > 0 ? [...draft.rubies, ...annotated.right].sort(byStart) : draft.rubies,
-    ),
     leftRubies: annotated.left,
     layers: layersOf(text, ranges),
     styles,

@@ -8,7 +8,7 @@ import {
   voices,
   VOICING_MARKS,
 } from './charClasses';
-import type { UnitRange } from './section';
+import type { UnitRange } from './ranges';
 import type { DisplayedText } from './textBuffer';
 
 const ZERO_WIDTH_JOINER = 0x200d;

@@ -1,7 +1,7 @@
 import { KANJI_NUMERALS, valueOfNumeral } from '../source/numerals';
+import type { Layer } from './content';
 import { DOT_KIND_LIST, DOT_KINDS } from './dotKinds';
 import { LINE_KIND_LIST, LINE_KINDS } from './lineKinds';
-import type { Layer } from './section';
 import { STYLE_KIND_LIST, STYLE_KINDS, type StyleKind } from './styleKinds';
 
 /** The effects that have neither kinds nor an amount, and their names in annotations. */

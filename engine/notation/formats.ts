@@ -1,9 +1,9 @@
 import { lastAtMost } from '../binarySearch';
 import { eachIndexOf } from './cells';
+import type { ParagraphFormat } from './content';
 import { ofFamily } from './effects';
 import type { MarkedRange } from './markedRanges';
 import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
-import type { ParagraphFormat } from './section';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
 const REMARK_INDENT = 2;

@@ -1,6 +1,6 @@
 import { JAPANESE, PARAGRAPH_END } from './charClasses';
+import type { NotationContext } from './context';
 import { parseLines } from './parser';
-import type { NotationContext } from './section';
 import { PICTURE_PLACEHOLDER } from './sectionWriter';
 
 const HEAD_LINES = 6;

@@ -1,7 +1,7 @@
 import { offsetOfUnit } from './anchors';
 import { CLASS_BITS, isControl, isSpace } from './charClasses';
+import type { HeadingLevel, MarkedHeading } from './content';
 import type { MarkedRange } from './markedRanges';
-import type { HeadingLevel, MarkedHeading } from './section';
 import { textOf, type DisplayedText } from './textBuffer';
 
 const LONGEST_ENTRY = 400;

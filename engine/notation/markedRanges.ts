@@ -1,7 +1,7 @@
 import { unitAtOffset } from './anchors';
 import type { Effect } from './effects';
 import type { Mark } from './marks';
-import type { UnitRange } from './section';
+import type { UnitRange } from './ranges';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
 /** A mark in the units of the finished text. It starts and ends on a character. */

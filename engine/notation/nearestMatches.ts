@@ -1,4 +1,4 @@
-import type { UnitRange } from './section';
+import type { UnitRange } from './ranges';
 import { isCharacter } from './textBuffer';
 
 interface MatchQuery {

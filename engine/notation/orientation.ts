@@ -22,7 +22,7 @@ import {
   WIDE_ALPHANUMERIC,
   WORD,
 } from './charClasses';
-import type { UnitRange } from './section';
+import type { UnitRange } from './ranges';
 import { textOf, type DisplayedText } from './textBuffer';
 
 const LONGEST_GROUP = 3;

@@ -1,7 +1,7 @@
 import { FLUSH, indentationOf, type Blocks, type Indentation } from './blocks';
 import { BLANK_PAGE, isSpace, PAGE_BREAK, PARAGRAPH_END, SHEET_BREAK, SPACE } from './charClasses';
+import type { ParagraphFormat } from './content';
 import type { BreakKind } from './keywords';
-import type { ParagraphFormat } from './section';
 import { CONTROL, type TextBuffer } from './textBuffer';
 
 const UNFORMATTED: ParagraphFormat = {

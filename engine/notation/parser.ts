@@ -1,7 +1,8 @@
 import type { Blocks } from './blocks';
+import type { NotationContext } from './context';
 import { ofFamily } from './effects';
 import { Scanner, type Corrections } from './scanner';
-import type { NotationContext, Section } from './section';
+import type { Section } from './section';
 import type { SectionWriter } from './sectionWriter';
 import { missingBrackets } from './warichu';
 

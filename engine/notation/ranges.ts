@@ -1,5 +1,10 @@
 import { lastAtMost } from '../binarySearch';
-import type { UnitRange } from './section';
+
+/** The units from `start` up to, but not including, `end`. */
+export interface UnitRange {
+  start: number;
+  end: number;
+}
 
 /** Which of some ordered, separate ranges holds a unit. */
 export function rangeAt<Range extends UnitRange>(ranges: readonly Range[], unit: number): Range | null {

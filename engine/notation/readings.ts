@@ -1,6 +1,7 @@
+import type { Ruby } from './content';
 import type { Paragraphs } from './paragraphs';
+import type { UnitRange } from './ranges';
 import { findRubyBase } from './rubyBase';
-import type { Ruby, UnitRange } from './section';
 import { flagRubyBase, type TextBuffer } from './textBuffer';
 
 const SPACE = 0x20;

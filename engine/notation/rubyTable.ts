@@ -1,5 +1,5 @@
 import { lastAtMost } from '../binarySearch';
-import type { Ruby } from './section';
+import type { Ruby } from './content';
 
 const ASIDE = 1;
 const WRAPS = 2;

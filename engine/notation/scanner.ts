@@ -3,13 +3,14 @@ import { unitAtOffset } from './anchors';
 import { readAnnotation } from './annotation';
 import type { Blocks } from './blocks';
 import { CLASS_OF, JOINED } from './charClasses';
+import type { NotationContext } from './context';
 import { SESAME } from './effects';
 import { isGaiji, readGaiji } from './gaiji';
 import { Lookahead } from './lookahead';
-import type { NotationContext } from './section';
 import { SectionWriter } from './sectionWriter';
-import { isInvisible, textOf } from './textBuffer';
-import { readReference, readTag, type Enclosed, type Tag } from './webTags';
+import { referenceAt, repeatMarkAt, type Substitute } from './substitutes';
+import { textOf } from './textBuffer';
+import { readTag, type Enclosed, type Tag } from './webTags';
 
 const MAX_NESTING = 8;
 const STEP_CHARACTERS = 8192;
@@ -18,7 +19,6 @@ const MARKUP_STARTS = '［[｜|《／〔<&\\0-\\x1f';
 const MAY_HOLD_MARKUP = new RegExp(`[${MARKUP_STARTS}]`);
 const PLAIN_READING = new RegExp(`《[^》${MARKUP_STARTS}]+》`, 'y');
 const ANNOTATION_OPENER = /^.[ \u3000]*[＃#]/;
-const REPEAT_MARK = /／([″”]?)＼/y;
 const VOICEABLE = /[ぁ-ゖァ-ヺーι]/;
 const VOICING_MARK = '゛'.charCodeAt(0);
 const READING_OPENER = '《'.charCodeAt(0);
@@ -46,7 +46,7 @@ export class Scanner {
   private readonly depth: number;
   private source = '';
   /** The offset of `source` in its file. */
-  private base = 0;
+  private offset = 0;
   private at = 0;
   private lineStart = 0;
   private ahead!: Lookahead;
@@ -73,7 +73,7 @@ export class Scanner {
 
   feed(lines: string, offset: number): void {
     this.source = lines;
-    this.base = offset;
+    this.offset = offset;
     this.at = Math.max(0, this.hiddenEnd - offset);
     this.lineStart = 0;
     this.ahead = new Lookahead(lines, this.depth < MAX_NESTING);
@@ -84,7 +84,7 @@ export class Scanner {
 
   /** Reads a bounded amount of what was fed. False once it is all read. */
   step(): boolean {
-    const { source, base } = this;
+    const { source, offset } = this;
     const { buffer } = this.writer;
     const stop = Math.min(source.length, this.at + STEP_CHARACTERS);
     let at = this.at;
@@ -94,7 +94,8 @@ export class Scanner {
       const limit = this.enclosedEnd < stop ? this.enclosedEnd : stop;
       if (at >= limit) at = this.leaveEnclosed(at);
       else if (this.accentsEnd >= 0) at = this.readAccented(at);
-      else if ((at = buffer.copyPlain(source, at, limit, base)) < limit) at = this.readMarkup(at);
+      else if ((at = buffer.copyPlain(source, at, limit, offset)) < limit)
+        at = this.readMarkup(at) || this.readCharacter(at);
     }
     this.at = at;
     return at < source.length;
@@ -116,9 +117,7 @@ export class Scanner {
   private readMarkup(at: number): number {
     const { source } = this;
     // Most markup is readings, and without a JIT a code is much cheaper to compare than a string.
-    if (source.charCodeAt(at) === READING_OPENER)
-      return this.readReading(at) || this.readDotsStart(at) || this.readCharacter(at);
-    let next = 0;
+    if (source.charCodeAt(at) === READING_OPENER) return this.readReading(at) || this.readDotsStart(at);
     switch (source[at]) {
       case '\r':
       case '\n':
@@ -127,47 +126,40 @@ export class Scanner {
         return this.readLineEnd(at);
       case '｜':
       case '|':
-        next = this.readBar(at);
-        break;
+        return this.readBar(at);
       case '［':
-        next = this.readAnnotation(at);
-        break;
+        return this.readAnnotation(at);
       case '※':
-        next = this.readGaiji(at);
-        break;
-      case '／':
-        next = this.readRepeatMark(at);
-        break;
+        return this.readGaiji(at);
       case '〔':
-        next = this.readAccentsStart(at);
-        break;
+        return this.readAccentsStart(at);
       case '》':
-        next = this.readDotsEnd(at);
-        break;
+        return this.readDotsEnd(at);
       case '[':
       case '<':
-        next = this.readAnnotation(at) || this.enterTag(at, readTag(source, at));
-        break;
+        return this.readAnnotation(at) || this.enterTag(at, readTag(source, at));
+      case '／':
+        return this.substitute(at, repeatMarkAt(source, at));
       case '&':
-        next = this.readReference(at);
-        break;
+        return this.substitute(at, referenceAt(source, at));
       case '\t':
-        return this.substitute('　', at, at + 1);
+        return this.substitute(at, { text: '　', end: at + 1 });
       default:
         // Control and invisible format characters are dropped.
         return at + 1;
     }
-    return next || this.readCharacter(at);
   }
 
   private readCharacter(at: number): number {
     const code = this.source.charCodeAt(at);
-    this.writer.buffer.put(code, CLASS_OF[code], this.base + at);
+    this.writer.buffer.put(code, CLASS_OF[code], this.offset + at);
     return at + 1;
   }
 
-  private substitute(text: string, at: number, end: number): number {
-    this.writer.buffer.substitute(text, this.base + at, this.base + end);
+  private substitute(at: number, substitute: Substitute | null): number {
+    if (!substitute) return 0;
+    const { text, end } = substitute;
+    if (text) this.writer.buffer.substitute(text, this.offset + at, this.offset + end);
     return end;
   }
 
@@ -182,13 +174,13 @@ export class Scanner {
   }
 
   private addMissingBracket(at: number, end: number): void {
-    const bracket = this.corrections?.brackets.get(this.base + at);
-    if (bracket) this.substitute(bracket, at, end);
+    const bracket = this.corrections?.brackets.get(this.offset + at);
+    if (bracket) this.substitute(at, { text: bracket, end });
   }
 
   private readLineEnd(at: number): number {
     this.addMissingBracket(at, at + 1);
-    this.writer.endLine(this.base + at);
+    this.writer.endLine(this.offset + at);
     this.barAt = this.dotsAt = -1;
     return (this.lineStart = at + (this.source.startsWith('\r\n', at) ? 2 : 1));
   }
@@ -198,15 +190,15 @@ export class Scanner {
   }
 
   private readAnnotation(at: number): number {
-    const { base } = this;
+    const { offset } = this;
     const end = this.ahead.annotationCloser(at) + 1;
     if (end === 1) return 0;
     const directives = readAnnotation(this.inside(at, end - 1));
     this.addMissingBracket(at, end);
-    this.writer.obey(directives, base + at, base + end);
+    this.writer.obey(directives, offset + at, offset + end);
     if (directives[0]?.type === 'voicing') return this.readVoiced(end);
-    this.hiddenEnd = this.corrections?.skips.get(base + at) ?? 0;
-    return Math.max(end, this.hiddenEnd - base);
+    this.hiddenEnd = this.corrections?.skips.get(offset + at) ?? 0;
+    return Math.max(end, this.hiddenEnd - offset);
   }
 
   /** Gives a ゛ to each of the kana that follow ［＃濁点］. Its closer then has nothing left to do. */
@@ -214,7 +206,7 @@ export class Scanner {
     let at = from;
     for (; VOICEABLE.test(this.source.charAt(at)); at++) {
       this.readCharacter(at);
-      this.writer.buffer.put(VOICING_MARK, JOINED, this.base + at);
+      this.writer.buffer.put(VOICING_MARK, JOINED, this.offset + at);
     }
     return at;
   }
@@ -224,7 +216,7 @@ export class Scanner {
     if (!closer) return 0;
     const inside = this.inside(at + 1, closer);
     const directives = readAnnotation(inside);
-    const [start, end] = [this.base + at, this.base + closer + 1];
+    const [start, end] = [this.offset + at, this.offset + closer + 1];
     const { writer } = this;
     if (directives[0]?.type === 'picture') writer.obey(directives, start, end);
     else if (!isGaiji(inside, directives)) return 0;
@@ -278,34 +270,21 @@ export class Scanner {
 
   private readDotsStart(at: number): number {
     if (this.dotsAt >= 0 || !this.ahead.opensDots(at)) return 0;
-    this.writer.marks.open(SESAME, (this.dotsAt = this.base + at), false);
+    this.writer.marks.open(SESAME, (this.dotsAt = this.offset + at), false);
     return at + 2;
   }
 
   private readDotsEnd(at: number): number {
     if (this.dotsAt < 0 || this.source[at + 1] !== '》') return 0;
-    this.writer.marks.close(this.dotsAt, this.base + at);
+    this.writer.marks.close(this.dotsAt, this.offset + at);
     this.dotsAt = -1;
     return at + 2;
-  }
-
-  private readRepeatMark(at: number): number {
-    REPEAT_MARK.lastIndex = at;
-    const match = REPEAT_MARK.exec(this.source);
-    return match ? this.substitute(match[1] ? '〴〵' : '〳〵', at, at + match[0].length) : 0;
-  }
-
-  private readReference(at: number): number {
-    const reference = readReference(this.source, at);
-    if (!reference) return 0;
-    const { text, end } = reference;
-    return isInvisible(text.charCodeAt(0)) ? end : this.substitute(text, at, end);
   }
 
   private enterTag(at: number, tag: Tag | null): number {
     if (!tag) return 0;
     const { directives = [], enclosed = [] } = tag;
-    this.writer.obey(directives, this.base + at, this.base + tag.end);
+    this.writer.obey(directives, this.offset + at, this.offset + tag.end);
     return enclosed.reduceRight((next, piece) => {
       this.enclosed.push({ ...piece, next });
       this.enclosedEnd = piece.end;
@@ -314,13 +293,13 @@ export class Scanner {
   }
 
   private leaveEnclosed(at: number): number {
-    const { writer, base } = this;
+    const { writer, offset } = this;
     const { start, reading = '', effect, next } = this.enclosed.pop()!;
     this.enclosedEnd = this.enclosed.at(-1)?.end ?? this.source.length;
     const text = this.plainText(reading.trim());
     const { anchors, length } = writer.buffer;
-    if (text) writer.readings.addFrom(unitAtOffset(anchors, length, base + start), text);
-    if (effect) writer.marks.add(effect, base + start, base + at);
+    if (text) writer.readings.addFrom(unitAtOffset(anchors, length, offset + start), text);
+    if (effect) writer.marks.add(effect, offset + start, offset + at);
     // Markup that began inside may have run on past the tag's end.
     return Math.max(at, next);
   }
@@ -338,8 +317,9 @@ export class Scanner {
       this.accentsEnd = -1;
       return Math.max(at, accentsEnd + 1);
     }
-    const accent = accentAt(source, at);
-    if (accent) return this.substitute(accent.letter, at, accent.end);
-    return this.writer.buffer.copyPlain(source, at, at + 1, this.base) > at ? at + 1 : this.readMarkup(at);
+    const accentEnd = this.substitute(at, accentAt(source, at));
+    if (accentEnd) return accentEnd;
+    const isPlain = this.writer.buffer.copyPlain(source, at, at + 1, this.offset) > at;
+    return isPlain ? at + 1 : this.readMarkup(at) || this.readCharacter(at);
   }
 }

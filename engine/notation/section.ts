@@ -1,105 +1,23 @@
-import type { PictureSize } from '../source/textPart';
+import { stringOfCodes } from '../stringOfCodes';
 import { offsetOfUnit, sourceRangesOf, unitAtOffset, type SourceRanges } from './anchors';
-import type { Indentation } from './blocks';
 import { CLASS_BITS, IN_RUBY, JOINED, PARAGRAPH_END, RUBY_REST, takesDot } from './charClasses';
+import {
+  DOT_ON_PUNCTUATION,
+  type Kanbun,
+  type MarkedHeading,
+  type ParagraphFormat,
+  type PictureRef,
+  type Ruby,
+  type SectionContent,
+  type Side,
+  type Warichu,
+} from './content';
 import { DOT_KIND_LIST, type DotKind } from './dotKinds';
 import { LINE_KIND_LIST, type LineKind } from './lineKinds';
-import { rangeAt } from './ranges';
-import type { RubyTable } from './rubyTable';
+import { rangeAt, type UnitRange } from './ranges';
+import { RubyTable } from './rubyTable';
 import type { StyleKind } from './styleKinds';
-import { textOf, type DisplayedText } from './textBuffer';
-
-export type HeadingLevel = 1 | 2 | 3;
-export type Side = 'right' | 'left';
-
-/** The units from `start` up to, but not including, `end`. */
-export interface UnitRange {
-  start: number;
-  end: number;
-}
-
-/** Small text beside a base. */
-export interface Ruby extends UnitRange {
-  text: string;
-  /** A margin note or a side mark, rather than a reading. */
-  isAside: boolean;
-  /** The base holds a gaiji's description or a placeholder, so a line may end inside it. */
-  wraps: boolean;
-}
-
-/** How the paragraphs in a range of units are set. Amounts are in cells, before any cap. */
-export interface ParagraphFormat extends Indentation, UnitRange {
-  /** The unit from which `raise` applies. */
-  raiseFrom: number;
-  /** The lines from here to the next break are centred on the page. */
-  centred: boolean;
-  /** The most cells that a line may take below its indent. */
-  longest: number | null;
-}
-
-/** The marks below a character of kanbun. One that is absent is empty. */
-export interface Kanbun {
-  okurigana: string;
-  kaeriten: string;
-}
-
-/** A note in two half-size rows. */
-export interface Warichu extends UnitRange {
-  /** The first unit of the left row, where the text names it. */
-  divide: number | null;
-}
-
-export interface StyleRun extends UnitRange {
-  kinds: readonly StyleKind[];
-  scale: number;
-}
-
-/** Each layer holds one byte a unit: 0, or the value of the effect on it. */
-export const LAYERS = ['rightDots', 'leftDots', 'rightLine', 'leftLine', 'heading'] as const;
-export type Layer = (typeof LAYERS)[number];
-
-/** Set in a dot layer where the range holds only punctuation, which then gets dots too. */
-export const DOT_ON_PUNCTUATION = 0x80;
-
-export interface PictureRef extends PictureSize {
-  /** As written in the text. */
-  path: string;
-}
-
-export interface MarkedHeading {
-  level: HeadingLevel;
-  text: string;
-  offset: number;
-}
-
-/** What the parser must be told about the world outside the text. */
-export interface NotationContext {
-  /** A file with a legend follows the library's notation, so its 《》 are always readings. */
-  hasLegend: boolean;
-  autoTcy: boolean;
-  /** Null gives the placeholder. */
-  pictureSize(path: string): PictureSize | null;
-  /** Asked of `U+` gaiji, which may lie outside every font. */
-  canDraw(character: string): boolean;
-}
-
-/** What the parser hands to a section. Each list of ranges is in order, without overlaps. */
-export interface SectionContent {
-  text: DisplayedText;
-  rubies: RubyTable;
-  leftRubies: Ruby[];
-  layers: Partial<Record<Layer, Uint8Array>>;
-  styles: StyleRun[];
-  warichus: Warichu[];
-  inlineBoxes: UnitRange[];
-  blockBoxes: UnitRange[];
-  kanbun: Map<number, Kanbun>;
-  formats: ParagraphFormat[];
-  pictures: Map<number, PictureRef>;
-  headings: MarkedHeading[];
-}
-
-const ARGUMENTS_AT_ONCE = 4096;
+import { textOf } from './textBuffer';
 
 const UNSTYLED: readonly StyleKind[] = [];
 
@@ -112,8 +30,12 @@ export class Section {
   readonly headings: MarkedHeading[];
   private readonly units: Uint16Array;
   private readonly classes: Uint8Array;
+  private readonly rightRubies: RubyTable;
+  private readonly content: Omit<SectionContent, 'rightRubies'>;
 
-  constructor(private readonly content: SectionContent) {
+  constructor({ rightRubies, ...content }: SectionContent) {
+    this.content = content;
+    this.rightRubies = new RubyTable(rightRubies);
     this.length = content.text.length;
     this.headings = content.headings;
     this.units = content.text.units;
@@ -140,11 +62,7 @@ export class Section {
 
   /** One character for each unit: a control is a line feed, and a picture within a line is U+0001. */
   wholeText(from = 0, to = this.length): string {
-    const units = this.units.subarray(from, to);
-    let text = '';
-    for (let at = 0; at < units.length; at += ARGUMENTS_AT_ONCE)
-      text += Reflect.apply(String.fromCharCode, null, units.subarray(at, at + ARGUMENTS_AT_ONCE));
-    return text;
+    return stringOfCodes(this.units.subarray(from, to));
   }
 
   /** The unit after the last control before `unit`. */
@@ -211,7 +129,7 @@ export class Section {
 
   /** The reading or the aside on a unit's right. */
   rubyAt(unit: number): Ruby | null {
-    return this.classes[unit] & IN_RUBY ? this.content.rubies.holding(unit) : null;
+    return this.classes[unit] & IN_RUBY ? this.rightRubies.holding(unit) : null;
   }
 
   /** The length of the ruby base that starts at a unit, or 0 unless each of its units is just one cell. */
@@ -225,12 +143,12 @@ export class Section {
 
   /** The length of the text that `rubyAt` would give. Counting pages asks this of every ruby. */
   rubyTextLength(unit: number): number {
-    return this.content.rubies.textLengthAt(unit);
+    return this.rightRubies.textLengthAt(unit);
   }
 
   /** The rubies on the right whose bases touch a range. */
   rubiesIn(from: number, to: number): Ruby[] {
-    return this.content.rubies.touching(from, to);
+    return this.rightRubies.touching(from, to);
   }
 
   leftRubyAt(unit: number): Ruby | null {

@@ -2,11 +2,13 @@ import type { Directive } from './annotation';
 import { blocksStartedBy, type BlockKind, type Blocks, type Indentation } from './blocks';
 import { buildSection, type SectionDraft } from './buildSection';
 import { DIVIDER, INLINE_PICTURE, PICTURE } from './charClasses';
+import type { Kanbun, PictureRef } from './content';
+import type { NotationContext } from './context';
 import type { Effect } from './effects';
 import { Marks } from './marks';
 import { Paragraphs } from './paragraphs';
 import { Readings } from './readings';
-import type { Kanbun, NotationContext, PictureRef, Section } from './section';
+import type { Section } from './section';
 import { TextBuffer } from './textBuffer';
 
 export const PICTURE_PLACEHOLDER = '[image]';
@@ -109,11 +111,11 @@ export class SectionWriter {
     }
   }
 
-  /** Does what an effect needs at each annotation that names it, and resolves the markup in its text. */
+  /** Notes where a warichu, caption or running head starts or ends, and resolves the markup in an effect's text. */
   private prepare(effect: Effect): Effect {
     const { family, text } = effect;
     if (family === 'warichu') this.readings.endWord();
-    // A running head is taken out later, so it cannot be what a section ends on.
+    // A caption may go on in the next line. A running head is hidden, and a section must end on shown text.
     if (family === 'caption' || family === 'runningHead') this.paragraphs.keepWithNextLine();
     return text ? { ...effect, text: this.plainText(text) } : effect;
   }

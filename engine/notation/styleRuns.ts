@@ -1,9 +1,9 @@
 import type { Cells } from './cells';
+import type { StyleRun } from './content';
 import { ofFamily } from './effects';
 import type { MarkedRange } from './markedRanges';
 import { partsToTurn } from './orientation';
-import { piecesBetweenEdges, rangeAt, withoutOverlaps } from './ranges';
-import type { StyleRun, UnitRange } from './section';
+import { piecesBetweenEdges, rangeAt, withoutOverlaps, type UnitRange } from './ranges';
 import { STYLE_KINDS, type StyleKind, type StyleRow } from './styleKinds';
 import type { DisplayedText } from './textBuffer';
 import type { Warichus } from './warichu';

@@ -59,10 +59,11 @@ export class TextBuffer implements DisplayedText {
 
   /**
    * Copies `source` from `from` up to the first character that may be markup, and returns where it stopped.
-   * Nearly every character passes through this loop alone. Room must have been reserved.
+   * Nearly every character passes through this loop alone. Room must have been reserved. `offset` is that of `source`.
    */
-  copyPlain(source: string, from: number, to: number, base: number): number {
+  copyPlain(source: string, from: number, to: number, offset: number): number {
     const { units, classes } = this;
+    // Without a JIT, a local is cheaper to read than a module's constant.
     const table = SCAN_CLASS;
     const markup = MARKUP;
     let at = from;
@@ -73,7 +74,7 @@ export class TextBuffer implements DisplayedText {
       units[unit] = code;
     }
     if (at > from) {
-      this.anchor(base + from);
+      this.anchor(offset + from);
       this.length = unit;
     }
     return at;

@@ -1,10 +1,10 @@
 import type { Cells } from './cells';
 import { CLASS_OF, JOINED } from './charClasses';
+import type { Warichu } from './content';
 import { ofFamily } from './effects';
 import { unitsBetween } from './markedRanges';
 import type { Mark } from './marks';
-import { byStart, rangeAt } from './ranges';
-import type { UnitRange, Warichu } from './section';
+import { byStart, rangeAt, type UnitRange } from './ranges';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
 const MOST_IN_TWO_ROWS = 40;

@@ -96,13 +96,3 @@ export function readTag(source: string, at: number): Tag | null {
   }
   return null;
 }
-
-const REFERENCE = /&#?[0-9A-Za-z]{1,32};/y;
-
-/** The character reference at `at`, if it names a character. */
-export function readReference(source: string, at: number): { text: string; end: number } | null {
-  REFERENCE.lastIndex = at;
-  const typed = REFERENCE.exec(source)?.[0] ?? '';
-  const text = decodeHTMLStrict(typed);
-  return text === typed || text === '\ufffd' ? null : { text, end: at + typed.length };
-}

@@ -1,7 +1,7 @@
 import { lineText, type Page, type PageLine, type PageRuby } from '../../engine/layout/page';
 import { runsOf } from '../../engine/layout/runs';
+import type { Side } from '../../engine/notation/content';
 import { byStart } from '../../engine/notation/ranges';
-import type { Side } from '../../engine/notation/section';
 import { PICTURE_PLACEHOLDER } from '../../engine/notation/sectionWriter';
 import { STYLE_KIND_LIST } from '../../engine/notation/styleKinds';
 import type { PictureCache } from '../../paint/pictureCache';
