@@ -30,15 +30,21 @@ export class NumberedLines {
   /** The start of the file stands for an empty line. Every later section follows a line of text. */
   private before = '\n\n';
 
-  read(section: Section): void {
+  read(section: Section, textBefore: (unit: number) => number | undefined): void {
     const { before, undecided, found } = this;
     const text = before + section.wholeText(0, Math.min(section.length, LONGEST_SECTION));
     if (undecided && OPENS_WITH_EMPTY_LINE.test(text)) found.push(undecided);
     this.undecided = null;
     this.before = '\n';
     for (const { 1: lead, 2: line, 3: counted, 4: emptyLine, index } of text.matchAll(NUMBERED_LINE)) {
-      const charOffset = section.offsetOf(index + lead.length - before.length);
-      const chapter: Heading = { level: counted ? 1 : 2, text: line.trim(), charOffset, isInferred: true };
+      const unit = index + lead.length - before.length;
+      const chapter: Heading = {
+        level: counted ? 1 : 2,
+        text: line.trim(),
+        charOffset: section.offsetOf(unit),
+        textBefore: textBefore(unit),
+        isInferred: true,
+      };
       if (emptyLine) found.push(chapter);
       else this.undecided = chapter;
     }

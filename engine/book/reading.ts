@@ -6,11 +6,13 @@ import type { Word } from './words';
 
 export type Direction = 'next' | 'previous';
 
-/** An entry of the Headings list, and the chapter that runs from it to the next. */
+/** An entry of the Headings list, and the chapter that runs from it to the next of its level or above. */
 export interface Heading {
   level: HeadingLevel;
   text: string;
   charOffset: number;
+  /** The position of the last visible character before it in its file, if there is one. */
+  textBefore?: number;
   /** No annotation names it: it is a file of a sequence, or a numbered line. */
   isInferred?: boolean;
 }
@@ -31,7 +33,7 @@ export interface ReadingState {
   headings: readonly Heading[];
   /** The one of `headings` that the reader is under. */
   chapter: Heading | null;
-  /** The pages after this one, up to the next chapter's. Null until they are counted. */
+  /** The pages after this one that hold any of the chapter. Null until they are counted. */
   pagesLeftInChapter: number | null;
 }
 

@@ -124,6 +124,15 @@ describe('the current chapter', () => {
     expect([chapter?.text, pagesLeftInChapter]).toEqual([name, pagesLeft]);
   });
 
+  test.each([
+    ['runs over its smaller headings', `節［＃「節」は小見出し］\n${lines(28)}`, 2],
+    ['takes in the page that it shares with the next', lines(12), 1],
+    ['ends before a page that only empty lines share', `${lines(9)}\n\n　`, 0],
+  ])('%s', async (_, body, pagesLeft) => {
+    const { session } = await open(`${heading('一')}${body}${heading('二')}あ`);
+    expect(session.getState().pagesLeftInChapter).toBe(pagesLeft);
+  });
+
   test('is known for any page', async () => {
     const { session } = await open(text);
     const names = [1, 2, 3, 6, 7, 8].map((page) => session.chapterOfPage(page)?.text);

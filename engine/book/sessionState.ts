@@ -1,6 +1,6 @@
 import type { PageGeometry } from '../layout/geometry';
 import type { Page } from '../layout/page';
-import { currentHeading } from './headings';
+import { chapterEnd, currentHeading } from './headings';
 import type { FoundPage } from './pageFinder';
 import type { Pagination } from './pagination';
 import type { Direction, ReadingState } from './reading';
@@ -38,8 +38,8 @@ export function describePages(
   const pageNumber = current && finder.numberOf(current);
   const totalPages = pagination.isComplete ? index.totalPages : null;
   const chapter = current ? currentHeading(headings, current.page, place) : -1;
-  const nextChapter = headings.at(chapter + 1);
-  const pageAfter = nextChapter ? index.pageOf(nextChapter.charOffset) : totalPages && totalPages + 1;
+  const end = chapterEnd(headings, chapter);
+  const lastPage = end === null ? totalPages : index.pageOf(end);
   return {
     current: current?.page ?? null,
     next: next?.page ?? null,
@@ -53,6 +53,6 @@ export function describePages(
     indexed: index.progress,
     headings,
     chapter: headings[chapter] ?? null,
-    pagesLeftInChapter: pageNumber && pageAfter && Math.max(0, pageAfter - pageNumber - 1),
+    pagesLeftInChapter: pageNumber && lastPage && Math.max(0, lastPage - pageNumber),
   };
 }

@@ -12,7 +12,6 @@ import {
 } from '../../../test/sourceFiles';
 import { PartReader } from '../../book/partReader';
 import { Cancelled, Pacer } from '../../pacing';
-import { archiveSet } from './archive';
 
 const SEA = '海へ行く。'.repeat(40);
 const SKY = '空を見る。'.repeat(40);
