@@ -16,6 +16,7 @@ import {
   OPENER,
   PARAGRAPH_END,
   STOP,
+  TATE_CHU_YOKO,
   TRAILING_KANA,
   WIDE_ALPHANUMERIC,
   WORD,
@@ -33,6 +34,7 @@ const WORD_ENDS = setOf(WORD, HALF_CLOSER);
 const WORD_STARTS = setOf(WORD, HALF_OPENER);
 const HUGS_WHAT_PRECEDES = setOf(CLOSER, STOP, HALF_CLOSER, HYPHEN, JOINED);
 const REPEAT_MARK_TAIL = 0x3035;
+const EXCLAMATION = /[!?！？]/;
 const NUMBER_SEPARATOR = /[．，・]/;
 
 const isWideDigit = (code: number): boolean => code >= 0xff10 && code <= 0xff19;
@@ -70,6 +72,7 @@ export function allowsBreak(section: Section, unit: number): boolean {
   const code = section.codeAt(unit);
   // JLReq 3.1.10. A long rule may break where it leaves a pair on each side.
   if (isRun(before, after)) return section.codeAt(unit - 2) === code && section.codeAt(unit + 1) === code;
+  if (after === TATE_CHU_YOKO) return !EXCLAMATION.test(String.fromCharCode(code));
   if (after !== WIDE_ALPHANUMERIC) return true;
   if (before === WIDE_ALPHANUMERIC) return false;
   const isDecimal = isWideDigit(code) && isWideDigit(section.codeAt(unit - 2));

@@ -1,5 +1,4 @@
-import { isControl, isSpace } from '../notation/charClasses';
-import type { Section } from '../notation/section';
+import { isControl, isSpace, PARAGRAPH_END } from '../notation/charClasses';
 import type { PictureSize } from '../source/textPart';
 import type { LineBreaker } from './lineBreaker';
 
@@ -13,21 +12,25 @@ export interface FittedPicture extends PictureSize {
   captionLines: number;
 }
 
-function startsCaptionLine(section: Section, start: number): boolean {
-  let unit = start;
-  while (isSpace(section.kindAt(unit))) unit++;
-  return !isControl(section.kindAt(unit)) && section.hasStyle(unit, 'caption');
+/** How many lines, up to `most`, reach from a picture to the end of its caption. Some of them may be empty. */
+function captionLinesAfter(breaker: LineBreaker, picture: number, most: number): number {
+  const { section } = breaker;
+  let captionLines = 0;
+  for (let lines = 1, start = picture + 1; lines <= most; lines++, start = breaker.nextLine(start)) {
+    let first = start;
+    while (isSpace(section.kindAt(first))) first++;
+    if (section.kindAt(first) === PARAGRAPH_END) continue;
+    if (isControl(section.kindAt(first)) || !section.hasStyle(first, 'caption')) break;
+    captionLines = lines;
+  }
+  return captionLines;
 }
 
 /** The picture at a unit, scaled down to fit a page together with its caption. It is never scaled up. */
 export function fitPicture(breaker: LineBreaker, unit: number): FittedPicture {
   const { section, metrics } = breaker;
   const { textBox, linePitch, linesPerPage } = metrics.geometry;
-  const mostLines = Math.floor(linesPerPage * MOST_CAPTION_SHARE);
-  let captionLines = 0;
-  for (let start = unit + 1; captionLines < mostLines && startsCaptionLine(section, start); captionLines++) {
-    start = breaker.nextLine(start);
-  }
+  const captionLines = captionLinesAfter(breaker, unit, Math.floor(linesPerPage * MOST_CAPTION_SHARE));
   const picture = section.pictureAt(unit);
   const room = textBox.width - captionLines * linePitch;
   const scale = Math.min(1, room / picture.width, textBox.height / picture.height);

@@ -249,3 +249,8 @@ test('a picture shrinks to share its page with its caption, and starts level wit
   expect(pageTexts).toEqual(['前', '図'.repeat(12), '後']);
   expect(pages[1].pictures).toMatchObject([{ width: 8 * geometry.linePitch, y: geometry.textBox.y }]);
 });
+
+test('an empty line does not part a caption from its picture', async () => {
+  const { pageTexts } = await typeset(`［＃（huge.png）入る］\n\n${ranged('キャプション', '図')}\n\n後`);
+  expect(pageTexts).toEqual(['図', '後']);
+});

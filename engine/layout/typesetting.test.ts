@@ -175,3 +175,7 @@ describe('for any text and settings', () => {
     await fc.assert(property, { seed: 5, numRuns: 300 });
   });
 });
+
+test.each(['!?', '?', '〰'])('%s starts no line', async (mark) => {
+  expect((await typeset(`一二三四${mark}と`, { chars: 4 })).lineTexts).toEqual(['一二三', `四${mark}と`]);
+});

@@ -71,7 +71,7 @@ const ROWS: [kind: number, characters: string][] = [
   ],
   [KANA, 'ぁ..ゖァ..ヺ'],
   [TRAILING_KANA, 'ぁぃぅぇぉっゃゅょゎゕゖァィゥェォッャュョヮヵヶㇰ..ㇿーゝゞヽヾ'],
-  [NON_STARTER, '！？‼⁇⁈⁉〜～々〻〵゛゜゠％‰℃'],
+  [NON_STARTER, '！？‼⁇⁈⁉〜～〰々〻〵゛゜゠％‰℃'],
   [MIDDLE_DOT, '・：；'],
   [WIDE_ALPHANUMERIC, '０..９Ａ..Ｚａ..ｚ'],
   [WIDE_SPACE, '\u3000'],
