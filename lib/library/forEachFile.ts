@@ -15,12 +15,13 @@ export async function forEachFile<T extends { size: number }>(
   pacer: Pacer,
   step: (entry: T, index: number) => Promise<void>,
 ): Promise<void> {
-  const large = pLimit(1);
+  const [starting, large] = [pLimit(1), pLimit(1)];
   const failures: unknown[] = [];
   await pLimit(FILES_AT_ONCE).map(entries, async (entry, index) => {
     try {
       if (failures.length > 0) return;
-      await pacer.breathe();
+      // In turn, or all would find the same slice unspent and start in one block.
+      await starting(() => pacer.breathe());
       await (entry.size > SMALL_FILE_BYTES ? large(step, entry, index) : step(entry, index));
     } catch (error) {
       failures.push(error);
