@@ -14,22 +14,24 @@ interface Props {
 export function FileLine({ folder, name, extent }: Props) {
   return (
     <View style={styles.line}>
-      {!!folder && (
-        <AppText kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.folder}>
-          {folder}
+      <View style={styles.path}>
+        {!!folder && (
+          <AppText kind="detail" tone="inkQuiet" numberOfLines={1} style={styles.shortened}>
+            {folder}
+          </AppText>
+        )}
+        <AppText
+          kind="detail"
+          tone="inkQuiet"
+          numberOfLines={1}
+          ellipsizeMode="middle"
+          style={folder ? styles.nameInFolder : styles.shortened}
+        >
+          {name}
         </AppText>
-      )}
-      <AppText
-        kind="detail"
-        tone="inkQuiet"
-        numberOfLines={1}
-        ellipsizeMode="middle"
-        style={folder ? styles.nameInFolder : styles.name}
-      >
-        {name}
-      </AppText>
+      </View>
       {!!extent && (
-        <AppText kind="detail" tone="inkQuiet" style={styles.extent}>
+        <AppText kind="detail" tone="inkQuiet">
           {extent}
         </AppText>
       )}
@@ -38,9 +40,8 @@ export function FileLine({ folder, name, extent }: Props) {
 }
 
 const styles = StyleSheet.create({
-  line: { flexDirection: 'row' },
-  folder: { flexShrink: 1 },
-  name: { flexShrink: 1 },
-  nameInFolder: { maxWidth: '60%' },
-  extent: { marginLeft: 'auto', paddingLeft: GAP.x2 },
+  line: { flexDirection: 'row', gap: GAP.x2 },
+  path: { flex: 1, flexDirection: 'row' },
+  shortened: { flexShrink: 1 },
+  nameInFolder: { flexShrink: 0, maxWidth: '80%' },
 });

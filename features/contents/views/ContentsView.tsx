@@ -8,6 +8,7 @@ import { t } from '@/lib/i18n/strings';
 import { useLibrary } from '@/lib/library/context';
 import type { BookSet, Item } from '@/lib/library/records';
 import type { EntryRow, Query } from '@/lib/library/rows';
+import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { PanelList } from '@/shared/components/PanelList';
 import { ScreenFrame } from '@/shared/components/ScreenFrame';
@@ -36,11 +37,14 @@ function useContents(setId: string, query: Query) {
   );
 }
 
-function headingOf({ isArchive, title, workCount }: BookSet) {
+/** The screen of an archive is headed "ZIP contents", so its name comes here. */
+function SetSummary({ set: { isArchive, title, workCount } }: { set: BookSet }) {
   const works = formatCount(workCount, 'work');
-  return isArchive
-    ? { title: t('contents.archive'), subtitle: `${works} · ${title}` }
-    : { title, subtitle: works, ofBook: true };
+  return (
+    <AppText kind="caption" tone="inkQuiet" numberOfLines={1} style={styles.summary}>
+      {isArchive ? `${works} · ${title}` : works}
+    </AppText>
+  );
 }
 
 export function ContentsView({ setId }: { setId: string }) {
@@ -69,7 +73,8 @@ export function ContentsView({ setId }: { setId: string }) {
   return (
     <ScreenFrame>
       <TitleBar
-        {...headingOf(set)}
+        title={set.isArchive ? t('contents.archive') : set.title}
+        ofBook={!set.isArchive}
         action={
           set.listed && (
             <IconButton icon="more-horizontal" label={t('contents.actions')} onPress={() => setChosen(set)} />
@@ -91,6 +96,7 @@ export function ContentsView({ setId }: { setId: string }) {
         ListHeaderComponent={
           <>
             {isWhole && hasSequences && <JoiningChoice set={set} />}
+            {isWhole && <SetSummary set={set} />}
             {!isWhole && (
               <QuerySummary query={contents.query} count={rows.length} onReset={() => setQuery(NO_QUERY)} />
             )}
@@ -104,5 +110,6 @@ export function ContentsView({ setId }: { setId: string }) {
 
 const styles = StyleSheet.create({
   find: { paddingLeft: GAP.x4, paddingRight: GAP.x1, paddingBottom: GAP.x2 },
+  summary: { paddingHorizontal: GAP.x4, paddingBottom: GAP.x2 },
   saving: { paddingHorizontal: GAP.x4 + GAP.x1, paddingBottom: GAP.x2 },
 });

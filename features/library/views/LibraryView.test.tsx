@@ -72,6 +72,7 @@ describe('opening', () => {
     expect(app.getPathname()).toMatch(/^\/reader\//);
     await back();
     expect(screen.getByText('ZIP contents')).toBeTruthy();
+    expect(screen.getByText('2 works · 集')).toBeTruthy();
     await back();
     await press(/2 works/);
     expect(screen.getByText('前編')).toBeTruthy();
