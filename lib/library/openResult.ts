@@ -33,5 +33,6 @@ export type OpenResult =
   | OpenedWork
   | { kind: 'set'; setId: string }
   | { kind: 'font'; fontId: string }
+  | { kind: 'backup' }
   | { kind: 'refusal'; refusal: Refusal }
   | UpdateQuestion;

@@ -58,6 +58,7 @@ export class FileOpener {
     this.running = null;
 
     if (result.kind === 'refusal') this.showRefusal(result.refusal);
+    else if (result.kind === 'backup') this.showMessage(t('restore.notABook'), t('restore.notABookHint'));
     else if (result.kind === 'question') this.ask(result, arrive);
     else {
       this.sheet.set(null);

@@ -19,6 +19,7 @@ import { updateWork } from '../serials/updateWork';
 import type { Listing } from '../sets/listing';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
+import { isBackup } from '../transfer/manifest';
 import { addWork } from './addWork';
 import { openedAt, type Arrival } from './arrival';
 
@@ -49,6 +50,7 @@ export class Opener {
         const bytes = await copies[0].read(0, Infinity);
         const font = { name: copies[0].name, size: bytes.length, read: async () => bytes };
         if (isFontFile(bytes)) return { kind: 'font', fontId: (await fonts.add(font)).id };
+        if (isBackup(bytes)) return { kind: 'backup' };
       }
       const { sequenceMode } = settings.get();
       const opened = await openSet(setOfFiles<BookFile>(copies, options.folderName), {

@@ -11,6 +11,7 @@ import {
   turnTo,
 } from '@/test/library';
 import { Cancelled, Pacer } from '@/engine/pacing';
+import { writeBackup } from '@/lib/backup/writeBackup';
 import { bytesOf, zipOf } from '@/test/sourceFiles';
 
 jest.mock('@/lib/reading/validate');
@@ -181,4 +182,12 @@ test('a work whose book has vanished does not spoil the backup', async () => {
   await openWork(library, { 'gone.txt': '消えた。' });
   storage.files.clear();
   expect(await restore(await startLibrary(), await backUp(library))).toEqual({ kind: 'restored', works: 1 });
+});
+
+test('a backup that is opened as a book is known for what it is, whatever its name', async () => {
+  await openWork(library, SERIAL);
+  const pieces = [];
+  await writeBackup(await library.backup.entries(), async (bytes) => void pieces.push(bytes), new Pacer());
+  const file = picked('本.zip', new Uint8Array(Buffer.concat(pieces)));
+  expect(await library.openFiles([file])).toEqual({ kind: 'backup' });
 });

@@ -1,3 +1,4 @@
+import { strFromU8 } from 'fflate';
 import { z } from 'zod';
 import { sizeInKey } from '@/lib/files/keys';
 import { fontSchema } from '@/lib/fonts/fonts';
@@ -7,6 +8,12 @@ import type { Bundle } from './bundle';
 export const APP = 'vertical-text-book-reader';
 export const MANIFEST = 'backup.json';
 const KNOWN_EXTENSION = /\.(?:txt|zip|png|jpe?g|gif)$/i;
+/** Where the name of a ZIP's first entry starts. */
+const FIRST_NAME_AT = 30;
+
+/** The manifest is written first, so a backup can be told from a book without being unpacked. */
+export const isBackup = (bytes: Uint8Array): boolean =>
+  strFromU8(bytes.subarray(FIRST_NAME_AT, 100), true).startsWith(`${MANIFEST}{"app":"${APP}"`);
 
 export const labelSchema = z.object({ app: z.literal(APP), version: z.number() });
 export const manifestSchema = labelSchema.extend({
