@@ -1,5 +1,5 @@
 import type { UnitRange } from './ranges';
-import { isCharacter } from './textBuffer';
+import { FIRST_CHARACTER } from './textBuffer';
 
 interface MatchQuery {
   text: string;
@@ -85,7 +85,7 @@ export function nearestMatches(
   let state = root;
   for (const { text, before, i, node } of distant) {
     for (; unit < before; unit++) {
-      if (!isCharacter(units[unit])) continue;
+      if (units[unit] < FIRST_CHARACTER) continue;
       const count = characters.push(unit);
       state = step(state, units[unit]);
       for (let found: TrieNode | null = state; found; found = found.shorterQuery) found.lastEnd = count;

@@ -41,10 +41,9 @@ export class Readings {
     let end = buffer.length;
     // The library sets Western words off with spaces, which some works type before the reading.
     while (buffer.units[end - 1] === SPACE && hasLegend) end--;
-    const wordStart = this.wordEnd < end ? this.wordEnd : this.earlierWordEnd;
-    // A reading too long for the last word belongs to the whole run, as in 就［＃レ］中《なかんずく》.
-    const isTooLong = text.length > MOST_KANA_A_KANJI * (end - wordStart) && HIRAGANA.test(text);
-    const floor = Math.max(isTooLong ? 0 : wordStart, this.lastBaseEnd, this.paragraphs.start);
+    const { start } = this.paragraphs;
+    let floor = this.lastBaseEnd > start ? this.lastBaseEnd : start;
+    if (this.wordEnd > floor) floor = Math.max(floor, this.wordStart(end, text));
     return this.add(findRubyBase(buffer, floor, end, this.gaiji, text, hasLegend), end, text);
   }
 
@@ -70,6 +69,12 @@ export class Readings {
   endParagraph(): void {
     if (this.gaiji.size > 0) this.gaiji.clear();
     this.wordEnd = this.earlierWordEnd = 0;
+  }
+
+  /** A reading too long for the last word belongs to the whole run, as in 就［＃レ］中《なかんずく》. */
+  private wordStart(end: number, reading: string): number {
+    const start = this.wordEnd < end ? this.wordEnd : this.earlierWordEnd;
+    return reading.length > MOST_KANA_A_KANJI * (end - start) && HIRAGANA.test(reading) ? 0 : start;
   }
 
   private add(start: number, end: number, text: string): boolean {

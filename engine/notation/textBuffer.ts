@@ -24,13 +24,13 @@ export interface DisplayedText {
   readonly substitutions: ArrayLike<number>;
 }
 
-/** False for a control, and for a picture within a line. */
-export const isCharacter = (code: number): boolean => code >= 0x20;
+/** Below this are the codes of a control and of a picture within a line. */
+export const FIRST_CHARACTER = 0x20;
 
 /** The characters of units `from` to `to`. */
 export function textOf(units: Uint16Array, from: number, to: number): string {
   let text = '';
-  for (let i = from; i < to; i++) if (isCharacter(units[i])) text += String.fromCharCode(units[i]);
+  for (let i = from; i < to; i++) if (units[i] >= FIRST_CHARACTER) text += String.fromCharCode(units[i]);
   return text;
 }
 
