@@ -20,7 +20,7 @@ const day = {
   veil: '#1A191866',
 };
 
-export type Tones = typeof day;
+type Tones = typeof day;
 
 const night: Tones = {
   canvas: '#121110',

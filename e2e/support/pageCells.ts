@@ -31,7 +31,7 @@ export async function expectTinted(app: ReaderApp, runs: string[], lines = LINES
   });
 }
 
-export const handleOf = (app: ReaderApp, end: 'Start' | 'End'): Locator =>
+const handleOf = (app: ReaderApp, end: 'Start' | 'End'): Locator =>
   app.page.getByRole('slider', { name: `${end} of selection` });
 
 export async function selectWordAt(app: ReaderApp, line: number, cell: number): Promise<void> {

@@ -23,8 +23,8 @@ function nextColor(highlights: readonly Highlight[]): Highlight['color'] {
 }
 
 /** What this device can do with the selected text. Each action ends the selection. */
-export function useSelectionActions(shared: OpenReading, selector: TextSelector): SelectionAction[] {
-  const { workId, reading, search } = shared;
+export function useSelectionActions(openReading: OpenReading, selector: TextSelector): SelectionAction[] {
+  const { workId, reading, search } = openReading;
   const { highlights, notices } = useLibrary();
   const existing = useHighlights(workId);
 

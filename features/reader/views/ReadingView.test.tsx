@@ -56,6 +56,15 @@ describe('touch', () => {
   });
 });
 
+test("VoiceOver's escape closes the menu, through a view that is never flattened", async () => {
+  await showReader(NUMBERED);
+  await actOnPage('Reading menu');
+  const views = screen.root.findAll(({ type, props }) => type === 'View' && props.onAccessibilityEscape);
+  expect(views.map(({ props }) => props.collapsable)).toEqual([false]);
+  fireEvent(views[0], 'accessibilityEscape');
+  expect(screen.queryByLabelText('Go to page')).toBeNull();
+});
+
 test('a page is bookmarked if a bookmark lies anywhere on it, and deleting that can be undone', async () => {
   const { library, workId } = await showReader(NUMBERED);
   const ribbons = () => screen.queryAllByTestId('ribbon', { includeHiddenElements: true });
@@ -237,13 +246,15 @@ describe('a picture', () => {
     expect(shownText()).toContain('図の説明。');
   });
 
-  test('opens over the whole screen', async () => {
+  test('opens over the whole screen, and is freed when it closes', async () => {
     await showReader(ILLUSTRATED);
     await actOnPage('Next page');
     await actOnPage('Enlarge image 1');
     const { image, ...box } = screen.UNSAFE_getByType(Image).props;
     expect([image.width(), box]).toMatchObject([200, { x: 0, width: 320, height: 160 }]);
+    const dispose = jest.spyOn(image, 'dispose');
     await press('Close image');
+    expect(dispose).toHaveBeenCalledTimes(1);
     expect(screen.getByTestId('page-text')).toBeTruthy();
   });
 });

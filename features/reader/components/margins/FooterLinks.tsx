@@ -38,6 +38,6 @@ export function FooterLinks({ workId, reading, areas }: Props) {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', paddingHorizontal: GAP.x2, pointerEvents: 'box-none' },
+  row: { flexDirection: 'row', alignItems: 'flex-end', paddingHorizontal: GAP.x2, pointerEvents: 'box-none' },
   between: { flexGrow: 1, pointerEvents: 'none' },
 });

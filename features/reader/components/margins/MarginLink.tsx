@@ -4,13 +4,13 @@ import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { CORNER, GAP } from '@/theme/measures';
+import { CORNER, GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { fitPill } from '../../lib/marginRoom';
 
 const HEIGHT = 24;
 
-/** The empty paper that a link may cover. */
+/** The space that a link may cover. */
 export interface LinkRoom {
   width: number;
   height: number;
@@ -26,7 +26,7 @@ interface Props {
   onPress: () => void;
 }
 
-/** A low pill at the foot of its room. Its touch target reaches further up. */
+/** A low pill. Its touch target reaches up over whatever stands above it. */
 export function MarginLink({ label, fullLabel, children, room, onPress }: Props) {
   const { surface, edge } = useTones();
   const coverLastTouch = useCoverLastTouch();
@@ -36,7 +36,7 @@ export function MarginLink({ label, fullLabel, children, room, onPress }: Props)
     onPress();
   }
   return (
-    <TouchBarrier style={{ maxWidth: room.width }}>
+    <TouchBarrier style={{ maxWidth: room.width, marginTop: height + inset - THUMB }}>
       <Tappable aria-label={fullLabel} onPress={press} style={[styles.target, { paddingBottom: inset }]}>
         <View
           testID="margin-pill"

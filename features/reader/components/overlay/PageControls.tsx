@@ -10,14 +10,22 @@ import { RangeTrack } from '@/shared/components/RangeTrack';
 import { AppText } from '@/shared/components/AppText';
 import { GAP, THUMB } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
+import { WayBackLink } from '../margins/WayBackLink';
 import { ChapterLine } from './ChapterLine';
 import { usePageRequest } from './usePageRequest';
 
+interface Props {
+  workId: string;
+  reading: Reading;
+  onArrive: () => void;
+}
+
 /** The field comes first, so that it is what stays in view above the keyboard. */
-export function PageControls({ reading, onArrive }: { reading: Reading; onArrive: () => void }) {
+export function PageControls({ workId, reading, onArrive }: Props) {
   const tones = useTones();
   const { pageNumber: shownPage, totalPages } = useReadingState(reading);
   const [draggedPage, setDraggedPage] = useState<number | null>(null);
+  const [placeWidth, setPlaceWidth] = useState(0);
   const pageNumber = draggedPage ?? shownPage;
   const { typed, status, edit, submit } = usePageRequest(reading, onArrive);
   const isCounted = pageNumber !== null && totalPages !== null;
@@ -28,9 +36,12 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
   return (
     <View style={styles.controls}>
       <View style={styles.row}>
-        <AppText kind="action" aria-label={place} style={styles.place}>
-          {isCounted ? `${pageNumber} / ${totalPages}` : place}
-        </AppText>
+        <View style={styles.place} onLayout={({ nativeEvent }) => setPlaceWidth(nativeEvent.layout.width)}>
+          <AppText kind="action" aria-label={place} style={styles.number}>
+            {isCounted ? `${pageNumber} / ${totalPages}` : place}
+          </AppText>
+          <WayBackLink workId={workId} reading={reading} room={{ width: placeWidth, height: GAP.x6 }} />
+        </View>
         {status === 'waiting' && (
           <ActivityIndicator accessibilityLabel={t('reader.counting')} color={tones.vermilion} />
         )}
@@ -77,7 +88,8 @@ export function PageControls({ reading, onArrive }: { reading: Reading; onArrive
 const styles = StyleSheet.create({
   controls: { gap: GAP.x1 },
   row: { flexDirection: 'row', alignItems: 'center', gap: GAP.x2 },
-  place: { flex: 1, fontVariant: ['tabular-nums'] },
+  place: { flex: 1, alignItems: 'flex-start', gap: 2 },
+  number: { fontVariant: ['tabular-nums'] },
   field: { width: '39%', maxWidth: 180 },
   go: { minHeight: THUMB },
   error: { alignItems: 'flex-end' },

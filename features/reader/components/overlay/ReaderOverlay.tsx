@@ -18,9 +18,8 @@ import { TitleBar } from '@/shared/components/TitleBar';
 import { useDoubleTapGuard } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
 import { useStepBack } from '@/shared/surface/useStepBack';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
-import { WayBackLink } from '../margins/WayBackLink';
 import { MenuActions } from './MenuActions';
 import { PageControls } from './PageControls';
 import { QuickPane } from './QuickPane';
@@ -68,17 +67,12 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
             />
           </View>
         )}
-        <View style={[styles.outside, { paddingRight: right + GAP.x2 }]}>
-          <Pressable
-            role="button"
-            aria-label={t(pane === 'menu' ? 'overlay.close' : 'overlay.backToMenu')}
-            onPress={stepBack}
-            style={StyleSheet.absoluteFill}
-          />
-          {pane === 'menu' && (
-            <WayBackLink workId={workId} reading={reading} room={{ width, height: THUMB }} />
-          )}
-        </View>
+        <Pressable
+          role="button"
+          aria-label={t(pane === 'menu' ? 'overlay.close' : 'overlay.backToMenu')}
+          onPress={stepBack}
+          style={styles.outside}
+        />
         {pane === 'quick' ? (
           // The text starts at the right, so in landscape the pane leaves whole lines in view there.
           <SheetBody key={pane} atLeft={isLandscape} onDismiss={stepBack}>
@@ -87,7 +81,7 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
         ) : (
           <SheetBody key={pane} onDismiss={stepBack}>
             <View>
-              <PageControls reading={reading} onArrive={onClose} />
+              <PageControls workId={workId} reading={reading} onArrive={onClose} />
               <View style={isLandscape ? styles.sideBySide : styles.stacked}>
                 <View style={isLandscape && styles.brightnessBeside}>
                   <BrightnessControl />
@@ -110,14 +104,7 @@ export function ReaderOverlay({ workId, title, reading, onClose }: Props) {
 
 const styles = StyleSheet.create({
   bar: { borderBottomWidth: StyleSheet.hairlineWidth },
-  outside: {
-    flex: 1,
-    minHeight: GAP.x4,
-    alignItems: 'flex-end',
-    justifyContent: 'flex-end',
-    paddingBottom: GAP.x1,
-    overflow: 'hidden',
-  },
+  outside: { flex: 1, minHeight: GAP.x4 },
   stacked: { gap: GAP.x3 },
   sideBySide: { flexDirection: 'row', gap: GAP.x3 },
   brightnessBeside: { flex: 5 },

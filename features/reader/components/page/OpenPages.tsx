@@ -37,12 +37,12 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
   const { id: workId, title } = work;
   const { width, safe, header, footer } = areas;
   const state = useSyncExternalStore(session.subscribe, session.getState);
-  const shared = useSharedReading(workId, session);
+  const openReading = useSharedReading(workId, session);
   const selector = useMemo(() => new TextSelector(session), [session]);
   useEffect(() => selector.followPages(), [selector]);
   const bookmarks = useBookmarks(workId);
   const highlights = useHighlights(workId);
-  const search = useObserved(shared.search);
+  const search = useObserved(openReading.search);
   const selection = useObserved(selector.selection);
   const marks = { bookmarks, highlights, search, selection };
 
@@ -61,7 +61,7 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
         <Pager {...{ state, painter, settings, areas, marks, touches, actions }} />
         <RunningLines {...{ title, state, settings, header, footer }} />
         {state.totalPages === null && <CountingLine fraction={state.indexed} bottom={safe.y + safe.height} />}
-        <MatchStepper {...shared} areas={areas} />
+        <MatchStepper {...openReading} areas={areas} />
         {!cover && <FooterLinks workId={workId} reading={session} areas={areas} />}
       </View>
       {isInFront && !cover && (
@@ -71,7 +71,7 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
             onPrevious={() => onTurn('previous')}
             onMenu={() => setCover({ kind: 'menu' })}
           />
-          {selection && <SelectionTools {...{ shared, selector, selection, page, safe }} />}
+          {selection && <SelectionTools {...{ openReading, selector, selection, page, safe }} />}
         </>
       )}
       {isInFront && cover?.kind === 'menu' && (

@@ -12,7 +12,7 @@ import { SelectionHandle } from './SelectionHandle';
 import { SelectionPanel } from './SelectionPanel';
 
 interface Props {
-  shared: OpenReading;
+  openReading: OpenReading;
   selector: TextSelector;
   selection: TextSelection;
   page: Page;
@@ -20,9 +20,9 @@ interface Props {
 }
 
 /** The handles of the selected text, and the menu beside it. */
-export function SelectionTools({ shared, selector, selection, page, safe }: Props) {
+export function SelectionTools({ openReading, selector, selection, page, safe }: Props) {
   const { showRuby } = useSettings();
-  const actions = useSelectionActions(shared, selector);
+  const actions = useSelectionActions(openReading, selector);
   useStepBack(() => selector.clear());
 
   const boxes = boxesOf(page, selection);
