@@ -1,6 +1,7 @@
 import type { Locator } from '@playwright/test';
 import { numberedPages } from '../test/books';
 import { Ink } from '../test/ink';
+import { zipOf } from '../test/sourceFiles';
 import { expect, test } from './support/fixtures';
 
 async function edgesOf(target: Locator) {
@@ -45,4 +46,14 @@ test('a slip on the slider is undone from the menu', async ({ app }) => {
   await app.button('Back to page 2').tap();
   await app.expectPage(2);
   await expect(app.button(/^Back to page/)).toBeHidden();
+});
+
+test("the last page leads to its archive's next text", async ({ app }) => {
+  await app.pick({
+    'set.zip': zipOf({ 'a.txt': '春の話\n甲\n\n花が咲く。', 'b.txt': '夏の話\n乙\n\n蝉が鳴く。' }),
+  });
+  await app.button(/春の話/).tap();
+  await app.button(/^読了 Next: 夏の話/).tap();
+  await app.expectPage(1, /蝉が鳴く/);
+  await expect(app.button('読了 Library')).toBeVisible();
 });

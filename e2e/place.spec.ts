@@ -45,6 +45,42 @@ test('rotating keeps the passage, and rotating back gives the same page', async 
   await app.expectSamePixels(upright);
 });
 
+test('after a rotation, the pages on both sides repeat and skip nothing', async ({ app, page }) => {
+  await app.read({ 'prose.txt': flowingProse() });
+  await app.goToPage(10);
+  await page.setViewportSize({ width: 844, height: 390 });
+  await app.paintedPage(22);
+  const texts: string[] = [];
+  for (const side of ['right', 'left', 'left'] as const) {
+    const before = await app.shownText();
+    await app.tap(side);
+    await expect(app.pageText).not.toHaveAttribute('aria-label', before);
+    texts.push(await app.shownText());
+  }
+  const joined = (text: string) => text.replaceAll('\n', '');
+  expect(joined(flowingProse())).toContain(joined(texts.join('')));
+});
+
+test('the automatic bookmark is kept once it has a name', async ({ app, page }) => {
+  async function reopenBookmarks() {
+    await app.leaveBook();
+    await app.fileRows.tap();
+    await app.chooseFromMenu('Bookmarks');
+  }
+  await app.read({ 'book.txt': numberedPages(9) });
+  await app.goToPage(3);
+  await reopenBookmarks();
+  await app.longPress(app.button(/Where you left off/), 'Save');
+  await page.getByRole('textbox', { name: 'Label' }).fill('嵐の前');
+  await app.button('Save').tap();
+  await app.button('Back').tap();
+  await app.goToPage(6);
+  await reopenBookmarks();
+  await expect(app.button(/p\. \d/)).toHaveCount(2);
+  await expect(app.button(/嵐の前/)).toContainText('p. 3');
+  await expect(app.button(/Where you left off/)).toContainText('p. 6');
+});
+
 test('sizes 18, 24, 14 and 18 again end on the same page', async ({ app }) => {
   await app.read({ 'prose.txt': flowingProse() });
   await app.goToPage(10);

@@ -48,3 +48,17 @@ test("an input method's unfinished text is searched, and stays unfinished", asyn
   await expect(field).toHaveValue('岬');
   await expect(app.button(/船は岬の灯台/)).toBeVisible();
 });
+
+test('a very common character stops at 10,000 matches, of which one screenful is drawn', async ({
+  app,
+  page,
+}) => {
+  await app.leaveBook();
+  await app.read({ 'long.txt': '海の上の雲の影。\n'.repeat(20_000) });
+  await app.chooseFromMenu('Search');
+  await page.getByRole('textbox', { name: 'Search' }).fill('の');
+  await expect(app.text(/^The first 10,000 matches/)).toBeVisible();
+  const rows = app.button(/^海の上の雲の影/);
+  await expect(rows.first()).toBeVisible();
+  expect(await rows.count()).toBeLessThan(40);
+});
