@@ -28,23 +28,23 @@ export class Readings {
     private readonly hasLegend: boolean,
   ) {}
 
-  /** Puts a reading on the text from a unit on. False if there is none. */
-  addFrom(unit: number, text: string): boolean {
-    const start = Math.max(unit, this.lastBaseEnd, this.paragraphs.start);
-    this.paragraphs.keepFrom(start);
-    return this.add(start, this.buffer.length, text);
-  }
-
-  /** Puts a reading that has no bar on the run before it. False if there is none. */
-  addToRun(text: string): boolean {
-    const { buffer, hasLegend } = this;
+  /** Puts a reading on the text from unit `from`, or with -1 on the run before it. False if there is no base. */
+  add(text: string, from: number): boolean {
+    const { buffer, paragraphs, lastBaseEnd } = this;
+    let start = lastBaseEnd > paragraphs.start ? lastBaseEnd : paragraphs.start;
     let end = buffer.length;
-    // The library sets Western words off with spaces, which some works type before the reading.
-    while (buffer.units[end - 1] === SPACE && hasLegend) end--;
-    const { start } = this.paragraphs;
-    let floor = this.lastBaseEnd > start ? this.lastBaseEnd : start;
-    if (this.wordEnd > floor) floor = Math.max(floor, this.wordStart(end, text));
-    return this.add(findRubyBase(buffer, floor, end, this.gaiji, text, hasLegend), end, text);
+    if (from >= 0) paragraphs.keepFrom((start = Math.max(start, from)));
+    else {
+      // The library sets Western words off with spaces, which some works type before the reading.
+      while (buffer.units[end - 1] === SPACE && this.hasLegend) end--;
+      if (this.wordEnd > start) start = Math.max(start, this.wordStart(end, text));
+      start = findRubyBase(buffer, start, end, this.gaiji, text, this.hasLegend);
+    }
+    if (start >= end) return false;
+    flagRubyBase(buffer.classes, start, end);
+    this.all.push({ start, end, text, isAside: false, wraps: start < this.spelledOutEnd });
+    this.lastBaseEnd = end;
+    return true;
   }
 
   /** The units just written stand for one kanji. */
@@ -75,13 +75,5 @@ export class Readings {
   private wordStart(end: number, reading: string): number {
     const start = this.wordEnd < end ? this.wordEnd : this.earlierWordEnd;
     return reading.length > MOST_KANA_A_KANJI * (end - start) && HIRAGANA.test(reading) ? 0 : start;
-  }
-
-  private add(start: number, end: number, text: string): boolean {
-    if (start >= end) return false;
-    flagRubyBase(this.buffer.classes, start, end);
-    this.all.push({ start, end, text, isAside: false, wraps: start < this.spelledOutEnd });
-    this.lastBaseEnd = end;
-    return true;
   }
 }

@@ -32,7 +32,7 @@ export function findRubyBase(
 ): number {
   let start = end;
   // Nearly every base is a few common kanji after a kana or a punctuation mark.
-  while (start > floor && units[start - 1] >= 0x4e00 && units[start - 1] <= 0x9fff) start--;
+  for (let code; start > floor && (code = units[start - 1]) >= 0x4e00 && code <= 0x9fff;) start--;
   if (start < end && gaiji.size === 0 && (classes[start - 1] === KANA || classes[start - 1] === STOP))
     return start;
 

@@ -237,9 +237,7 @@ export class Scanner {
     const barAt = this.barAt;
     this.barAt = -1;
     const typed = this.source.slice(at + 1, end - 1);
-    const text = isPlain ? typed : this.plainText(typed);
-    const { readings } = this.writer;
-    return (barAt < 0 ? readings.addToRun(text) : readings.addFrom(barAt, text)) ? end : 0;
+    return this.writer.readings.add(isPlain ? typed : this.plainText(typed), barAt) ? end : 0;
   }
 
   private readBar(at: number): number {
@@ -298,7 +296,7 @@ export class Scanner {
     this.enclosedEnd = this.enclosed.at(-1)?.end ?? this.source.length;
     const text = this.plainText(reading.trim());
     const { anchors, length } = writer.buffer;
-    if (text) writer.readings.addFrom(unitAtOffset(anchors, length, offset + start), text);
+    if (text) writer.readings.add(text, unitAtOffset(anchors, length, offset + start));
     if (effect) writer.marks.add(effect, offset + start, offset + at);
     // Markup that began inside may have run on past the tag's end.
     return Math.max(at, next);
