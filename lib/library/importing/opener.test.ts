@@ -154,6 +154,18 @@ describe('an archive', () => {
     expect([library.shelf.recent(), storage.writes]).toEqual([[], []]);
   });
 
+  test('over 20 MB warns when it is opened, and not for each small entry', async () => {
+    const archive = zipOf(
+      { 'sea.txt': '海', 'sky.txt': '空', 'a.png': new Uint8Array(21 * MB) },
+      { level: 0 },
+    );
+    const { setId } = await library.openFiles([picked('big.zip', archive)]);
+    expect(takeNotices(library)).toEqual(['note.largeArchive']);
+    await library.openEntry(setId, 'sea.txt');
+    await library.idle();
+    expect(takeNotices(library)).toEqual([]);
+  });
+
   test('is read from storage by ranges', async () => {
     const workId = await openWork(library, {
       'big.zip': zipOf({ 'a.txt': BOOK, 'big.png': noise(2 * MB) }, { level: 0 }),
