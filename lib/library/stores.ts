@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import type { OpenedText } from '@/engine/source/openSet';
 import { Marks } from '@/lib/bookmarks/marks';
 import type { Disk } from '@/lib/files/disk';
@@ -19,6 +20,8 @@ export class Stores {
   readonly background = new BackgroundWork(this.notices);
   /** The picked files of each work that is not wholly in storage, by its id. */
   readonly unstored = new Map<string, OpenedText<BookFile>>();
+  /** Imports, updates and restores run one at a time, because each compares what arrives with what is here. */
+  readonly merging = pLimit(1);
   readonly settings: SavedSettings;
   readonly files: FileStore;
   readonly fonts: Fonts;

@@ -1,4 +1,3 @@
-import pLimit from 'p-limit';
 import { describePart, describeWork } from '@/engine/book/describeText';
 import { Cancelled, type Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
@@ -33,9 +32,6 @@ interface ChosenRow {
 
 /** Answers "open these files". Nothing is thrown but `Cancelled`: a refusal is an answer too. */
 export class Opener {
-  /** One at a time, or a file that arrives twice at once would become two works. */
-  private readonly inTurn = pLimit(1);
-
   constructor(
     private readonly stores: Stores,
     private readonly sets: Sets,
@@ -112,7 +108,7 @@ export class Opener {
   ): Promise<OpenResult> {
     const { settings, notices } = this.stores;
     const { pacer } = options;
-    const result = await this.inTurn(async (): Promise<OpenResult> => {
+    const result = await this.stores.merging(async (): Promise<OpenResult> => {
       if (opened.kind === 'contents') return { kind: 'set', setId: await this.sets.take(opened, pacer) };
       const { encodingMode } = settings.get();
       // This refuses a text that is empty or is no text.
@@ -168,7 +164,9 @@ export class Opener {
       reason: known.doubt,
       work: known.work,
       answer: (choice, given) =>
-        this.answer(given, (latest) => this.inTurn(settle, choice === 'update' ? known : null, latest)),
+        this.answer(given, (latest) =>
+          this.stores.merging(settle, choice === 'update' ? known : null, latest),
+        ),
     };
   }
 

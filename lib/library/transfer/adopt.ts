@@ -18,8 +18,12 @@ import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
 import type { Bundle } from './bundle';
 
-/** Makes an item's record. That adds documents, so it waits until nothing can fail any more. */
-type Adoption = () => Item;
+interface Adoption {
+  /** The record here that it was merged with, if any. */
+  ours?: Item;
+  /** Makes the new record. That adds documents, so it waits until nothing can fail any more. */
+  record(): Item;
+}
 
 /** Merges works and sets from another library into this one. It removes nothing. */
 class Adopter {
@@ -27,6 +31,8 @@ class Adopter {
   private readonly knownSets: BookSet[];
   /** The items here that already have their counterpart. */
   private readonly taken: Set<string>;
+  /** By their id, for the items that have another id here. */
+  private readonly ownIds = new Map<string, string>();
 
   constructor(
     private readonly stores: Stores,
@@ -48,7 +54,13 @@ class Adopter {
     const own = await this.counterpartOf(theirs, files.texts);
     const ownMarks = await marks.read(own?.work.marks ?? []);
     if (!own)
-      return () => ({ ...theirs, ...workFileFields(documents, files), marks: ownMarks.replacedBy(bundle) });
+      return {
+        record: () => ({
+          ...theirs,
+          ...workFileFields(documents, files),
+          marks: ownMarks.replacedBy(bundle),
+        }),
+      };
 
     // Where a chapter differs, the one here stays. Chapters that only they have are added.
     const texts = await books.entriesOf(files.texts);
@@ -70,7 +82,7 @@ class Adopter {
     const place = await relocator.place(newer);
     const united = unitedMarks(await fromOurs.marks(ownMarks), await fromTheirs.marks(bundle));
     const isSame = newer === work && merged.length === work.textCount && work.missingFiles === 0;
-    return () => ({
+    const record = (): Work => ({
       ...work,
       ...sharedFields(work, theirs),
       ...workFileFields(documents, edition, work.fileLists),
@@ -80,6 +92,7 @@ class Adopter {
       edition: isSame ? work.edition : nextEdition(work),
       marks: ownMarks.replacedBy(united),
     });
+    return { ours: work, record };
   }
 
   async set(theirs: BookSet, files: readonly StoredFile[]): Promise<Adoption> {
@@ -87,25 +100,36 @@ class Adopter {
     const namesakes = this.knownSets.filter(
       ({ id, fileName }) => fileName === theirs.fileName && !this.taken.has(id),
     );
-    for (const { id } of catalogue.findSet(theirs.id) ? [theirs] : namesakes) {
+    const same = catalogue.findSet(this.ownIdOf(theirs));
+    for (const { id } of same ? [same] : namesakes) {
       const { set, listing } = (await unlessRefused(this.sets.load(id))) ?? {};
       if (!set || !listing) continue;
       const shared = files.filter(({ name, key }) => listing.file(name)?.key === key);
-      if (id !== theirs.id && shared.length * 2 <= files.length) continue;
-      this.taken.add(id);
-      return () => {
+      if (!same && shared.length * 2 <= files.length) continue;
+      this.pair(theirs, set);
+      const record = (): BookSet => {
         for (const file of files) if (!listing.file(file.name)?.key) listing.note(file.name, file);
         const workCount = listing.arrange(this.sets.modeOf(set)).length;
         return { ...listing.recordOf(set), ...sharedFields(set, theirs), workCount };
       };
+      return { ours: set, record };
     }
-    return () => ({ ...theirs, ...fileFields(documents, files) });
+    return { record: () => ({ ...theirs, ...fileFields(documents, files) }) };
+  }
+
+  private ownIdOf({ id }: Item): string {
+    return this.ownIds.get(id) ?? id;
+  }
+
+  private pair(theirs: Item, ours: Item): void {
+    this.taken.add(ours.id);
+    this.ownIds.set(theirs.id, ours.id);
   }
 
   private async counterpartOf(theirs: Work, files: readonly StoredFile[]): Promise<Comparison | null> {
     const { catalogue, books } = this.stores;
-    const sameId = catalogue.findWork(theirs.id);
-    if (sameId) return compareWork(this.stores, sameId, await books.entriesOf(files), this.pacer);
+    const same = catalogue.findWork(this.ownIdOf(theirs));
+    if (same) return compareWork(this.stores, same, await books.entriesOf(files), this.pacer);
     const candidates = this.known
       .candidatesFor(files, files.length > 1)
       .filter(({ id }) => !this.taken.has(id));
@@ -113,7 +137,7 @@ class Adopter {
     const [best] = await this.known.ranked(candidates, await books.entriesOf(files));
     // Either library may hold the earlier edition.
     if (!best || !(best.isSameWork || best.shared * 2 > files.length)) return null;
-    this.taken.add(best.work.id);
+    this.pair(theirs, best.work);
     return best;
   }
 }
@@ -131,19 +155,32 @@ function sharedFields(
 }
 
 /** Adds items whose files are already stored, in one write. Resolves to whether that succeeded. */
-export async function adoptBundles(
+export function adoptBundles(
   stores: Stores,
   sets: Sets,
   bundles: readonly Bundle[],
   pacer: Pacer,
 ): Promise<boolean> {
-  await stores.catalogue.loadAll();
-  const adopter = new Adopter(stores, sets, bundles, pacer);
-  const adoptions: Adoption[] = [];
-  for (const bundle of bundles) {
-    const { item, files } = bundle;
-    adoptions.push(await (item.kind === 'work' ? adopter.work(item, bundle) : adopter.set(item, files)));
-    await pacer.breathe();
+  const { catalogue } = stores;
+  const adoptions = new Map<Bundle, Adoption>();
+  // The reader may turn a page or add a bookmark meanwhile, and that work is then merged again.
+  function isOutdated(bundle: Bundle): boolean {
+    const { ours } = adoptions.get(bundle)!;
+    return ours !== undefined && ours !== catalogue.find(ours.id);
   }
-  return stores.catalogue.put(adoptions.map((adopt) => adopt()));
+  return stores.merging(async () => {
+    await catalogue.loadAll();
+    const adopter = new Adopter(stores, sets, bundles, pacer);
+    for (let waiting = bundles; waiting.length > 0; waiting = bundles.filter(isOutdated)) {
+      for (const bundle of waiting) {
+        const { item, files } = bundle;
+        adoptions.set(
+          bundle,
+          await (item.kind === 'work' ? adopter.work(item, bundle) : adopter.set(item, files)),
+        );
+        await pacer.breathe();
+      }
+    }
+    return catalogue.put(Array.from(adoptions.values(), ({ record }) => record()));
+  });
 }

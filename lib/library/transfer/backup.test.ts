@@ -191,3 +191,12 @@ test('a backup that is opened as a book is known for what it is, whatever its na
   const file = picked('本.zip', new Uint8Array(Buffer.concat(pieces)));
   expect(await library.openFiles([file])).toEqual({ kind: 'backup' });
 });
+
+test('bookmarks that are added while a backup is being merged stay', async () => {
+  const ownId = await openWork(library, SERIAL);
+  let added = 0;
+  const pacer = new Pacer();
+  pacer.breathe = async () => void (added < 40 && (await mark(library, ownId, added++)));
+  await restore(library, files, { pacer });
+  expect(await marksOf(library, ownId)).toHaveLength(added + 1);
+});
