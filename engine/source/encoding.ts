@@ -1,6 +1,6 @@
-import { TextDecoder as LegacyDecoder } from 'text-encoding';
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
+import { LegacyDecoder } from './legacyDecoder';
 import type { RangeReader } from './sourceFile';
 
 export type Encoding = 'sjis' | 'utf8' | 'utf16';
