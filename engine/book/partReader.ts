@@ -131,7 +131,8 @@ export class PartReader {
     const chunks: Chunk[] = [];
     let { offset, byte } = start;
     let endsFile: boolean;
-    let least = index === 0 ? Math.max(SECTION_BYTES, head.byteLength) : SECTION_BYTES;
+    // The first section must hold the whole legend, and the first page waits for no more than that.
+    let least = index === 0 ? head.byteLength : SECTION_BYTES;
     for (;;) {
       const lines = await decodeWholeLines(this.bytes.read, head.charset, byte, least, pacer);
       const { text } = lines;
