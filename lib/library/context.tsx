@@ -31,6 +31,12 @@ export function useSettings(): Settings {
   return useObserved(useLibrary().settings.state);
 }
 
+/** One value of the settings. A change to any other does not render the caller again. */
+export function useSetting<T extends string | number | boolean | null>(pick: (settings: Settings) => T): T {
+  const { state } = useLibrary().settings;
+  return useSyncExternalStore(state.subscribe, () => pick(state.get()));
+}
+
 export function useFontFiles(): readonly FontFile[] {
   return useObserved(useLibrary().fonts.state);
 }

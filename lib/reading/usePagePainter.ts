@@ -4,13 +4,13 @@ import { useEffect, useMemo, useState } from 'react';
 import { useLibrary } from '@/lib/library/context';
 import type { Library } from '@/lib/library/library';
 import type { Settings } from '@/lib/settings/schema';
-import { usePageColors } from '@/lib/settings/usePageColors';
 import { threadPacer } from '@/lib/threadPacer';
 import { PageBackground } from '@/paint/pageBackground';
 import { PagePainter } from '@/paint/pagePainter';
 import { PictureCache } from '@/paint/pictureCache';
 import { decodeInBackground } from './pictureDecoder';
 import type { ReadingFonts } from './readingFonts';
+import { usePageColors } from './usePageColors';
 
 /** A picture's key is a digest of its bytes, so the Reader and the sample page can share one decoding. */
 const decoded = new LRUCache<string, PageBackground, Library['backgrounds']>({
@@ -44,7 +44,7 @@ function useBackground(key: string | null): PageBackground | null {
 /** A painter for one work's pages, in the colours of the settings. */
 export function usePagePainter(fonts: ReadingFonts | null, settings: Settings): PagePainter | null {
   const { bold, showRuby } = settings;
-  const { textColor, bgColor } = usePageColors(settings);
+  const { textColor, bgColor } = usePageColors();
   const background = useBackground(settings.bgImageUri);
   const [pictures] = useState(() => new PictureCache(Skia, threadPacer(), decodeInBackground));
   const painter = useMemo(

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { useLibrary, useSettings } from '@/lib/library/context';
+import { useLibrary, useSetting } from '@/lib/library/context';
 import { SETTING_RANGES } from '@/lib/settings/schema';
 import { GAP } from '@/theme/measures';
 import { AppText } from './AppText';
@@ -14,7 +14,7 @@ const RESTING_LEVEL = 0.5;
 /** The reading brightness, with the way back to the system's. */
 export function BrightnessControl() {
   const { settings } = useLibrary();
-  const { brightness } = useSettings();
+  const brightness = useSetting((saved) => saved.brightness);
   const followsSystem = brightness === null;
   const valueText = followsSystem ? t('overlay.system') : `${Math.round(brightness * 100)}%`;
   const setLevel = (level: number | null) => settings.save({ brightness: level });

@@ -1,8 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { useLibrary, useSettings } from '@/lib/library/context';
+import { useLibrary, useSetting } from '@/lib/library/context';
 import { PAGE_COLORS } from '@/lib/settings/schema';
-import type { PageColors } from '@/lib/settings/usePageColors';
+import { usePageColors, type PageColors } from '@/lib/reading/usePageColors';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { AppText } from './AppText';
@@ -43,7 +43,8 @@ function Swatch({ label, pages, chosen, onPress }: SwatchProps) {
 /** The page's colour schemes. None is marked while the page has colours of the reader's own. */
 export function SchemePicker() {
   const { settings } = useLibrary();
-  const { followsSystemColors, textColor, bgColor } = useSettings();
+  const followsSystemColors = useSetting((saved) => saved.followsSystemColors);
+  const { textColor, bgColor } = usePageColors();
   return (
     <View role="radiogroup" aria-label={t('settings.scheme.label')} style={styles.choices}>
       <Swatch

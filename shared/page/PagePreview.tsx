@@ -6,7 +6,7 @@ import type { Page } from '@/engine/layout/page';
 import { usePagePainter } from '@/lib/reading/usePagePainter';
 import { useReadingFonts } from '@/lib/reading/useReadingFonts';
 import type { Settings } from '@/lib/settings/schema';
-import { usePageColors } from '@/lib/settings/usePageColors';
+import { usePageColors } from '@/lib/reading/usePageColors';
 import { PageCanvas } from './PageCanvas';
 
 interface Props {
@@ -21,7 +21,7 @@ export function PagePreview({ settings, text, height }: Props) {
   const [width, setWidth] = useState(0);
   const [page, setPage] = useState<Page | null>(null);
   const fonts = useReadingFonts(settings.fontId);
-  const { bgColor } = usePageColors(settings);
+  const { bgColor } = usePageColors();
   const painter = usePagePainter(fonts, settings);
 
   useEffect(() => {

@@ -4,7 +4,7 @@ import type { Region } from '@/engine/layout/geometry';
 import { useClockAndBattery } from '@/lib/device/useClockAndBattery';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
-import { usePageColors } from '@/lib/settings/usePageColors';
+import { usePageColors } from '@/lib/reading/usePageColors';
 import { AppText } from '@/shared/components/AppText';
 import { GAP } from '@/theme/measures';
 import { placed } from './placed';
@@ -26,7 +26,7 @@ export function RunningLines({ title, state: { pageNumber, totalPages }, setting
     battery: settings.showBattery,
   });
   // A background picture is veiled for the text's full colour, and no further.
-  const ink = { color: usePageColors(settings).textColor, opacity: settings.bgImageUri ? 1 : 0.75 };
+  const ink = { color: usePageColors().textColor, opacity: settings.bgImageUri ? 1 : 0.75 };
   // Their sizes are settings, and the page was laid out round them, so the system's text size has no say.
   const line = (size: number, style?: TextStyle) => ({
     kind: 'book' as const,

@@ -1,8 +1,8 @@
 import { createContext, use, useLayoutEffect, useReducer, type ReactNode } from 'react';
 import { Platform, useColorScheme, View } from 'react-native';
 import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
-import { useSettings } from '@/lib/library/context';
-import { usePageColors } from '@/lib/settings/usePageColors';
+import { useSetting } from '@/lib/library/context';
+import { usePageColors } from '@/lib/reading/usePageColors';
 import { isDarkColor } from '@/paint/contrast';
 import { TONES, TonesContext } from '@/theme/tones';
 
@@ -20,11 +20,11 @@ export function useReadingLight(): void {
 /** Chooses day or night for the interface: by the page while a book is open, else by the system. */
 export function Lighting({ children }: { children: ReactNode }) {
   const [openBooks, countOpenBooks] = useReducer((count: number, change: 1 | -1) => count + change, 0);
-  const settings = useSettings();
-  const isPageDark = isDarkColor(usePageColors(settings).bgColor);
+  const isPageDark = isDarkColor(usePageColors().bgColor);
   const isSystemDark = useColorScheme() === 'dark';
   const isNight = openBooks > 0 ? isPageDark : isSystemDark;
-  useReaderBrightness(settings.brightness, openBooks > 0);
+  const brightness = useSetting((settings) => settings.brightness);
+  useReaderBrightness(brightness, openBooks > 0);
 
   const tones = isNight ? TONES.night : TONES.day;
   const scrollBars = Platform.OS === 'web' && { colorScheme: isNight ? 'dark' : 'light' };

@@ -7,7 +7,7 @@ import { useSettings } from '@/lib/library/context';
 import type { Work } from '@/lib/library/records';
 import { usePagePainter } from '@/lib/reading/usePagePainter';
 import { useReadingFonts } from '@/lib/reading/useReadingFonts';
-import { usePageColors } from '@/lib/settings/usePageColors';
+import { usePageColors } from '@/lib/reading/usePageColors';
 import { useReadingLight } from '@/shared/surface/Lighting';
 import { OpenPages } from '../components/page/OpenPages';
 import { ReaderBoundary } from '../components/page/ReaderBoundary';
@@ -24,7 +24,7 @@ interface Props {
 
 function OpenWork({ work, at }: Pick<Props, 'at'> & { work: Work }) {
   const settings = useSettings();
-  const { bgColor } = usePageColors(settings);
+  const { bgColor } = usePageColors();
   const isInFront = useIsFocused();
   const areas = useScreenAreas(settings);
   const fonts = useReadingFonts(settings.fontId);

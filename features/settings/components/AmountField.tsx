@@ -1,5 +1,5 @@
-import { memo } from 'react';
 import { t } from '@/lib/i18n/strings';
+import { useSetting } from '@/lib/library/context';
 import { SETTING_RANGES } from '@/lib/settings/schema';
 import { NumberField } from './NumberField';
 
@@ -15,19 +15,15 @@ const VALUE_TEXT = {
   animSpeedMs: (value: number) => (value === 0 ? t('settings.none') : t('settings.milliseconds', { value })),
 };
 
-interface Props {
-  name: keyof typeof VALUE_TEXT;
-  value: number;
-}
-
-export const AmountField = memo(function AmountField({ name, value }: Props) {
+export function AmountField({ name }: { name: keyof typeof VALUE_TEXT }) {
+  const value = useSetting((saved) => saved[name]);
   return (
     <NumberField
       label={t(`settings.${name}`)}
       value={value}
-      valueText={VALUE_TEXT[name](value)}
+      asText={VALUE_TEXT[name]}
       range={SETTING_RANGES[name]}
       asSettings={(amount) => ({ [name]: amount })}
     />
   );
-});
+}

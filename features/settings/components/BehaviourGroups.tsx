@@ -1,6 +1,5 @@
 import { formatSize } from '@/lib/i18n/formatSize';
 import { t } from '@/lib/i18n/strings';
-import type { Settings } from '@/lib/settings/schema';
 import { BrightnessControl } from '@/shared/components/BrightnessControl';
 import { useSpaceUsed } from '@/shared/shelf/useSpaceUsed';
 import { AmountField } from './AmountField';
@@ -12,32 +11,28 @@ import { LinkField } from './LinkField';
 import { SwitchField } from './SwitchField';
 
 /** How the Reader, the screen and files behave. */
-export function BehaviourGroups({ settings }: { settings: Settings }) {
+export function BehaviourGroups() {
   const space = useSpaceUsed();
   return (
     <>
       <Group title={t('settings.group.reading')}>
-        <ChoiceField name="pageTurn" value={settings.pageTurn} />
-        <ChoiceField name="hand" value={settings.hand} hint={t('settings.handHint')} />
-        <AmountField name="animSpeedMs" value={settings.animSpeedMs} />
-        <SwitchField name="showImages" value={settings.showImages} />
-        <SwitchField
-          name="restoreOnResume"
-          value={settings.restoreOnResume}
-          hint={t('settings.restoreOnResumeHint')}
-        />
+        <ChoiceField name="pageTurn" />
+        <ChoiceField name="hand" hint={t('settings.handHint')} />
+        <AmountField name="animSpeedMs" />
+        <SwitchField name="showImages" />
+        <SwitchField name="restoreOnResume" hint={t('settings.restoreOnResumeHint')} />
       </Group>
       <Group title={t('settings.group.screen')}>
         <Field label={t('settings.brightness')}>
           <BrightnessControl />
         </Field>
-        <SwitchField name="fullScreen" value={settings.fullScreen} />
-        <SwitchField name="keepAwake" value={settings.keepAwake} />
-        <ChoiceField name="rotation" value={settings.rotation} />
+        <SwitchField name="fullScreen" />
+        <SwitchField name="keepAwake" />
+        <ChoiceField name="rotation" />
       </Group>
       <Group title={t('settings.group.files')}>
         <EncodingField />
-        <ChoiceField name="sequenceMode" value={settings.sequenceMode} hint={t('settings.sequenceHint')} />
+        <ChoiceField name="sequenceMode" hint={t('settings.sequenceHint')} />
         <LinkField label={t('storage.title')} value={space && formatSize(space.total)} screen="/storage" />
       </Group>
     </>

@@ -1,8 +1,7 @@
-import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
 import type { StringKey } from '@/lib/i18n/translate';
-import { useLibrary } from '@/lib/library/context';
+import { useLibrary, useSetting } from '@/lib/library/context';
 import { SETTING_CHOICES } from '@/lib/settings/schema';
 import { Chip } from '@/shared/components/Chip';
 import { GAP } from '@/theme/measures';
@@ -13,14 +12,16 @@ type Choice<Name extends ChoiceName> = (typeof SETTING_CHOICES)[Name][number];
 
 interface Props<Name extends ChoiceName> {
   name: Name;
-  value: Choice<Name>;
+  /** Shown in place of the saved choice. */
+  value?: Choice<Name>;
   hint?: string;
   /** Called as the choice is saved. */
   onChoose?: (choice: Choice<Name>) => void;
 }
 
-function Choices<Name extends ChoiceName>({ name, value, hint, onChoose }: Props<Name>) {
+export function ChoiceField<Name extends ChoiceName>({ name, value, hint, onChoose }: Props<Name>) {
   const { settings } = useLibrary();
+  const shown = useSetting<string>((saved) => value ?? saved[name]);
   const label = t(`settings.${name}.label`);
   const choices: readonly Choice<Name>[] = SETTING_CHOICES[name];
 
@@ -36,7 +37,7 @@ function Choices<Name extends ChoiceName>({ name, value, hint, onChoose }: Props
           <Chip
             key={choice}
             label={t(`settings.${name}.${choice}` as StringKey)}
-            chosen={choice === value}
+            chosen={choice === shown}
             onPress={() => choose(choice)}
             style={choices.length === 3 ? styles.third : styles.half}
           />
@@ -45,8 +46,6 @@ function Choices<Name extends ChoiceName>({ name, value, hint, onChoose }: Props
     </Field>
   );
 }
-
-export const ChoiceField = memo(Choices) as typeof Choices;
 
 const styles = StyleSheet.create({
   choices: { flexDirection: 'row', flexWrap: 'wrap', gap: GAP.x2 },

@@ -1,6 +1,6 @@
 import { t } from '@/lib/i18n/strings';
-import { useLibrary, useSettings } from '@/lib/library/context';
-import { usePageColors, type PageColors } from '@/lib/settings/usePageColors';
+import { useLibrary, useSetting } from '@/lib/library/context';
+import { usePageColors, type PageColors } from '@/lib/reading/usePageColors';
 import { contrastRatio, READABLE_CONTRAST } from '@/paint/contrast';
 import { InputError } from '@/shared/components/InputError';
 import { SchemePicker } from '@/shared/components/SchemePicker';
@@ -11,8 +11,8 @@ import { Group } from './Group';
 
 export function ColorsGroup() {
   const library = useLibrary();
-  const settings = useSettings();
-  const { textColor, bgColor } = usePageColors(settings);
+  const hasPicture = useSetting(({ bgImageUri }) => bgImageUri !== null);
+  const { textColor, bgColor } = usePageColors();
   // Typing one colour fixes both as they are shown, whatever the system's mode does later.
   const choose = (color: Partial<PageColors>) =>
     library.settings.save({ textColor, bgColor, ...color, followsSystemColors: false });
@@ -35,7 +35,7 @@ export function ColorsGroup() {
         value={bgColor}
         onChange={(color) => choose({ bgColor: color })}
       />
-      <BackgroundField isSet={settings.bgImageUri !== null} />
+      <BackgroundField isSet={hasPicture} />
     </Group>
   );
 }

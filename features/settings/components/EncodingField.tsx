@@ -1,17 +1,16 @@
 import { t } from '@/lib/i18n/strings';
-import { useLibrary, useSettings, useWork } from '@/lib/library/context';
+import { useLibrary, useWork } from '@/lib/library/context';
 import { useOpenReading } from '@/lib/reading/openReading';
 import { ChoiceField } from './ChoiceField';
 
 /** Each work keeps its own encoding, so over an open work this shows that one, and changes it too. */
 export function EncodingField() {
   const { works } = useLibrary();
-  const { encodingMode } = useSettings();
   const work = useWork(useOpenReading()?.workId ?? '');
   return (
     <ChoiceField
       name="encodingMode"
-      value={work?.encodingMode ?? encodingMode}
+      value={work?.encodingMode}
       hint={t(work ? 'settings.encodingHintInBook' : 'settings.encodingHint')}
       onChoose={(mode) => work && works.setEncoding(work.id, mode)}
     />

@@ -1,24 +1,30 @@
-import { memo } from 'react';
 import { t } from '@/lib/i18n/strings';
-import { SETTING_RANGES, type Settings } from '@/lib/settings/schema';
+import { useLibrary, useSetting } from '@/lib/library/context';
+import { SETTING_RANGES } from '@/lib/settings/schema';
 import { Group } from './Group';
 import { NumberField } from './NumberField';
 
 const SIDES = ['top', 'bottom', 'left', 'right'] as const;
 
-export const MarginsGroup = memo(function MarginsGroup({ margins }: Pick<Settings, 'margins'>) {
+function MarginField({ side }: { side: (typeof SIDES)[number] }) {
+  const { settings } = useLibrary();
+  return (
+    <NumberField
+      label={t(`settings.margin.${side}`)}
+      value={useSetting(({ margins }) => margins[side])}
+      range={SETTING_RANGES.margin}
+      asText={String}
+      asSettings={(margin) => ({ margins: { ...settings.get().margins, [side]: margin } })}
+    />
+  );
+}
+
+export function MarginsGroup() {
   return (
     <Group title={t('settings.group.margins')}>
       {SIDES.map((side) => (
-        <NumberField
-          key={side}
-          label={t(`settings.margin.${side}`)}
-          value={margins[side]}
-          valueText={String(margins[side])}
-          range={SETTING_RANGES.margin}
-          asSettings={(margin) => ({ margins: { ...margins, [side]: margin } })}
-        />
+        <MarginField key={side} side={side} />
       ))}
     </Group>
   );
-});
+}

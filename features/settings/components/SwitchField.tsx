@@ -1,7 +1,6 @@
-import { memo } from 'react';
 import { Platform, Pressable, Switch } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { useLibrary } from '@/lib/library/context';
+import { useLibrary, useSetting } from '@/lib/library/context';
 import type { Settings } from '@/lib/settings/schema';
 import { useTones } from '@/theme/tones';
 import { Field } from './Field';
@@ -10,14 +9,14 @@ type SwitchName = { [K in keyof Settings]: Settings[K] extends boolean ? K : nev
 
 interface Props {
   name: Exclude<SwitchName, 'followsSystemColors'>;
-  value: boolean;
   hint?: string;
 }
 
 /** The whole row takes a tap. Screen readers and the keyboard meet only the switch. */
-export const SwitchField = memo(function SwitchField({ name, value, hint }: Props) {
+export function SwitchField({ name, hint }: Props) {
   const tones = useTones();
   const { settings } = useLibrary();
+  const value = useSetting((saved) => saved[name]);
   const label = t(`settings.${name}`);
   const toggle = () => void settings.save({ [name]: !value });
   return (
@@ -38,4 +37,4 @@ export const SwitchField = memo(function SwitchField({ name, value, hint }: Prop
       />
     </Pressable>
   );
-});
+}

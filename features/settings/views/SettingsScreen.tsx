@@ -1,23 +1,18 @@
 import { KeyboardAvoidingView, ScrollView, StyleSheet } from 'react-native';
-import { t } from '@/lib/i18n/strings';
-import { PreviewedScreen } from '@/shared/page/PreviewedScreen';
 import { GAP } from '@/theme/measures';
 import { AppearanceGroups } from '../components/AppearanceGroups';
 import { BehaviourGroups } from '../components/BehaviourGroups';
-import { SetDraft, useDraft } from '../hooks/useDraft';
+import { DraftPreview } from '../components/DraftPreview';
 
 export function SettingsScreen() {
-  const { settings, setDraft } = useDraft();
   return (
     <KeyboardAvoidingView behavior="padding" style={styles.screen}>
-      <PreviewedScreen title={t('settings.title')} settings={settings}>
+      <DraftPreview>
         <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.groups}>
-          <SetDraft value={setDraft}>
-            <AppearanceGroups settings={settings} />
-            <BehaviourGroups settings={settings} />
-          </SetDraft>
+          <AppearanceGroups />
+          <BehaviourGroups />
         </ScrollView>
-      </PreviewedScreen>
+      </DraftPreview>
     </KeyboardAvoidingView>
   );
 }

@@ -3,7 +3,7 @@ import { setBackgroundColorAsync } from 'expo-system-ui';
 import { useEffect } from 'react';
 import { useIncomingFiles } from '@/lib/device/useIncomingFiles';
 import { useRotation } from '@/lib/device/useRotation';
-import { useLibrary, useSettings } from '@/lib/library/context';
+import { useLibrary, useSetting } from '@/lib/library/context';
 import { useFileOpener } from '@/shared/fileOpener/context';
 import { goTo, type Destination } from '@/shared/fileOpener/fileOpener';
 import { useTones } from '@/theme/tones';
@@ -19,7 +19,7 @@ export function DeviceLinks() {
   const library = useLibrary();
   const opener = useFileOpener();
   const { canvas } = useTones();
-  useRotation(useSettings().rotation);
+  useRotation(useSetting(({ rotation }) => rotation));
   useIncomingFiles((take) =>
     opener.open(async (options) => library.openFiles([await take()], options), arriveFromOutside),
   );
