@@ -13,13 +13,16 @@ test.use({ viewport: { width: 320, height: 568 } });
 
 test('on a small phone, the links in the footer leave a long page number clear', async ({ app, page }) => {
   await app.read({ 'book.txt': numberedPages(1200) });
+  await app.goToPage(1000);
+  for (let turn = 0; turn < 6; turn++) await app.tap('left');
+  await app.expectPage(1006);
   await app.goToPage(1200);
   const pills = page.getByTestId('margin-pill');
   await expect(pills).toHaveCount(2);
   const number = await edgesOf(app.pageNumber);
   expect((await edgesOf(pills.first())).right).toBeLessThan(number.left - 4);
   expect((await edgesOf(pills.last())).left).toBeGreaterThan(number.right + 4);
-  await expect(app.button('Back to page 1')).toContainText('p. 1');
+  await expect(app.button('Back to page 1006')).toContainText('p. 1006');
 });
 
 test('with no header or footer, the match bar and the way back cover no text', async ({ app, page }) => {

@@ -1,3 +1,4 @@
+import { useIsFocused } from 'expo-router';
 import { useLayoutEffect, type ReactNode } from 'react';
 import { Keyboard, KeyboardAvoidingView, Pressable, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -21,8 +22,12 @@ interface Props {
   onDismiss: () => void;
 }
 
-/** Asks or tells something over the whole screen, for as long as it is mounted. */
-export function Sheet({ title, ofBook = false, hint, children, onDismiss }: Props) {
+/** Asks or tells something over the whole screen. It waits unseen while another screen covers its own. */
+export function Sheet(props: Props) {
+  return useIsFocused() && <ShownSheet {...props} />;
+}
+
+function ShownSheet({ title, ofBook = false, hint, children, onDismiss }: Props) {
   const tones = useTones();
   const { top } = useSafeAreaInsets();
   useStepBack(onDismiss);

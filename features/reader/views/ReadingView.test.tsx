@@ -231,6 +231,17 @@ describe('a selection', () => {
   });
 });
 
+test('a book from another app covers an open sheet, which comes back with what was typed', async () => {
+  const { library, workId } = await showReader(LAMP);
+  await act(() => library.highlights.add(workId, { start: 0, end: 3, text: '燈台守', color: 'yellow' }));
+  await actOnPage('Edit highlight: 燈台守');
+  fireEvent.changeText(screen.getByLabelText('Note'), '書きかけ');
+  await openInReader(await act(() => openWork(library, NUMBERED)));
+  expect(screen.queryByLabelText('Note')).toBeNull();
+  await leave();
+  expect(screen.getByDisplayValue('書きかけ')).toBeTruthy();
+});
+
 describe('a picture', () => {
   const ILLUSTRATED = {
     'book.txt': `初めの頁。\n${PAGE_BREAK}\n［＃地図（map.png）入る］\n図の説明。`,

@@ -78,7 +78,7 @@ export function OpenPages({ work, session, painter, settings, areas, isInFront }
         <ReaderOverlay workId={workId} title={title} reading={session} onClose={onClose} />
       )}
       {isInFront && cover?.kind === 'picture' && <PictureViewer picture={cover.picture} onClose={onClose} />}
-      {isInFront && cover?.kind === 'highlight' && (
+      {cover?.kind === 'highlight' && (
         <HighlightSheet workId={workId} highlightId={cover.id} onClose={onClose} />
       )}
     </>
