@@ -1,7 +1,7 @@
 import { MemoryStorage, picked, startLibrary } from '@/test/library';
 import { solidPng } from '@/test/books';
 import { bytesOf } from '@/test/sourceFiles';
-import { DEFAULT_SETTINGS } from './schema';
+import { DEFAULT_SETTINGS, PAGE_COLORS } from './schema';
 
 const CHOSEN = Uint8Array.from(solidPng(2, 2, [9, 9, 9, 255]));
 
@@ -21,6 +21,16 @@ test('a setting that is out of range or missing falls back alone', async () => {
     rubySize: 24,
     margins: { ...DEFAULT_SETTINGS.margins, left: 0 },
   });
+});
+
+test.each([
+  ['the light scheme', PAGE_COLORS.light],
+  ['black text', { ...PAGE_COLORS.light, textColor: '#000000' }],
+])("a reader who chose %s gets neither of a backup's colours", async (_name, colors) => {
+  const { settings } = await startLibrary();
+  await settings.save({ ...colors, followsSystemColors: false });
+  await settings.adopt({ ...DEFAULT_SETTINGS, ...PAGE_COLORS.dark, followsSystemColors: false, bold: true });
+  expect(settings.get()).toMatchObject({ ...colors, bold: true });
 });
 
 test('a background is kept only while the settings name it', async () => {

@@ -1,18 +1,23 @@
 import { StoredRecord, type RecordHome } from '@/lib/storage/storedRecord';
 import { DEFAULT_SETTINGS, settingsSchema, type Settings } from './schema';
 
-/** `earlier`, but for the fields that the reader has changed in `current`. */
+type SettingName = keyof Settings;
+
+/** These go together: one scheme's text may be invisible on another's page. */
+const COLOR_SETTINGS: SettingName[] = ['followsSystemColors', 'textColor', 'bgColor'];
+
+/** `earlier`, but for the settings that the reader has changed in `current`. */
 function underChanges(earlier: Settings, current: Settings): Settings {
-  const defaults = new Map(Object.entries(DEFAULT_SETTINGS));
-  const changes = Object.entries(current).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(defaults.get(name)),
-  );
-  return { ...earlier, ...Object.fromEntries(changes) };
+  const isChanged = (name: SettingName): boolean =>
+    JSON.stringify(current[name]) !== JSON.stringify(DEFAULT_SETTINGS[name]);
+  const changed = settingsSchema
+    .keyof()
+    .options.filter((name) => (COLOR_SETTINGS.includes(name) ? COLOR_SETTINGS : [name]).some(isChanged));
+  return { ...earlier, ...Object.fromEntries(changed.map((name) => [name, current[name]])) };
 }
 
 export class SavedSettings extends StoredRecord<Settings> {
   readonly get = this.state.get;
-  readonly subscribe = this.state.subscribe;
 
   constructor(home: RecordHome) {
     super(home, 'settings', {
