@@ -17,7 +17,7 @@ type OpenerSheet =
   | { kind: 'question'; question: UpdateQuestion; answer: (choice: UpdateChoice) => void };
 
 function routeTo(destination: Destination): Href {
-  if (destination.kind === 'font') return '/fonts';
+  if (destination.kind === 'font') return { pathname: '/fonts', params: { added: destination.fontId } };
   if (destination.kind === 'set') return { pathname: '/contents/[id]', params: { id: destination.setId } };
   const at = destination.startAt === undefined ? {} : { at: destination.startAt };
   return { pathname: '/reader/[id]', params: { id: destination.workId, ...at } };
