@@ -9,6 +9,8 @@ const SCAN_CLASS = CLASS_OF.slice().fill(INVISIBLE, 0, 0x20).fill(INVISIBLE, 0x7
 for (const character of '《》｜|［[※／〔<&') SCAN_CLASS[character.charCodeAt(0)] = MARKUP;
 for (const character of '\ufeff\u200b\u200c\u200e\u200f\u2028\u2029\u2060\u00ad')
   SCAN_CLASS[character.charCodeAt(0)] = INVISIBLE;
+// The controls of bidirectional text.
+SCAN_CLASS.fill(INVISIBLE, 0x202a, 0x202f).fill(INVISIBLE, 0x2066, 0x206a);
 
 /** Control and zero-width format characters, which are never displayed. */
 export const isInvisible = (code: number): boolean => SCAN_CLASS[code] === INVISIBLE;

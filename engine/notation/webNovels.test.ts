@@ -9,6 +9,7 @@ test.each([
   ['技|《わざ》と｜《《点》》', '技《わざ》と《《点》》'],
   ['<A class="x" HREF=\'a\'>目次</A>と[[jumpuri:次 > https://example.com/]]へ', '目次と次へ'],
   ['&#12354;&#x20B9F;&hellip;&lt;ruby&gt;&amp;amp;山&#x300A;やま》', 'あ𠮟…<ruby>&amp;山《やま》'],
+  ['あ\u202aい\u202eう\u2066え\u2069お', 'あいうえお'],
   ['あ&#x200B;い&#7;う', 'あいう'],
   ['<i1|2>、[pixivimage:12-3]、[uploadedimage:4]', '[image]、[image]、[image]'],
 ])('%s shows %s', async (markup, text) =>
