@@ -51,13 +51,15 @@ function statusOf(row: Listed): ReadingStatus {
 }
 
 /** Folding is slow, so its result is cached for each record and head. Those are replaced, never changed. */
-const searchedTexts = new WeakMap<object, string>();
+const searchedTexts = new WeakMap<object, { fileName: string; text: string }>();
 
 function searchedTextOf(row: Listed): string {
   const [source, fileName] = row.kind === 'entry' ? [row.head ?? row, row.path] : [row, row.fileName];
+  const cached = searchedTexts.get(source);
+  if (cached?.fileName === fileName) return cached.text;
   const { title, subtitle, author } = headOf(row);
-  const text = searchedTexts.get(source) ?? foldForSearch([title, subtitle, author, fileName].join('\n'));
-  searchedTexts.set(source, text);
+  const text = foldForSearch([title, subtitle, author, fileName].join('\n'));
+  searchedTexts.set(source, { fileName, text });
   return text;
 }
 

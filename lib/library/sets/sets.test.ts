@@ -271,3 +271,11 @@ test('a renamed work has its new title in the contents too', async () => {
   await library.shelf.rename(workId, '愛読書');
   expect((await rowsOf(library.works.find(workId).setId, { text: '愛読' })).map(titleOf)).toEqual(['愛読書']);
 });
+
+test('a renamed work is found by its folder, also after a search of the Library', async () => {
+  const workId = await openWork(library, WORKS, 'kenji/todai.txt');
+  await library.shelf.rename(workId, '愛読書');
+  await library.shelf.find({ text: '愛読' });
+  const rows = await rowsOf(library.works.find(workId).setId, { text: 'kenji 愛読' });
+  expect(rows.map(titleOf)).toEqual(['愛読書']);
+});
