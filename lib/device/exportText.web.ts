@@ -1,7 +1,7 @@
 import { download } from './download';
 
-/** The browser saves it as a file, and itself replaces the characters that a file name cannot hold. */
-export async function exportText(title: string, text: string): Promise<boolean> {
-  download(`${title}.txt`, new Blob([text], { type: 'text/plain;charset=utf-8' }));
+/** The browser saves it as a file. The name is fixed, since a title may hold any characters. */
+export async function exportText(_title: string, text: string): Promise<boolean> {
+  download('highlights.txt', new Blob([text], { type: 'text/plain;charset=utf-8' }));
   return true;
 }
