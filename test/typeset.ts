@@ -9,6 +9,7 @@ import { DEFAULT_SETTINGS } from '../lib/settings/schema';
 export const PICTURES = {
   'small.png': { width: 32, height: 32 },
   'medium.png': { width: 100, height: 100 },
+  'medium.webp': { width: 100, height: 100 },
   'huge.png': { width: 9000, height: 3000 },
 };
 

@@ -1,3 +1,4 @@
+import { PICTURE_EXTENSIONS } from '../source/paths';
 import { LRUCache } from 'lru-cache';
 import { rubyEffect, type Effect } from './effects';
 import { readCommands, readTargetEffects, type Command } from './keywords';
@@ -73,15 +74,16 @@ function readRubyCloser(text: string): Command[] | null {
 
 /** The brackets that end a text. A file name in them may hold brackets of its own. */
 const LAST_BRACKETS = /[（(]((?:[^（()）]|[（(][^（()）]{0,99}[）)]){1,500})[）)]$/;
+const endingName = (extensions: string): RegExp =>
+  new RegExp(`\\.(?:${extensions})(?=\\s*(?:[、，,]|$))`, 'i');
+const ANY_EXTENSION = endingName('[a-z][a-z0-9]{1,4}');
+const PICTURE_EXTENSION = endingName(PICTURE_EXTENSIONS);
 
 function readPicturePath(text: string): string | null {
   const isInserted = text.endsWith('入る');
   const inside = LAST_BRACKETS.exec(isInserted ? text.slice(0, -2).trimEnd() : text)?.[1];
   if (!inside) return null;
-  const extension = isInserted
-    ? /\.[a-z][a-z0-9]{1,4}(?=\s*(?:[、，,]|$))/i
-    : /\.(?:png|jpe?g|gif)(?=\s*(?:[、，,]|$))/i;
-  const match = extension.exec(inside);
+  const match = (isInserted ? ANY_EXTENSION : PICTURE_EXTENSION).exec(inside);
   return match && inside.slice(0, match.index + match[0].length).trim();
 }
 

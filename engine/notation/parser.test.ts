@@ -252,6 +252,7 @@ describe('pictures', () => {
   test.each([
     '［＃挿絵（medium.png、横100×縦100）入る］',
     '［＃「図（一）」のキャプション付きの図（medium.png）］',
+    '［＃挿絵（medium.webp）］',
     '[#挿絵(medium.png)入る]',
     '<IMG data-src="x.png" alt="図" SRC=\'medium.png\' />',
   ])('%s takes whole lines', async (markup) => {

@@ -1,9 +1,9 @@
 import type { Pacer } from '../pacing';
 import { decoderFor, detectCharset, type EncodingMode } from './encoding';
 import { groupedBy } from './groupedBy';
-import { baseNameOf } from './paths';
+import { baseNameOf, PICTURE_EXTENSIONS } from './paths';
 
-const PICTURE_EXTENSION = /\.(?:png|jpe?g|gif|webp|bmp)/gi;
+const PICTURE_EXTENSION = new RegExp(`\\.(?:${PICTURE_EXTENSIONS})`, 'gi');
 const PICTURE_NAME = new RegExp(`${PICTURE_EXTENSION.source}$`, 'i');
 const LONGEST_EXTENSION = '.jpeg'.length;
 const SLICE_BYTES = 8 * 1024;

@@ -1,6 +1,9 @@
 const URL_OR_ROOT = /^(?:[a-z][a-z\d+.-]*:|[/\\])/i;
 const DESKTOP_METADATA = /(?:^|\/)(?:__MACOSX\/|\._[^/]*$)/;
 
+/** As alternatives for a pattern. */
+export const PICTURE_EXTENSIONS = 'png|jpe?g|gif|webp|bmp';
+
 export const isTextName = (name: string) => /\.txt$/i.test(name);
 export const isArchiveName = (name: string) => /\.zip$/i.test(name);
 
