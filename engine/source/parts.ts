@@ -36,3 +36,21 @@ export function asParts(members: readonly Member[], findPicture: PictureFinder):
     findPicture: (path) => findPicture(name, path),
   }));
 }
+
+/**
+ * Reads a member's last byte before any other range, which shows whether all of it is there and sound. A sequence
+ * can skip a member that is refused at its start, but not one that fails halfway.
+ */
+export function verifiedFirst(member: Member): Member {
+  const { size, readRange } = member;
+  if (!readRange) return member;
+  let isVerified = false;
+  return {
+    ...member,
+    async readRange(start, end, pacer) {
+      if (!isVerified) await readRange(size - 1, size, pacer);
+      isVerified = true;
+      return readRange(start, end, pacer);
+    },
+  };
+}

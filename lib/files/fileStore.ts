@@ -17,9 +17,9 @@ export class FileStore {
 
   constructor(private readonly disk: Disk) {}
 
-  /** A file that was cut short counts as missing. */
-  async has(key: string): Promise<boolean> {
-    return (await this.disk.sizeOf(key).catch(() => null)) === sizeInKey(key);
+  /** True for a file that is missing or cut short, and false for one that only cannot be looked at just now. */
+  async isGone(key: string): Promise<boolean> {
+    return !(await this.isWhole(key).catch(() => true));
   }
 
   /** Writes the file unless it is already there. A failed write leaves nothing behind. */
@@ -42,7 +42,7 @@ export class FileStore {
   async read(key: string, start = 0, end = Infinity): Promise<Uint8Array> {
     const bytes = await this.disk.read(key, start, end).catch(() => null);
     if (bytes?.length === Math.max(0, Math.min(end, sizeInKey(key)) - start)) return bytes;
-    throw new Refusal((await this.has(key)) ? 'unreadable' : 'vanished');
+    throw new Refusal((await this.isGone(key)) ? 'vanished' : 'unreadable');
   }
 
   /** Never fails: what cannot be deleted now is left to the clean-up. */
@@ -74,8 +74,12 @@ export class FileStore {
     });
   }
 
+  private async isWhole(key: string): Promise<boolean> {
+    return (await this.disk.sizeOf(key)) === sizeInKey(key);
+  }
+
   private async writeIfMissing(key: string, load: () => Promise<Uint8Array>, pacer: Pacer): Promise<void> {
-    if (await this.has(key)) return;
+    if (await this.isWhole(key)) return;
     const bytes = await load();
     try {
       await this.disk.write(key, bytes, pacer);

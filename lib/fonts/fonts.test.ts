@@ -57,6 +57,13 @@ test('a font whose file is gone cannot be read, and leaves the list', async () =
   expect(names()).toEqual([]);
 });
 
+test('a font whose file cannot be looked at just now stays in the list', async () => {
+  await library.fonts.add(picked('a.otf', fontBytes('a')));
+  jest.spyOn(storage.disk, 'sizeOf').mockRejectedValue(new Error('busy'));
+  await library.fontFolder.rescan();
+  expect(names()).toEqual(['a']);
+});
+
 describe('a linked folder', () => {
   beforeEach(async () => {
     device.files.set(`${FOLDER}/a.ttf`, fontBytes('a')).set(`${FOLDER}/fake.ttf`, bytesOf('words'));

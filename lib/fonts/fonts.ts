@@ -66,7 +66,7 @@ export class Fonts extends StoredRecord<readonly FontFile[]> {
   /** Makes the list agree with the files on disk. */
   async forgetVanished(): Promise<void> {
     await this.load();
-    for (const { id, path } of this.state.get()) if (!(await this.files.has(path))) await this.forget(id);
+    for (const { id, path } of this.state.get()) if (await this.files.isGone(path)) await this.forget(id);
   }
 
   private find(id: string): FontFile | undefined {

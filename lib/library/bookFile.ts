@@ -32,6 +32,13 @@ export function unlessRefused<T>(attempt: Promise<T>): Promise<T | null> {
   return attempt.catch((error) => (error instanceof Refusal ? null : Promise.reject(error)));
 }
 
+/** Null for a record that is gone or makes no sense. Rejects if it only cannot be read just now. */
+export function unlessLost<T>(attempt: Promise<T>): Promise<T | null> {
+  return attempt.catch((error) =>
+    error instanceof Refusal && error.reason === 'unreadable' ? Promise.reject(error) : null,
+  );
+}
+
 export function asStoredFile({ name, size, crc }: BookEntry, key: string | null): StoredFile {
   return { name, size, key, entry: crc === null ? null : name };
 }

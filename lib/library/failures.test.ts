@@ -244,6 +244,27 @@ describe('with a work stored', () => {
     expect(await marksOf(await startLibrary(storage.copy()), workId)).toEqual([1, 3]);
   });
 
+  test('while its list of files cannot be read, it is neither updated nor backed up in part', async () => {
+    const later = { ...SERIAL, 'part5.txt': '五の巻。' };
+    delete later['part3.txt'];
+    storage.unreadable = new Set(dataOf('catalogue').items[0].fileLists);
+    const library = await startLibrary(storage);
+    expect(await openText(library, later)).toMatchObject({ refusal: { reason: 'unreadable' } });
+    await expect(library.backup.entries()).rejects.toMatchObject({ reason: 'unreadable' });
+    expect(await openWork(library, { '1.txt': '一。', '2.txt': '二。' })).not.toBe(workId);
+
+    storage.unreadable.clear();
+    await openWork(library, later);
+    expect(await textsOf(library, workId)).toEqual([...Object.values(SERIAL), '五の巻。']);
+  });
+
+  test('once its list of files is gone, opening its files restores it', async () => {
+    storage.files.delete(dataOf('catalogue').items[0].fileLists[0]);
+    const library = await startLibrary(storage);
+    await openWork(library, SERIAL);
+    expect(await textsOf(library, workId)).toEqual(Object.values(SERIAL));
+  });
+
   test('a failed write keeps the change in memory, and the next write stores it', async () => {
     const library = await startLibrary(storage);
     storage.failsWrite = () => true;

@@ -3,6 +3,7 @@ import { baseNameOf } from '@/engine/source/paths';
 import { batchesOf } from '@/lib/batches';
 import type { Documents } from '@/lib/storage/documents';
 import { threadPacer } from '@/lib/threadPacer';
+import { unlessLost } from './bookFile';
 import { isWork, storedFileSchema, type Item, type StoredFile, type Work } from './records';
 
 /** A long list is several documents, so that recording the progress of an import rewrites only one. */
@@ -27,6 +28,11 @@ export async function readFiles(documents: Documents, item: Item): Promise<Store
     files.push(...(await Promise.all(keys.map((key) => documents.read(key, listSchema.parse)))).flat());
   }
   return files;
+}
+
+/** Like `readFiles`, but a work whose list is lost keeps its first text, and such a set has no files. */
+export async function survivingFiles(documents: Documents, item: Item): Promise<StoredFile[]> {
+  return (await unlessLost(readFiles(documents, item))) ?? (isWork(item) ? [item.source] : []);
 }
 
 export function splitFiles({ textCount }: Work, files: readonly StoredFile[]): WorkFiles {

@@ -2,10 +2,11 @@ import pLimit from 'p-limit';
 import { describeWork } from '@/engine/book/describeText';
 import { Refusal } from '@/engine/refusal';
 import type { EncodingMode } from '@/engine/source/encoding';
+import { verifiedFirst, type Member } from '@/engine/source/parts';
 import type { TextPart } from '@/engine/source/textPart';
 import { batchesOf } from '@/lib/batches';
 import { threadPacer } from '@/lib/threadPacer';
-import { unlessRefused } from './bookFile';
+import { unlessLost, unlessRefused, type BookEntry } from './bookFile';
 import { keysOf, readFiles, splitFiles } from './fileLists';
 import {
   isWork,
@@ -53,11 +54,13 @@ export class Works {
     const picked = unstored.get(id);
     if (picked) return picked.parts;
     const work = await this.load(id);
-    const all = work && (await readFiles(documents, work).catch(() => null));
+    const all = work && (await unlessLost(readFiles(documents, work)));
     if (work && all) {
       const workFiles = splitFiles(work, all);
+      const asMember = (entry: BookEntry): Member =>
+        work.textCount > 1 ? verifiedFirst(cache.memberOf(id, entry)) : cache.memberOf(id, entry);
       for (const key of new Set(keysOf(workFiles.texts))) {
-        if (await files.has(key)) return books.partsOf(workFiles, (entry) => cache.memberOf(id, entry));
+        if (!(await files.isGone(key))) return books.partsOf(workFiles, asMember);
       }
     }
     throw new Refusal('vanished');

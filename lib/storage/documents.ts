@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import { strFromU8, strToU8 } from 'fflate';
 import { LRUCache } from 'lru-cache';
+import { Refusal } from '@/engine/refusal';
 import type { Disk } from '@/lib/files/disk';
 import { threadPacer } from '@/lib/threadPacer';
 
@@ -34,7 +35,7 @@ export class Documents {
     return (this.unwritten.get(key) ?? this.cache.get(key)) as T | undefined;
   }
 
-  /** Rejects when the document is gone or is not what `parse` expects. */
+  /** Rejects with the `Refusal` 'vanished' or 'unreadable', or with the error of parsing it. */
   async read<T extends object>(key: string, parse: (data: unknown) => T): Promise<T> {
     const value = this.peek<T>(key) ?? parse(await this.readUncached(key));
     this.cache.set(key, value);
@@ -42,7 +43,13 @@ export class Documents {
   }
 
   async readUncached(key: string): Promise<unknown> {
-    return JSON.parse(strFromU8(await this.disk.read(key)));
+    const bytes = await this.disk.read(key).catch(() => null);
+    if (bytes) return JSON.parse(strFromU8(bytes));
+    const isGone = await this.disk.sizeOf(key).then(
+      (size) => size === null,
+      () => false,
+    );
+    throw new Refusal(isGone ? 'vanished' : 'unreadable');
   }
 
   /** Writes the new documents, then the value that names them, and only then deletes the old ones. */

@@ -2,7 +2,7 @@ import type { Pacer } from '@/engine/pacing';
 import { groupedBy } from '@/engine/source/groupedBy';
 import { baseNameOf, chapterNameOf } from '@/engine/source/paths';
 import type { BookEntry } from '../bookFile';
-import { readFiles, splitFiles, type WorkFiles } from '../fileLists';
+import { readFiles, splitFiles, survivingFiles, type WorkFiles } from '../fileLists';
 import type { Arrival } from '../importing/arrival';
 import type { UpdateQuestion } from '../openResult';
 import { isWork, type Work } from '../records';
@@ -32,9 +32,9 @@ export interface Recognition {
   comparison?: Comparison;
 }
 
-/** A work whose list has vanished is still known by its first text, and so can be restored. */
-async function knownFilesOf({ documents }: Stores, work: Work): Promise<WorkFiles> {
-  return splitFiles(work, await readFiles(documents, work).catch(() => [work.source]));
+/** Enough to recognise a work by, not to update it from. One unreadable list must not keep other works from opening. */
+async function textsToRecognise({ documents }: Stores, work: Work): Promise<WorkFiles['texts']> {
+  return splitFiles(work, await readFiles(documents, work).catch(() => [work.source])).texts;
 }
 
 export async function compareWork(
@@ -43,8 +43,8 @@ export async function compareWork(
   others: readonly BookEntry[],
   pacer: Pacer,
 ): Promise<Comparison> {
-  const { unstored, books } = stores;
-  const files = await knownFilesOf(stores, work);
+  const { unstored, books, documents } = stores;
+  const files = splitFiles(work, await survivingFiles(documents, work));
   const texts = unstored.get(work.id)?.members ?? (await books.entriesOf(files.texts));
   const unchanged = await pairUnchanged(texts, others, pacer);
   const shared = [...unchanged.keys()].filter((index) => others[index].size > 0).length;
@@ -82,7 +82,7 @@ export class KnownWorks {
     const found: Comparison[] = [];
     for (const work of candidates) {
       await this.pacer.breathe();
-      const { texts } = await knownFilesOf(this.stores, work);
+      const texts = await textsToRecognise(this.stores, work);
       if (!texts.some(({ size }) => sizes.has(size))) continue;
       const comparison = await compareWork(this.stores, work, others, this.pacer);
       if (comparison.shared > 0) found.push(comparison);
@@ -107,7 +107,7 @@ export class KnownWorks {
   /** The sequence that has an earlier version of a text under the same name. */
   private async guessByLines(candidates: readonly Work[], text: BookEntry): Promise<Recognition | null> {
     for (const work of candidates.filter(({ textCount }) => textCount > 1)) {
-      const { texts } = await knownFilesOf(this.stores, work);
+      const texts = await textsToRecognise(this.stores, work);
       const namesakes = texts.filter(({ name }) => baseNameOf(name) === baseNameOf(text.name));
       const [old] = await this.stores.books.entriesOf(namesakes);
       if (old && (await isRevisionOf(old, text, this.pacer))) return { work, doubt: 'revisedChapter' };

@@ -1,5 +1,7 @@
+import { describeEntry } from '@/engine/book/describeText';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
+import type { EncodingMode } from '@/engine/source/encoding';
 import { MAX_TEXT_BYTES } from '@/engine/source/limits';
 import { folderOf } from '@/engine/source/paths';
 import type { BookEntry } from '../bookFile';
@@ -20,12 +22,21 @@ interface NewEdition extends WorkFiles {
   changed: number;
 }
 
+function holdsNoText(entry: BookEntry, mode: EncodingMode, pacer: Pacer): Promise<boolean> {
+  return describeEntry(entry, mode, pacer).then(
+    () => false,
+    (error) =>
+      error instanceof Refusal ? ['empty', 'notText'].includes(error.reason) : Promise.reject(error),
+  );
+}
+
 /** Joins a known work's files with newer ones: new texts are added, changed ones replaced and absent ones kept. */
 export async function mergeEditions(
   stores: Stores,
   known: Pick<Comparison, 'files' | 'texts' | 'unchanged'>,
   newer: WorkFiles,
   entries: readonly BookEntry[],
+  mode: EncodingMode,
   pacer: Pacer,
 ): Promise<NewEdition> {
   const [oldFolder, newFolder] = [known.files, newer].map(({ texts }) => folderOf(texts[0].name));
@@ -46,8 +57,9 @@ export async function mergeEditions(
   for (const [index, { before, after }] of mergeTexts(known.texts, entries, pairs).entries()) {
     const isSame = after !== null && known.unchanged.has(after);
     const text = after === null ? null : newer.texts[after];
-    // A download that fails leaves a damaged or an empty file.
-    const keepsOld = before !== null && (!text?.key || (text.size === 0 && !isSame));
+    // A download that fails leaves a damaged file, or one with no text.
+    const keepsOld =
+      before !== null && (!text?.key || (!isSame && (await holdsNoText(entries[after!], mode, pacer))));
     edition.texts.push(keepsOld ? moved(known.files.texts[before]) : text!);
     if (before !== null) edition.oldTexts[before] = { index, isUnchanged: isSame || keepsOld };
     if (after !== null) edition.newTexts[after] = { index, isUnchanged: isSame || !keepsOld };

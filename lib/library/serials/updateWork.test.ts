@@ -119,11 +119,14 @@ test('a chapter that is damaged in the new archive does not replace the sound on
   expect(await textsOf(library, workId)).toEqual(Object.values(serial(1, 2, 3, 4)));
 });
 
-test('a chapter that was downloaded empty does not replace the sound one', async () => {
-  const workId = await openWork(library, serial(1, 2, 3));
-  await openWork(library, { ...serial(1, 2, 3, 4), '第2話.txt': '' });
-  expect(await textsOf(library, workId)).toEqual(Object.values(serial(1, 2, 3, 4)));
-});
+test.each(['', '\r\n', '\0\0\0\0'])(
+  'a chapter downloaded as %j does not replace the sound one',
+  async (text) => {
+    const workId = await openWork(library, serial(1, 2, 3));
+    await openWork(library, { ...serial(1, 2, 3, 4), '第2話.txt': text });
+    expect(await textsOf(library, workId)).toEqual(Object.values(serial(1, 2, 3, 4)));
+  },
+);
 
 test('chapters that only swap their numbers take the place with them', async () => {
   const workId = await openWork(library, serial(1, 2, 3));

@@ -94,6 +94,7 @@ export async function updateWork(
       known,
       await copyArrival(arrival, known, options),
       arrival.members,
+      encodingMode,
       pacer,
     );
     const relocator = new Relocator(

@@ -58,6 +58,7 @@ class Adopter {
         record: () => ({
           ...theirs,
           ...workFileFields(documents, files),
+          setId: theirs.setId && this.ownIdOf(theirs.setId),
           marks: ownMarks.replacedBy(bundle),
         }),
       };
@@ -70,6 +71,7 @@ class Adopter {
       { files, texts, unchanged },
       own.files,
       own.texts,
+      own.work.encodingMode,
       this.pacer,
     );
     const merged = await books.entriesOf(edition.texts);
@@ -87,6 +89,7 @@ class Adopter {
       ...sharedFields(work, theirs),
       ...workFileFields(documents, edition, work.fileLists),
       ...place,
+      setId: work.setId ?? (theirs.setId && this.ownIdOf(theirs.setId)),
       status: newer.status,
       movedAt: newer.movedAt,
       edition: isSame ? work.edition : nextEdition(work),
@@ -100,7 +103,7 @@ class Adopter {
     const namesakes = this.knownSets.filter(
       ({ id, fileName }) => fileName === theirs.fileName && !this.taken.has(id),
     );
-    const same = catalogue.findSet(this.ownIdOf(theirs));
+    const same = catalogue.findSet(this.ownIdOf(theirs.id));
     for (const { id } of same ? [same] : namesakes) {
       const { set, listing } = (await unlessRefused(this.sets.load(id))) ?? {};
       if (!set || !listing) continue;
@@ -108,16 +111,24 @@ class Adopter {
       if (!same && shared.length * 2 <= files.length) continue;
       this.pair(theirs, set);
       const record = (): BookSet => {
-        for (const file of files) if (!listing.file(file.name)?.key) listing.note(file.name, file);
+        for (const file of this.withOwnWorkIds(files)) {
+          const own = listing.file(file.name);
+          if (!own?.key) listing.note(file.name, file);
+          else if (own.key === file.key) listing.note(file.name, { workId: own.workId ?? file.workId });
+        }
         const workCount = listing.arrange(this.sets.modeOf(set)).length;
         return { ...listing.recordOf(set), ...sharedFields(set, theirs), workCount };
       };
       return { ours: set, record };
     }
-    return { record: () => ({ ...theirs, ...fileFields(documents, files) }) };
+    return { record: () => ({ ...theirs, ...fileFields(documents, this.withOwnWorkIds(files)) }) };
   }
 
-  private ownIdOf({ id }: Item): string {
+  private withOwnWorkIds(files: readonly StoredFile[]): StoredFile[] {
+    return files.map((file) => ({ ...file, workId: file.workId && this.ownIdOf(file.workId) }));
+  }
+
+  private ownIdOf(id: string): string {
     return this.ownIds.get(id) ?? id;
   }
 
@@ -128,7 +139,7 @@ class Adopter {
 
   private async counterpartOf(theirs: Work, files: readonly StoredFile[]): Promise<Comparison | null> {
     const { catalogue, books } = this.stores;
-    const same = catalogue.findWork(this.ownIdOf(theirs));
+    const same = catalogue.findWork(this.ownIdOf(theirs.id));
     if (same) return compareWork(this.stores, same, await books.entriesOf(files), this.pacer);
     const candidates = this.known
       .candidatesFor(files, files.length > 1)

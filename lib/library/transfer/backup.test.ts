@@ -118,6 +118,12 @@ describe('a library that already has a later edition of the serial', () => {
     expect(await Promise.all(lines)).toEqual(['栞のある文。', '書き足し。']);
   });
 
+  test('puts a restored work into the set that it already has', async () => {
+    await restore(library, files);
+    const sea = library.shelf.recent().find(({ title }) => title === '海');
+    expect(await library.sets.textAfter(sea.id)).toMatchObject({ path: 'sky.txt' });
+  });
+
   test('keeps its own place if the reader moved there later', async () => {
     await turnTo(library, ownId, await positionOf(library, ownId, '一の巻'));
     await restore(library, files);

@@ -72,7 +72,7 @@ export class Backup {
     } as const;
     const named = filesNamedIn(contents, bundles);
     const missing = new Set<string>();
-    await forEachFile(named, pacer, async ({ key }) => void ((await files.has(key)) || missing.add(key)));
+    await forEachFile(named, pacer, async ({ key }) => void ((await files.isGone(key)) && missing.add(key)));
     const stored = named
       .filter(({ key }) => !missing.has(key))
       .map(({ key, name, size }): SourceFile => ({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { bookmarkSchema, highlightSchema, NO_MARKS } from '@/lib/bookmarks/schema';
-import { readFiles } from '../fileLists';
+import { survivingFiles } from '../fileLists';
 import { isWork, itemSchema, storedFileSchema, type Item } from '../records';
 import type { Stores } from '../stores';
 
@@ -16,10 +16,10 @@ export const bundleSchema = z
 
 export type Bundle = z.infer<typeof bundleSchema>;
 
-/** Null for a set whose list of files cannot be read. A work in that state keeps its first text. */
+/** Null for a set whose list of files is lost. Rejects with a `Refusal` if a list cannot be read just now. */
 export async function bundleOf({ documents, marks }: Stores, item: Item): Promise<Bundle | null> {
-  const files = await readFiles(documents, item).catch(() => (isWork(item) ? [item.source] : null));
-  if (!files) return null;
+  const files = await survivingFiles(documents, item);
+  if (files.length === 0) return null;
   if (!isWork(item)) return { item: { ...item, fileLists: [] }, files, ...NO_MARKS };
   const { bookmarks, highlights } = await marks.read(item.marks);
   return { item: { ...item, fileLists: [], marks: [] }, files, bookmarks, highlights };

@@ -1,13 +1,13 @@
 import { strFromU8 } from 'fflate';
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import { Refusal } from '@/engine/refusal';
 import { bookmarkSchema } from '@/lib/bookmarks/schema';
 import { sizeInKey } from '@/lib/files/keys';
 import { setAside } from '@/lib/storage/keyValueStore';
 import { listShape } from '@/lib/storage/listShape';
 import { parseRecord } from '@/lib/storage/storedRecord';
 import { threadPacer } from '@/lib/threadPacer';
+import { unlessLost } from '../bookFile';
 import type { WorkFiles } from '../fileLists';
 import { count, encodingSchema, NEW_WORK, progressSchema, type ReadingStatus } from '../records';
 import type { Sets } from '../sets/sets';
@@ -72,13 +72,10 @@ async function readList<T extends { id: string }>(
 /** Rejects if its list cannot be read just now. A work whose list is gone for good keeps its first text. */
 async function filesOf({ files }: Stores, work: OldWork): Promise<WorkFiles> {
   const first = { name: work.zipEntry ?? work.fileName, size: work.textSize, uri: work.sourceUri };
-  let list: z.infer<typeof oldFilesSchema> = { members: [first], pictures: [] };
-  try {
-    if (work.sequenceGroup)
-      list = oldFilesSchema.parse(JSON.parse(strFromU8(await files.read(work.sequenceGroup))));
-  } catch (error) {
-    if (error instanceof Refusal && error.reason === 'unreadable') throw error;
-  }
+  const readStored = async (key: string) =>
+    oldFilesSchema.parse(JSON.parse(strFromU8(await files.read(key))));
+  const stored = work.sequenceGroup ? await unlessLost(readStored(work.sequenceGroup)) : null;
+  const list = stored ?? { members: [first], pictures: [] };
   return {
     texts: list.members.map(({ name, size, uri }) => ({
       name,

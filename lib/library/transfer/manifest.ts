@@ -1,5 +1,7 @@
 import { strFromU8 } from 'fflate';
 import { z } from 'zod';
+import { PICTURE_EXTENSIONS } from '@/engine/source/paths';
+import { FILE_KEY } from '@/lib/files/disk';
 import { sizeInKey } from '@/lib/files/keys';
 import { fontSchema } from '@/lib/fonts/fonts';
 import { settingsSchema } from '@/lib/settings/schema';
@@ -7,7 +9,7 @@ import type { Bundle } from './bundle';
 
 export const APP = 'vertical-text-book-reader';
 export const MANIFEST = 'backup.json';
-const KNOWN_EXTENSION = /\.(?:txt|zip|png|jpe?g|gif)$/i;
+const KNOWN_EXTENSION = new RegExp(`\\.(?:txt|zip|${PICTURE_EXTENSIONS})$`, 'i');
 /** Where the name of a ZIP's first entry starts. */
 const FIRST_NAME_AT = 30;
 
@@ -22,7 +24,7 @@ export const manifestSchema = labelSchema.extend({
   /** The names of the files that hold the works and sets. */
   records: z.array(z.string()),
   /** The keys of files that records name, but that were already gone when the backup was made. */
-  missing: z.array(z.string()),
+  missing: z.array(z.string().regex(FILE_KEY)),
 });
 
 export type Manifest = z.infer<typeof manifestSchema>;
