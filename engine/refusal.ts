@@ -1,5 +1,5 @@
 /** Why a file is not opened. Each is the key of a message under `refusal` in the strings. */
-export type RefusalReason =
+type RefusalReason =
   | 'empty'
   | 'notText'
   | 'unreadable'
@@ -32,3 +32,7 @@ export class Refusal extends Error {
     super(detail ? `${reason}: ${detail}` : reason);
   }
 }
+
+/** Any other error means that the file could not be read. */
+export const asRefusal = (error: unknown): Refusal =>
+  error instanceof Refusal ? error : new Refusal('unreadable');

@@ -12,7 +12,7 @@ const PIXEL_BUDGET = 25_000_000;
 const LEAST_PIXELS = 4096;
 
 /** Resolves to null for a picture that cannot be drawn. */
-export type PictureDecoder = (bytes: Uint8Array) => Promise<SkImage | null>;
+type PictureDecoder = (bytes: Uint8Array) => Promise<SkImage | null>;
 
 /** The decoded pictures near the page on screen. */
 export class PictureCache {

@@ -15,18 +15,13 @@ interface Quote {
 }
 
 /** Names a position or a range by its text, so that it can be found in a changed book. It is plain JSON. */
-export interface TextAnchor {
+interface TextAnchor {
   /** Null in a work with no text. */
   first: Quote | null;
   /** Null for a position. */
   last: Quote | null;
   /** How many positions the range took. */
   length: number;
-}
-
-export interface FoundAnchor extends TextRange {
-  /** False if the text has gone, and the range is at the nearest paragraph instead. */
-  isFound: boolean;
 }
 
 async function quoteAt(book: Book, position: number): Promise<Quote | null> {
@@ -125,16 +120,19 @@ async function paragraphNear(book: Book, position: number): Promise<TextRange> {
   };
 }
 
-/** Finds an anchor's text in a book. `near` is where it would be if nothing before it had changed. */
-export async function findAnchor(book: Book, anchor: TextAnchor, near: number): Promise<FoundAnchor> {
+/**
+ * Finds an anchor's text in a book, or else the nearest paragraph. `near` is where it would be if nothing before
+ * it had changed.
+ */
+export async function findAnchor(book: Book, anchor: TextAnchor, near: number): Promise<TextRange> {
   const { first, last, length } = anchor;
   const found = first && (await findQuote(book, first, near));
   const { start } = found ?? (await paragraphNear(book, near));
-  if (!last) return { start, end: start, isFound: found !== null };
+  if (!last) return { start, end: start };
   // Text may have been added inside the range, but a far match would be another passage.
   const reach = { start, end: start + 2 * length + CONTEXT };
   const { whole, partial } = cluesOf(last);
   const foundLast = found && (await findClue(book, [...whole, ...partial], reach, start + length - 1));
   const end = foundLast?.end ?? Math.min(start + length, (await paragraphNear(book, start)).end);
-  return { start, end, isFound: found !== null };
+  return { start, end };
 }

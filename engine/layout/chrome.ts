@@ -1,6 +1,6 @@
 import type { Region } from './geometry';
 
-export interface ChromeSettings {
+interface ChromeSettings {
   showTitle: boolean;
   titleSize: number;
   showPageNumber: boolean;

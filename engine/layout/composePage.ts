@@ -23,7 +23,7 @@ export interface PageRow {
   column: number;
 }
 
-export interface PageContent extends TextRange {
+interface PageContent extends TextRange {
   /** The position of the file that the rows come from. */
   partStart: number;
   rows: PageRow[];

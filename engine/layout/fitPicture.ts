@@ -5,7 +5,7 @@ import type { LineBreaker } from './lineBreaker';
 /** A longer caption runs on to the next page, so that its picture stays large enough to see. */
 const MOST_CAPTION_SHARE = 3 / 4;
 
-export interface FittedPicture extends PictureSize {
+interface FittedPicture extends PictureSize {
   /** The whole lines that it takes. */
   lines: number;
   /** The lines after it that must stand on its page. */

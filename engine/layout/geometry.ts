@@ -1,7 +1,7 @@
 import { LINE_KINDS } from '../notation/lineKinds';
 
 /** The settings that shape a page. Sizes are in dp and spacings in em. */
-export interface PageStyle {
+interface PageStyle {
   bodySize: number;
   rubySize: number;
   charSpacing: number;

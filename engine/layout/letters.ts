@@ -1,7 +1,7 @@
 import { CLASS_OF, JOINED, voices } from '../notation/charClasses';
 
 /** A character with the marks that sit on it, and its class. */
-export interface Letter {
+interface Letter {
   text: string;
   kind: number;
 }

@@ -2,7 +2,7 @@ import type { ParagraphFormat } from '../notation/content';
 import { CELL } from './metrics';
 
 /** The bounds of a paragraph's lines, in ticks from the top. */
-export interface LineBounds {
+interface LineBounds {
   firstIndent: number;
   wrappedIndent: number;
   /** Where a full line ends. */

@@ -11,6 +11,12 @@ export interface TextRange {
   end: number;
 }
 
+export const holds = (range: TextRange | null, position: number): boolean =>
+  range !== null && range.start <= position && position < range.end;
+
+export const overlaps = (a: TextRange, b: TextRange): boolean =>
+  Math.max(a.start, b.start) < Math.min(a.end, b.end);
+
 /** A laid-out page: everything positioned in dp, ready to paint. It ends where the next page starts. */
 export interface Page extends TextRange {
   /** Right to left. */

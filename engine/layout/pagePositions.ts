@@ -1,12 +1,18 @@
 import type { Region } from './geometry';
-import type { Page, PageLine, PagePicture, PageRuby, TextGlyph, TextRange } from './page';
+import {
+  overlaps,
+  type Page,
+  type PageLine,
+  type PagePicture,
+  type PageRuby,
+  type TextGlyph,
+  type TextRange,
+} from './page';
 
 export interface PagePoint {
   x: number;
   y: number;
 }
-
-const overlaps = (a: TextRange, b: TextRange): boolean => Math.max(a.start, b.start) < Math.min(a.end, b.end);
 
 /** 0 inside the box. */
 const distanceTo = (box: Region, { x, y }: PagePoint): number =>

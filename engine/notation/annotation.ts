@@ -4,7 +4,7 @@ import { rubyEffect, type Effect } from './effects';
 import { readCommands, readTargetEffects, type Command } from './keywords';
 
 /** Effects on quoted text: on `last` alone, or on everything from `first` to `last`. Both are still markup. */
-export interface Targeted {
+interface Targeted {
   type: 'target';
   first: string | null;
   last: string;

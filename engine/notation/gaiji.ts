@@ -103,7 +103,7 @@ function exclamationsNamed(name: string): string | null {
   return /^[!?]{1,3}$/.test(marks) ? marks : null;
 }
 
-export interface Gaiji {
+interface Gaiji {
   character: string | null;
   /** `character` is several marks that share one cell. */
   isCondensed: boolean;

@@ -12,7 +12,7 @@ const ENDS_DOTTED = /》》|《《|[\r\n]/g;
 const AMONG_ACCENTS = /[〔〕［[\r\n]/g;
 
 /** Where the readings that a bar may belong to open, or -1. */
-export interface BarReadings {
+interface BarReadings {
   angled: number;
   round: number;
   roundEnd: number;

@@ -31,7 +31,7 @@ export interface Corrections {
   skips: Map<number, number>;
 }
 
-export interface ScanOptions {
+interface ScanOptions {
   blocks?: Blocks;
   opensFile?: boolean;
   corrections?: Corrections;

@@ -1,3 +1,4 @@
+import { groupedBy } from '../source/groupedBy';
 import type { Cells } from './cells';
 import type { StyleRun } from './content';
 import { ofFamily } from './effects';
@@ -28,13 +29,8 @@ function styleOf({ start, end, effect }: MarkedRange): StyledRange | null {
 
 /** The ranges of each group of styles, without overlaps. */
 function rangesByGroup(text: DisplayedText, cells: Cells, ranges: MarkedRange[]): StyledRange[][] {
-  const groups = new Map<string, StyledRange[]>();
-  for (const range of ranges) {
-    const style = styleOf(range);
-    if (!style) continue;
-    if (!groups.has(style.group)) groups.set(style.group, []);
-    groups.get(style.group)!.push(style);
-  }
+  const styles = ranges.flatMap((range) => styleOf(range) ?? []);
+  const groups = groupedBy(styles, ({ group }) => [group]);
   const partsOf = (range: StyledRange): UnitRange[] =>
     range.kind === 'horizontal' ? partsToTurn(text, range) : [range];
   return [...groups.values()].map((group) =>

@@ -22,7 +22,8 @@ export function naturalKey(name: string): string {
   );
 }
 
-const compare = (a: string, b: string) => (a < b ? -1 : a > b ? 1 : 0);
+/** By code units, and so the same in every locale. */
+export const compareStrings = (a: string, b: string): number => (a < b ? -1 : a > b ? 1 : 0);
 
 /** Keys are made once for each item, and the name settles ties, so the input's order never matters. */
 export function sortedByKey<T extends { name: string }>(
@@ -31,7 +32,7 @@ export function sortedByKey<T extends { name: string }>(
 ): T[] {
   return items
     .map((item) => ({ item, key: keyOf(item) }))
-    .sort((a, b) => compare(a.key, b.key) || compare(a.item.name, b.item.name))
+    .sort((a, b) => compareStrings(a.key, b.key) || compareStrings(a.item.name, b.item.name))
     .map(({ item }) => item);
 }
 

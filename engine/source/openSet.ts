@@ -1,7 +1,7 @@
 import type { Pacer } from '../pacing';
 import { Refusal } from '../refusal';
 import { choicesIn, type FileSet } from './fileSet';
-import { MAX_FILE_BYTES, MAX_TEXT_BYTES, WARNING_BYTES } from './limits';
+import { MAX_FILE_BYTES, textBytesWithinLimit, WARNING_BYTES } from './limits';
 import { asParts, type Member } from './parts';
 import { folderOf, isTextName } from './paths';
 import { sequencesAmong, type SequenceMode } from './sequence';
@@ -44,12 +44,6 @@ export type Opened<F extends SourceFile> = OpenedContents<F> | OpenedText<F>;
 interface OpenOptions {
   sequenceMode: SequenceMode;
   pacer: Pacer;
-}
-
-function textBytesWithinLimit(members: readonly SetEntry[]): number {
-  const total = members.reduce((sum, member) => sum + member.size, 0);
-  if (total > MAX_TEXT_BYTES) throw new Refusal('textTooLarge');
-  return total;
 }
 
 /** The opened text, read in such a way that no byte of it is inflated twice. */

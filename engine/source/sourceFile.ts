@@ -29,6 +29,9 @@ export interface SetEntry<F extends SourceFile = SourceFile> {
   rangeReader(): RangeReader;
 }
 
+export const totalSize = (files: readonly { size: number }[]): number =>
+  files.reduce((sum, { size }) => sum + size, 0);
+
 export function viewOfBytes(bytes: Uint8Array): DataView {
   return new DataView(bytes.buffer, bytes.byteOffset, bytes.length);
 }

@@ -2,7 +2,7 @@ import { requireNativeModule } from 'expo';
 import { Directory, File } from 'expo-file-system';
 import { yieldThread } from '@/lib/threadPacer';
 
-export interface FolderEntry {
+interface FolderEntry {
   uri: string;
   name: string;
   isFolder: boolean;

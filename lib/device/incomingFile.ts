@@ -1,6 +1,6 @@
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import { Refusal } from '@/engine/refusal';
+import { asRefusal, Refusal } from '@/engine/refusal';
 import { MAX_FILE_BYTES } from '@/engine/source/limits';
 import { readWholeFile } from '@/lib/files/wholeFile';
 import type { PickedFile } from '@/lib/library/pickedFile';
@@ -32,7 +32,7 @@ export async function takeIncomingFile(url: string): Promise<PickedFile> {
     const name = displayName ? decodeURIComponent(displayName) : file.name;
     return { name, size: bytes.length, read: async () => bytes };
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('unreadable');
+    throw asRefusal(error);
   } finally {
     deleteInboxCopy(uri);
   }

@@ -1,11 +1,10 @@
 import { format } from 'date-fns/format';
 import { getBatteryLevelAsync } from 'expo-battery';
 import { useEffect, useState } from 'react';
+import { everyMinute } from '@/lib/everyMinute';
 import { useIsInForeground } from './useIsInForeground';
 
-const MINUTE = 60_000;
-
-export interface ClockAndBattery {
+interface ClockAndBattery {
   /** As in "9:05". Null when switched off. */
   time: string | null;
   /** 0 to 100. Null when switched off, or when the device does not tell. */
@@ -31,14 +30,10 @@ export function useClockAndBattery({
 
   useEffect(() => {
     if (!isWatching) return;
-    let timer: ReturnType<typeof setTimeout>;
-    function refresh(): void {
+    return everyMinute(() => {
       setNow(Date.now());
       if (battery) void readBatteryPercent().then(setPercent);
-      timer = setTimeout(refresh, MINUTE - (Date.now() % MINUTE));
-    }
-    refresh();
-    return () => clearTimeout(timer);
+    });
   }, [isWatching, battery]);
 
   return { time: clock ? format(now, 'H:mm') : null, batteryPercent: battery ? percent : null };

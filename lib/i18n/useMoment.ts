@@ -1,20 +1,14 @@
 import { useSyncExternalStore } from 'react';
 import { AppState } from 'react-native';
+import { everyMinute } from '@/lib/everyMinute';
 import { formatMoment } from './formatMoment';
-
-const MINUTE_MS = 60_000;
 
 /** One timer set for midnight would be late by however long the device slept, so the clock is read each minute. */
 function followClock(onTick: () => void): () => void {
-  let timer: ReturnType<typeof setTimeout>;
-  function tick() {
-    onTick();
-    timer = setTimeout(tick, MINUTE_MS - (Date.now() % MINUTE_MS));
-  }
-  tick();
+  const stopTicking = everyMinute(onTick);
   const waking = AppState.addEventListener('change', onTick);
   return () => {
-    clearTimeout(timer);
+    stopTicking();
     waking.remove();
   };
 }

@@ -1,4 +1,4 @@
-import { Refusal } from '@/engine/refusal';
+import { asRefusal, Refusal } from '@/engine/refusal';
 import { MAX_FILE_BYTES } from '@/engine/source/limits';
 
 /** A file handed over by a picker or by another app. */
@@ -18,6 +18,6 @@ export async function readPicked(file: PickedFile): Promise<Uint8Array> {
     if (!bytes || bytes.length > MAX_FILE_BYTES) throw new Refusal('fileTooLarge');
     return bytes;
   } catch (error) {
-    throw error instanceof Refusal ? error : new Refusal('unreadable');
+    throw asRefusal(error);
   }
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { compareStrings } from '@/engine/source/naturalOrder';
 import { SETTING_CHOICES } from '@/lib/settings/schema';
 
 export const count = z.number().int().nonnegative();
@@ -117,8 +118,7 @@ export type Item = Work | BookSet;
 export const isWork = (item: Item): item is Work => item.kind === 'work';
 export const isSet = (item: Item): item is BookSet => item.kind === 'set';
 
-export const latestFirst = ({ lastOpenedAt: a }: Item, { lastOpenedAt: b }: Item): number =>
-  a > b ? -1 : a < b ? 1 : 0;
+export const latestFirst = (a: Item, b: Item): number => compareStrings(b.lastOpenedAt, a.lastOpenedAt);
 
 export function placeOf({ lastCharOffset, lastPage, totalPages, wayBack }: Place): Place {
   return { lastCharOffset, lastPage, totalPages, wayBack };

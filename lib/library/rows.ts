@@ -1,6 +1,6 @@
 import { foldForSearch } from '@/engine/book/folding';
 import type { Pacer } from '@/engine/pacing';
-import { naturalKey } from '@/engine/source/naturalOrder';
+import { compareStrings, naturalKey } from '@/engine/source/naturalOrder';
 import { baseNameOf } from '@/engine/source/paths';
 import { batchesOf } from '@/lib/batches';
 import type { Head, Item, ReadingStatus, Work } from './records';
@@ -36,7 +36,8 @@ export interface Query {
   status?: ReadingStatus;
 }
 
-type Listed = Item | EntryRow;
+/** A row of the Library, or of a set's contents. */
+export type Listed = Item | EntryRow;
 
 function headOf(row: Listed): Head {
   if (row.kind === 'work') return row;
@@ -103,5 +104,5 @@ export async function sortedRows<T extends Listed>(
 ): Promise<T[]> {
   if (order === 'recent') return rows;
   const keyed = await flatMapPaced(rows, pacer, (row) => ({ row, key: sortKeyOf(row, order) }));
-  return keyed.sort((a, b) => (a.key < b.key ? -1 : a.key > b.key ? 1 : 0)).map(({ row }) => row);
+  return keyed.sort((a, b) => compareStrings(a.key, b.key)).map(({ row }) => row);
 }

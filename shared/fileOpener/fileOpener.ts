@@ -1,6 +1,6 @@
 import { router, type Href } from 'expo-router';
 import type { Pacer } from '@/engine/pacing';
-import { Refusal } from '@/engine/refusal';
+import { asRefusal } from '@/engine/refusal';
 import { t } from '@/lib/i18n/strings';
 import type { OpenOptions, OpenResult, UpdateChoice, UpdateQuestion } from '@/lib/library/openResult';
 import { Observable } from '@/lib/observable';
@@ -74,7 +74,7 @@ export class FileOpener {
 
   /** Says why a file was not taken. The second line is the cause, or else `reassurance`. */
   showRefusal = (error: unknown, reassurance?: string): void => {
-    const { reason, detail } = error instanceof Refusal ? error : new Refusal('unreadable');
+    const { reason, detail } = asRefusal(error);
     this.showMessage(t(`refusal.${reason}`), detail ? t(`refusalCause.${detail}`) : reassurance);
   };
 

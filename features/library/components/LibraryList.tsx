@@ -1,7 +1,7 @@
 import { useMemo, useState } from 'react';
 import { t } from '@/lib/i18n/strings';
 import type { Item } from '@/lib/library/records';
-import type { EntryRow } from '@/lib/library/rows';
+import type { Listed } from '@/lib/library/rows';
 import { GroupLabel } from '@/shared/components/GroupLabel';
 import { Panel } from '@/shared/components/Panel';
 import { PanelList } from '@/shared/components/PanelList';
@@ -11,9 +11,7 @@ import { QuerySummary } from '@/shared/shelf/QuerySummary';
 import { SetEntryRow } from '@/shared/shelf/SetEntryRow';
 import type { LibraryRows } from '../hooks/useLibraryRows';
 
-type Row = Item | EntryRow;
-
-const keyOf = (row: Row): string => (row.kind === 'entry' ? `${row.setId}/${row.path}` : row.id);
+const keyOf = (row: Listed): string => (row.kind === 'entry' ? `${row.setId}/${row.path}` : row.id);
 
 /** What was found, or else the recent items with the newest on a card of its own. There is at least one item. */
 export function LibraryList({ recent, found, onReset }: LibraryRows & { onReset: () => void }) {
@@ -35,7 +33,7 @@ export function LibraryList({ recent, found, onReset }: LibraryRows & { onReset:
   );
   return (
     <>
-      <PanelList<Row>
+      <PanelList<Listed>
         key={listKey}
         items={found?.rows ?? earlier}
         keyOf={keyOf}

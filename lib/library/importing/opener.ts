@@ -1,6 +1,6 @@
 import { describePart, describeWork } from '@/engine/book/describeText';
 import { Cancelled, type Pacer } from '@/engine/pacing';
-import { Refusal } from '@/engine/refusal';
+import { asRefusal, Refusal } from '@/engine/refusal';
 import { setOfFiles } from '@/engine/source/fileSet';
 import { isFontFile } from '@/engine/source/fontFile';
 import { openChoice, openSet, type Opened } from '@/engine/source/openSet';
@@ -86,7 +86,7 @@ export class Opener {
       return await task({ ...given, pacer: given.pacer ?? threadPacer() });
     } catch (error) {
       if (error instanceof Cancelled) throw error;
-      return { kind: 'refusal', refusal: error instanceof Refusal ? error : new Refusal('unreadable') };
+      return { kind: 'refusal', refusal: asRefusal(error) };
     }
   }
 

@@ -2,7 +2,7 @@ import { describeEntry } from '@/engine/book/describeText';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import type { EncodingMode } from '@/engine/source/encoding';
-import { MAX_TEXT_BYTES } from '@/engine/source/limits';
+import { textBytesWithinLimit } from '@/engine/source/limits';
 import { folderOf } from '@/engine/source/paths';
 import type { BookEntry } from '../bookFile';
 import type { WorkFiles } from '../fileLists';
@@ -66,7 +66,6 @@ export async function mergeEditions(
     if (before === null) edition.added++;
     else if (!isSame && !keepsOld) edition.changed++;
   }
-  if (edition.texts.reduce((sum, { size }) => sum + size, 0) > MAX_TEXT_BYTES)
-    throw new Refusal('textTooLarge');
+  textBytesWithinLimit(edition.texts);
   return edition;
 }

@@ -44,8 +44,7 @@ export class Relocator {
         unpagedBook(oldParts, mode, pacer),
         unpagedBook(newParts, mode, pacer),
       ]);
-      const found = await findAnchor(after, await anchorOf(before, range), start.near);
-      return { start: found.start, end: found.end };
+      return findAnchor(after, await anchorOf(before, range), start.near);
     };
   }
 

@@ -1,12 +1,10 @@
 import type { Pacer } from '@/engine/pacing';
-import type { BookEntry } from '../bookFile';
+import { totalSize } from '@/engine/source/sourceFile';
 import { pairUnchanged } from '../serials/pairTexts';
 import type { Listing, PickedSet } from './listing';
 
 /** Numbered chapters have the same names in every set, so the bytes of this many files are compared too. */
 const SAMPLED_FILES = 7;
-
-const bytesIn = (entries: readonly BookEntry[]): number => entries.reduce((sum, { size }) => sum + size, 0);
 
 /** Whether a pick is a remembered set again: it has most of that set's files, and they are mostly unchanged. */
 export async function isSameSet(
@@ -21,5 +19,5 @@ export async function isSameSet(
   const known = await listing.entriesOf(sample.map(({ name }) => name));
   const unchanged = Array.from((await pairUnchanged(known, sample, pacer)).values(), (index) => known[index]);
   // Bytes are counted, not files, because unrelated downloads may carry the same short notices.
-  return sample.length === 0 || bytesIn(unchanged) * 2 > bytesIn(known);
+  return sample.length === 0 || totalSize(unchanged) * 2 > totalSize(known);
 }

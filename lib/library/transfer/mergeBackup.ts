@@ -2,7 +2,7 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
-import type { ProgressListener } from '@/engine/source/sourceFile';
+import { totalSize, type ProgressListener } from '@/engine/source/sourceFile';
 import { FILE_KEY } from '@/lib/files/disk';
 import { asNotStored } from '@/lib/files/fileStore';
 import { keyForContent } from '@/lib/files/keys';
@@ -34,10 +34,7 @@ export function mergeBackup(
   const { files, fonts, settings } = stores;
   const missing = new Set(manifest.missing);
   const wanted = filesNamedIn(manifest, bundles).filter(({ key }) => !missing.has(key));
-  const count = progressCounter(
-    wanted.reduce((sum, { size }) => sum + size, 0),
-    onProgress,
-  );
+  const count = progressCounter(totalSize(wanted), onProgress);
   const reading = pLimit(1);
   const added: string[] = [];
 
