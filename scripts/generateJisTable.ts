@@ -5,7 +5,7 @@ import { writeFileSync } from 'node:fs';
 const ONE_TO_94 = Array.from({ length: 94 }, (_, i) => i + 1);
 const PLANE_TWO_ROWS = [1, 3, 4, 5, 8, 12, 13, 14, 15, ...ONE_TO_94.slice(77)];
 
-/** Where iconv departs from the standard's own table, or the library's texts do. */
+/** Where iconv departs from the standard's own table, or Aozora Bunko's texts do. */
 const PREFERRED = new Map([
   ['1-1-17', '\u203e'],
   ['1-1-29', '\u2015'],

@@ -6,7 +6,7 @@ import { closingHeadings, cursorOf, hasContent, isBreakOrBlank, type BookRow } f
 
 const LINES_BETWEEN_PAUSES = 256;
 const UNITS_BETWEEN_PAUSES = 4096;
-/** One page to fill, and one more to see the heading or the picture that its first row may belong to. */
+/** One page of rows to fill the page, and one to check that its first row is not parted from a heading or a picture. */
 const PAGES_LOOKED_BACK = 2;
 
 /** Whether a page may start at a row without parting it from its heading or its picture. */

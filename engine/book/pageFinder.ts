@@ -43,8 +43,8 @@ export class PageFinder {
   }
 
   /**
-   * The page that meets `found` on one side. `known` is the one found earlier. It is kept unless the count has
-   * since shown that a sheet break puts a blank page between them.
+   * The page before or after `found`. `known`, the neighbour found earlier, is reused unless counting has since
+   * put a blank page (改丁) between them.
    */
   async beside(found: FoundPage, direction: Direction, known: FoundPage | null): Promise<FoundPage | null> {
     if (known && this.numberOf(known) === null) return known;

@@ -1,5 +1,5 @@
 import type { TextRange } from '../layout/page';
-import { scriptOf, type Script } from '../notation/rubyBase';
+import { scriptOf, type Script } from '../notation/findRubyBase';
 import type { Book } from './book';
 import { continuesCharacter, passageAround, textIn } from './passages';
 

@@ -94,7 +94,8 @@ export class LineBreaker extends LineRuler {
         if (rubyEm <= evenUpTo[i]) continue;
         length += (next - unit) * CELL;
         if (section.traitsAt(next) === PARAGRAPH_END) {
-          // Ending a line costs ruby no more than its overhang, on each side.
+          // Ruby cannot overhang a line's end, which adds at most one ruby character for each side. With that much
+          // room, no exact check is needed.
           const surelyFits = length + 2 * rubyEm <= room;
           return surelyFits || this.excess(next, length) <= 0 ? next : this.settleEnd(next, length);
         }

@@ -9,8 +9,8 @@ import { runsOf } from './runs';
 import { freeSide, type SetLine, type Span } from './setLine';
 
 /**
- * A dot's size, and the space under its ink, as shares of its box. Outside ruby it is nearer to the next line
- * than to its own, so it is set small and tight, to be seen as a part of the ruby.
+ * A dot's size and its gap from what it marks, as shares of its box. Beside ruby it is smaller and closer, or it
+ * would seem to mark the next line.
  */
 const DOT_ON_TEXT = { scale: 1, gap: 0.08 };
 const DOT_ON_RUBY = { scale: 0.75, gap: 0.01 };

@@ -1,5 +1,5 @@
-import type { SourceRanges } from '../notation/anchors';
 import type { Side } from '../notation/content';
+import type { SourceRanges } from '../notation/offsetPairs';
 import type { Section } from '../notation/section';
 import { endOf, openWarichu, startOf, type Cell } from './cells';
 import type { PageGeometry } from './geometry';

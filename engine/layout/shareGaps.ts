@@ -6,8 +6,8 @@ import { runsOf } from './runs';
 import { GAP_LAYERS, type Claim, type GapLayer, type SetLine, type Span } from './setLine';
 
 /**
- * In em. `least` is the depth that the layers inside one leave for it, and `clearance` the space between it
- * and anything of the facing line.
+ * In em. `least` is the width that inner layers must leave for this one. `clearance` is its distance from
+ * anything of the next line.
  */
 const NEEDS: Record<GapLayer, { least: number; clearance: number }> = {
   box: { least: 1 / 12, clearance: 1 / 12 },

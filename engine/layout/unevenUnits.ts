@@ -13,7 +13,10 @@ const BLOCK_UNITS = 4096;
  */
 export interface UnevenUnits extends UnitRange {
   units: ArrayLike<number>;
-  /** For each, the longest ruby em, in ticks, at which it is one cell after all. */
+  /**
+   * For each listed unit that starts a ruby base: the largest ruby size, in ticks, at which the ruby does not
+   * lengthen the base. 0 for the others.
+   */
   evenUpTo: ArrayLike<number>;
 }
 

@@ -1,4 +1,4 @@
-import type { Cells } from './cells';
+import type { CellFinder } from './cells';
 import { IN_RUBY } from './charClasses';
 import type { Ruby, Side } from './content';
 import { RUBY_FLAGS } from './effects';
@@ -13,7 +13,7 @@ interface UnplacedRuby {
 }
 
 /** One ruby for a note or a reading, and one a cell for a side mark. A base ends with its paragraph. */
-function rubiesOf({ units }: DisplayedText, cells: Cells, range: MarkedRange): UnplacedRuby[] {
+function rubiesOf({ units }: DisplayedText, cells: CellFinder, range: MarkedRange): UnplacedRuby[] {
   const { text, value: flags } = range.effect;
   if (!text) return [];
   const touched = cells.touching(range);
@@ -35,7 +35,7 @@ function rubiesOf({ units }: DisplayedText, cells: Cells, range: MarkedRange): U
  */
 export function annotatedRubies(
   text: DisplayedText,
-  cells: Cells,
+  cells: CellFinder,
   ranges: MarkedRange[],
   spelledOut: UnitRange[],
 ): Record<Side, Ruby[]> {

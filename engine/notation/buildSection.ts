@@ -1,6 +1,5 @@
-import { unitAtOffset } from './anchors';
 import { annotatedRubies } from './annotatedRuby';
-import { Cells, settleClusters } from './cells';
+import { CellFinder, settleClusters } from './cells';
 import { CLASS_BITS, IRREGULAR, takesDot } from './charClasses';
 import {
   DOT_ON_PUNCTUATION,
@@ -17,7 +16,8 @@ import { ofFamily } from './effects';
 import { overParagraphs, withMarkedFormats } from './formats';
 import { listHeadings } from './headings';
 import { markedRanges, type MarkedRange } from './markedRanges';
-import type { Mark } from './marks';
+import type { Mark } from './markRecorder';
+import { unitAtOffset } from './offsetPairs';
 import { setAutomaticTateChuYoko, setSideways, setTateChuYoko } from './orientation';
 import { settleQuotes } from './quotes';
 import { byStart, rangeAt, withoutOverlaps, type UnitRange } from './ranges';
@@ -41,7 +41,7 @@ export interface SectionDraft {
   pictures: Map<number, PictureRef>;
 }
 
-function layersOf(
+function markLayersOf(
   { units, classes, length }: DisplayedText,
   ranges: MarkedRange[],
 ): SectionContent['layers'] {
@@ -62,10 +62,10 @@ function layersOf(
 }
 
 /** Kanbun marks by the first unit of the cell that they follow. Those that follow no character are dropped. */
-function kanbunByCell({ text, kanbun }: SectionDraft, cells: Cells): Map<number, Kanbun> {
+function kanbunByCell({ text, kanbun }: SectionDraft, cells: CellFinder): Map<number, Kanbun> {
   const byCell = new Map<number, Kanbun>();
   for (const mark of kanbun) {
-    const unit = unitAtOffset(text.anchors, text.length, mark.offset) - 1;
+    const unit = unitAtOffset(text.offsetPairs, text.length, mark.offset) - 1;
     if (unit < 0 || text.units[unit] === CONTROL) continue;
     const { start } = cells.holding(unit);
     if (!byCell.has(start)) byCell.set(start, { okurigana: '', kaeriten: '' });
@@ -99,15 +99,15 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
   settleQuotes(text);
   for (const range of withoutOverlaps(ofFamily(ranges, 'tateChuYoko'))) setTateChuYoko(text, range);
 
-  let cells = new Cells(text.classes);
-  const rowBreaks = draft.rowBreaks.map((offset) => unitAtOffset(text.anchors, text.length, offset));
+  let cells = new CellFinder(text.classes);
+  const rowBreaks = draft.rowBreaks.map((offset) => unitAtOffset(text.offsetPairs, text.length, offset));
   const warichus = findWarichus(text, cells, marks, rowBreaks);
   const styles = styleRuns(text, cells, ranges, warichus);
   for (const run of styles) if (run.kinds.includes('horizontal')) setSideways(text, run);
   if (autoTcy) setAutomaticTateChuYoko(text, (stretch) => hasOneUprightStyle(styles, stretch));
 
   // Automatic tate-chu-yoko has joined more units into cells.
-  cells = new Cells(text.classes);
+  cells = new CellFinder(text.classes);
   const kanbun = kanbunByCell(draft, cells);
   const annotated = annotatedRubies(text, cells, ofFamily(ranges, 'ruby'), draft.spelledOut);
   const boxes = ofFamily(ranges, 'boxed').map((range) => cells.startingIn(range));
@@ -127,7 +127,7 @@ export function buildSection(draft: SectionDraft, autoTcy: boolean): Section {
     rightRubies:
       annotated.right.length > 0 ? [...draft.rubies, ...annotated.right].sort(byStart) : draft.rubies,
     leftRubies: annotated.left,
-    layers: layersOf(text, ranges),
+    layers: markLayersOf(text, ranges),
     styles,
     warichus: warichus.inTwoRows,
     inlineBoxes,

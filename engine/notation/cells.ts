@@ -63,7 +63,7 @@ export function settleClusters({ units, classes }: DisplayedText): void {
 }
 
 /** Finds the cell that a unit is in. Each is walked once, however long it is and however often it is asked for. */
-export class Cells {
+export class CellFinder {
   private readonly clusters = new Map<number, UnitRange>();
 
   constructor(private readonly classes: Uint8Array) {}

@@ -2,7 +2,7 @@ import type { PictureSize } from '../source/textPart';
 
 /** What the parser must be told about the world outside the text. */
 export interface NotationContext {
-  /** A file with a legend follows the library's notation, so its 《》 are always readings. */
+  /** A file with a legend follows Aozora Bunko's notation, so its 《》 are always readings. */
   hasLegend: boolean;
   autoTcy: boolean;
   /** Null gives the placeholder. */

@@ -1,12 +1,12 @@
-import { offsetOfUnit } from './anchors';
 import { CLASS_BITS, isControl, isSpace } from './charClasses';
 import type { HeadingLevel, MarkedHeading } from './content';
 import type { MarkedRange } from './markedRanges';
+import { offsetOfUnit } from './offsetPairs';
 import { textOf, type DisplayedText } from './textBuffer';
 
 const LONGEST_ENTRY = 400;
 
-function entryOf({ units, classes, anchors }: DisplayedText, range: MarkedRange): MarkedHeading {
+function entryOf({ units, classes, offsetPairs }: DisplayedText, range: MarkedRange): MarkedHeading {
   let { start } = range;
   while (start < range.end && (isControl(classes[start] & CLASS_BITS) || isSpace(classes[start]))) start++;
   const end = Math.min(range.end, start + LONGEST_ENTRY);
@@ -20,7 +20,7 @@ function entryOf({ units, classes, anchors }: DisplayedText, range: MarkedRange)
     .filter(Boolean)
     .join('　')
     .replace(/[\ud800-\udbff]$/, '');
-  return { level: range.effect.value as HeadingLevel, text, offset: offsetOfUnit(anchors, start) };
+  return { level: range.effect.value as HeadingLevel, text, offset: offsetOfUnit(offsetPairs, start) };
 }
 
 /** The entries of the Headings list. A heading that is marked twice is listed once. */

@@ -1,6 +1,6 @@
 import { withAccents } from './accents';
 import { pairAnnotations, type AnnotationBrackets } from './brackets';
-import { KANA_OF_READINGS } from './rubyBase';
+import { KANA_OF_READINGS } from './findRubyBase';
 
 const DEEPEST_BRACKETS = 8;
 /** One that holds no bracket, quoted or not. Nearly all are, and they need no pairing. */

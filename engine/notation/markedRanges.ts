@@ -1,6 +1,6 @@
-import { unitAtOffset } from './anchors';
 import type { Effect } from './effects';
-import type { Mark } from './marks';
+import type { Mark } from './markRecorder';
+import { unitAtOffset } from './offsetPairs';
 import type { UnitRange } from './ranges';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
@@ -11,9 +11,13 @@ export interface MarkedRange extends UnitRange {
 }
 
 /** The characters between two source offsets, without the controls at either end. */
-export function unitsBetween({ units, anchors, length }: DisplayedText, from: number, to: number): UnitRange {
-  let start = unitAtOffset(anchors, length, from);
-  let end = unitAtOffset(anchors, length, to);
+export function unitsBetween(
+  { units, offsetPairs, length }: DisplayedText,
+  from: number,
+  to: number,
+): UnitRange {
+  let start = unitAtOffset(offsetPairs, length, from);
+  let end = unitAtOffset(offsetPairs, length, to);
   while (start < end && units[start] === CONTROL) start++;
   while (start < end && units[end - 1] === CONTROL) end--;
   return { start, end };

@@ -142,7 +142,7 @@ export class Paragraphs {
       this.begin();
       return;
     }
-    // Unseen in an editor, these would lift raised text or spill on to a line of their own.
+    // Trailing half-width spaces are dropped: they would lift bottom-aligned text, or wrap onto an empty line.
     while (buffer.classes[buffer.length - 1] === SPACE) buffer.truncate(buffer.length - 1);
     this.recordFormat();
     buffer.put(CONTROL, PARAGRAPH_END, offset);

@@ -1,5 +1,4 @@
 import { accentAt, withAccents } from './accents';
-import { unitAtOffset } from './anchors';
 import { readAnnotation } from './annotation';
 import type { Blocks } from './blocks';
 import { CLASS_OF, JOINED } from './charClasses';
@@ -7,6 +6,7 @@ import type { NotationContext } from './context';
 import { SESAME } from './effects';
 import { isGaiji, readGaiji } from './gaiji';
 import { Lookahead } from './lookahead';
+import { unitAtOffset } from './offsetPairs';
 import { SectionWriter } from './sectionWriter';
 import { referenceAt, repeatMarkAt, type Substitute } from './substitutes';
 import { textOf } from './textBuffer';
@@ -237,13 +237,13 @@ export class Scanner {
     const barAt = this.barAt;
     this.barAt = -1;
     const typed = this.source.slice(at + 1, end - 1);
-    return this.writer.readings.add(isPlain ? typed : this.plainText(typed), barAt) ? end : 0;
+    return this.writer.rubyBases.add(isPlain ? typed : this.plainText(typed), barAt) ? end : 0;
   }
 
   private readBar(at: number): number {
     const { source } = this;
     const { angled, round, roundEnd } = this.ahead.readingsAfterBar(at);
-    // The library's own files have long bases, some with round brackets in them.
+    // Aozora Bunko's own files have long bases, some with round brackets in them.
     const isTrusted = angled >= 0 && this.context.hasLegend;
     if (!isTrusted && round >= 0 && this.isShortBase(at + 1, round)) {
       const enclosed = [{ start: at + 1, end: round, reading: source.slice(round + 1, roundEnd - 1) }];
@@ -295,8 +295,8 @@ export class Scanner {
     const { start, reading = '', effect, next } = this.enclosed.pop()!;
     this.enclosedEnd = this.enclosed.at(-1)?.end ?? this.source.length;
     const text = this.plainText(reading.trim());
-    const { anchors, length } = writer.buffer;
-    if (text) writer.readings.add(text, unitAtOffset(anchors, length, offset + start));
+    const { offsetPairs, length } = writer.buffer;
+    if (text) writer.rubyBases.add(text, unitAtOffset(offsetPairs, length, offset + start));
     if (effect) writer.marks.add(effect, offset + start, offset + at);
     // Markup that began inside may have run on past the tag's end.
     return Math.max(at, next);

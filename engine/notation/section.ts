@@ -1,5 +1,4 @@
 import { stringOfCodes } from '../stringOfCodes';
-import { offsetOfUnit, sourceRangesOf, unitAtOffset, type SourceRanges } from './anchors';
 import { CLASS_BITS, IN_RUBY, JOINED, PARAGRAPH_END, RUBY_REST, takesDot } from './charClasses';
 import {
   DOT_ON_PUNCTUATION,
@@ -14,6 +13,7 @@ import {
 } from './content';
 import { DOT_KIND_LIST, type DotKind } from './dotKinds';
 import { LINE_KIND_LIST, type LineKind } from './lineKinds';
+import { offsetOfUnit, sourceRangesOf, unitAtOffset, type SourceRanges } from './offsetPairs';
 import { rangeAt, type UnitRange } from './ranges';
 import { RubyTable } from './rubyTable';
 import type { StyleKind } from './styleKinds';
@@ -92,12 +92,12 @@ export class Section {
 
   /** A unit's own offset in the source, at which a page may start. */
   offsetOf(unit: number): number {
-    return offsetOfUnit(this.content.text.anchors, unit);
+    return offsetOfUnit(this.content.text.offsetPairs, unit);
   }
 
   /** The first unit at or after a source offset, or `length` if there is none. */
   unitAt(offset: number): number {
-    return unitAtOffset(this.content.text.anchors, this.length, offset);
+    return unitAtOffset(this.content.text.offsetPairs, this.length, offset);
   }
 
   /** The source that each unit of a range stands for. For a gaiji that is its whole annotation. */

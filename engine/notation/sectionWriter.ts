@@ -5,9 +5,9 @@ import { DIVIDER, INLINE_PICTURE, PICTURE } from './charClasses';
 import type { Kanbun, PictureRef } from './content';
 import type { NotationContext } from './context';
 import type { Effect } from './effects';
-import { Marks } from './marks';
+import { MarkRecorder } from './markRecorder';
 import { Paragraphs } from './paragraphs';
-import { Readings } from './readings';
+import { RubyBases } from './rubyBases';
 import type { Section } from './section';
 import { TextBuffer } from './textBuffer';
 
@@ -20,9 +20,9 @@ const LONGEST_OKURIGANA = 10;
 /** Builds a section from what the parser finds. Offsets are those of the source. */
 export class SectionWriter {
   readonly buffer = new TextBuffer();
-  readonly marks = new Marks(this.buffer);
+  readonly marks = new MarkRecorder(this.buffer);
   readonly paragraphs: Paragraphs;
-  readonly readings: Readings;
+  readonly rubyBases: RubyBases;
   private readonly kanbun: SectionDraft['kanbun'] = [];
   private readonly rowBreaks: number[] = [];
   private readonly pictures = new Map<number, PictureRef>();
@@ -35,38 +35,38 @@ export class SectionWriter {
     private readonly plainText: (markup: string) => string,
   ) {
     this.paragraphs = new Paragraphs(this.buffer, blocks, opensFile);
-    this.readings = new Readings(this.buffer, this.paragraphs, context.hasLegend);
+    this.rubyBases = new RubyBases(this.buffer, this.paragraphs, context.hasLegend);
   }
 
   addGaiji(text: string, start: number, end: number): void {
     this.buffer.substitute(text, start, end);
-    this.readings.noteGaiji(this.buffer.length - text.length);
+    this.rubyBases.noteGaiji(this.buffer.length - text.length);
   }
 
   /** Writes words in place of a character or picture that cannot be shown. */
   spellOut(text: string, start: number, end: number): void {
     this.buffer.substitute(text, start, end);
-    this.readings.noteSpelledOut(this.buffer.length - text.length);
+    this.rubyBases.noteSpelledOut(this.buffer.length - text.length);
   }
 
   /** Does what the annotation or tag between two offsets asks for. */
   obey(directives: readonly Directive[], start: number, end: number): void {
     this.paragraphs.noteAnnotation();
-    // The library writes a bar wherever a base runs across an annotation.
-    if (this.context.hasLegend && directives[0]?.type !== 'picture') this.readings.endWord();
-    // Each directive gets two offsets of its own, since it may end a paragraph and then add a control.
+    // In Aozora Bunko's files a ruby base crosses an annotation only after a ｜, so any other base stops here.
+    if (this.context.hasLegend && directives[0]?.type !== 'picture') this.rubyBases.endWord();
+    // A directive may write two units, a paragraph end and a break, and each needs a source offset of its own.
     for (let i = 0; i < directives.length; i++) this.obeyOne(directives[i], start, end, start + 2 * i);
   }
 
   endLine(offset: number): void {
-    this.readings.endParagraph();
+    this.rubyBases.endParagraph();
     this.marks.endLine(offset);
     this.paragraphs.endLine(offset);
   }
 
   finish(): Section {
     const { kanbun, rowBreaks, pictures } = this;
-    const { all: rubies, spelledOut } = this.readings;
+    const { all: rubies, spelledOut } = this.rubyBases;
     const [text, marks, formats] = [this.buffer.finish(), this.marks.all, this.paragraphs.finishFormats()];
     const draft = { text, marks, formats, rubies, spelledOut, kanbun, rowBreaks, pictures };
     return buildSection(draft, this.context.autoTcy);
@@ -106,7 +106,7 @@ export class SectionWriter {
       case 'divider':
         return this.addRow(DIVIDER, offset);
       case 'break':
-        this.readings.endParagraph();
+        this.rubyBases.endParagraph();
         return paragraphs.addBreak(directive.kind, offset);
     }
   }
@@ -114,7 +114,7 @@ export class SectionWriter {
   /** Notes where a warichu, caption or running head starts or ends, and resolves the markup in an effect's text. */
   private prepare(effect: Effect): Effect {
     const { family, text } = effect;
-    if (family === 'warichu') this.readings.endWord();
+    if (family === 'warichu') this.rubyBases.endWord();
     // A caption may go on in the next line. A running head is hidden, and a section must end on shown text.
     if (family === 'caption' || family === 'runningHead') this.paragraphs.keepWithNextLine();
     return text ? { ...effect, text: this.plainText(text) } : effect;
@@ -160,7 +160,7 @@ export class SectionWriter {
   private addKanbun(type: keyof Kanbun, text: string, offset: number): void {
     if (text === '' || text.length > LONGEST_OKURIGANA) return;
     this.kanbun.push({ type, text, offset });
-    this.readings.endWord();
+    this.rubyBases.endWord();
   }
 
   private addPicture(path: string | null, start: number, end: number): void {
@@ -176,7 +176,7 @@ export class SectionWriter {
   }
 
   private addRow(kind: typeof PICTURE | typeof DIVIDER, offset: number): void {
-    this.readings.endParagraph();
+    this.rubyBases.endParagraph();
     this.paragraphs.addRow(kind, offset);
   }
 }

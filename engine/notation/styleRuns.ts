@@ -1,5 +1,5 @@
 import { groupedBy } from '../source/groupedBy';
-import type { Cells } from './cells';
+import type { CellFinder } from './cells';
 import type { StyleRun } from './content';
 import { ofFamily } from './effects';
 import type { MarkedRange } from './markedRanges';
@@ -28,7 +28,7 @@ function styleOf({ start, end, effect }: MarkedRange): StyledRange | null {
 }
 
 /** The ranges of each group of styles, without overlaps. */
-function rangesByGroup(text: DisplayedText, cells: Cells, ranges: MarkedRange[]): StyledRange[][] {
+function rangesByGroup(text: DisplayedText, cells: CellFinder, ranges: MarkedRange[]): StyledRange[][] {
   const styles = ranges.flatMap((range) => styleOf(range) ?? []);
   const groups = groupedBy(styles, ({ group }) => [group]);
   const partsOf = (range: StyledRange): UnitRange[] =>
@@ -46,7 +46,7 @@ const combined = (scales: number[]): number => Math.min(1, ...scales) * Math.max
 /** Cuts styled text into runs, in each of which the same styles take effect. */
 export function styleRuns(
   text: DisplayedText,
-  cells: Cells,
+  cells: CellFinder,
   ranges: MarkedRange[],
   { inTwoRows, inOneRow }: Warichus,
 ): StyleRun[] {

@@ -21,7 +21,7 @@ export interface DisplayedText {
   readonly units: Uint16Array;
   /** Each unit's class and flags. */
   readonly classes: Uint8Array;
-  readonly anchors: ArrayLike<number>;
+  readonly offsetPairs: ArrayLike<number>;
   /** Pairs of source offsets: the start and end of each piece of markup that is displayed as something else. */
   readonly substitutions: ArrayLike<number>;
 }
@@ -45,7 +45,7 @@ export function flagRubyBase(classes: Uint8Array, start: number, end: number): v
 export class TextBuffer implements DisplayedText {
   units = new Uint16Array(0);
   classes = new Uint8Array(0);
-  readonly anchors: number[] = [];
+  readonly offsetPairs: number[] = [];
   readonly substitutions: number[] = [];
   length = 0;
   /** Source offset minus unit, at the end of the buffer. */
@@ -76,7 +76,7 @@ export class TextBuffer implements DisplayedText {
       units[unit] = code;
     }
     if (at > from) {
-      this.anchor(offset + from);
+      this.noteOffset(offset + from);
       this.length = unit;
     }
     return at;
@@ -84,7 +84,7 @@ export class TextBuffer implements DisplayedText {
 
   put(code: number, kind: number, offset: number): void {
     this.reserve(1);
-    this.anchor(offset);
+    this.noteOffset(offset);
     this.units[this.length] = code;
     this.classes[this.length++] = kind;
   }
@@ -102,10 +102,13 @@ export class TextBuffer implements DisplayedText {
   }
 
   truncate(length: number): void {
-    const { anchors } = this;
-    while (anchors.length > 0 && anchors[anchors.length - 2] >= length) anchors.length -= 2;
+    const { offsetPairs } = this;
+    while (offsetPairs.length > 0 && offsetPairs[offsetPairs.length - 2] >= length) offsetPairs.length -= 2;
     this.length = length;
-    this.lead = anchors.length > 0 ? anchors[anchors.length - 1] - anchors[anchors.length - 2] : -Infinity;
+    this.lead =
+      offsetPairs.length > 0
+        ? offsetPairs[offsetPairs.length - 1] - offsetPairs[offsetPairs.length - 2]
+        : -Infinity;
   }
 
   /** A copy with no spare room. */
@@ -115,14 +118,14 @@ export class TextBuffer implements DisplayedText {
       length,
       units: this.units.slice(0, length),
       classes: this.classes.slice(0, length),
-      anchors: new Int32Array(this.anchors),
+      offsetPairs: new Int32Array(this.offsetPairs),
       substitutions: new Int32Array(this.substitutions),
     };
   }
 
-  private anchor(offset: number): void {
+  private noteOffset(offset: number): void {
     if (offset - this.length === this.lead) return;
     this.lead = offset - this.length;
-    this.anchors.push(this.length, offset);
+    this.offsetPairs.push(this.length, offset);
   }
 }

@@ -1,9 +1,9 @@
-import type { Cells } from './cells';
+import type { CellFinder } from './cells';
 import { CLASS_OF, JOINED } from './charClasses';
 import type { Warichu } from './content';
 import { ofFamily } from './effects';
 import { unitsBetween } from './markedRanges';
-import type { Mark } from './marks';
+import type { Mark } from './markRecorder';
 import { byStart, rangeAt, type UnitRange } from './ranges';
 import { CONTROL, type DisplayedText } from './textBuffer';
 
@@ -54,7 +54,7 @@ export interface Warichus {
 /** `rowBreaks` are the units before which a ［＃改行］ stands. */
 export function findWarichus(
   text: DisplayedText,
-  cells: Cells,
+  cells: CellFinder,
   marks: Mark[],
   rowBreaks: number[],
 ): Warichus {

@@ -9,7 +9,7 @@ import type { SetEntry, SourceFile } from './sourceFile';
 import type { TextPart } from './textPart';
 import { archiveSet, isArchive } from './zip/archive';
 
-/** A shorter entry is verified before any of it is shown. */
+/** An entry up to this size has its CRC checked before it is shown. A longer one is shown while it inflates. */
 const STREAMED_BYTES = 64 * 1024;
 
 /** A key under `note` in the strings: much text to count, or a large archive to store. */

@@ -1,6 +1,6 @@
 import { randomUUID } from 'expo-crypto';
 import { unitedById } from '@/lib/storage/listShape';
-import type { Marks } from './marks';
+import type { MarkStore } from './markStore';
 import { clipped, MAX_LABEL_LENGTH, type Bookmark, type BookmarkedPlace } from './schema';
 
 function newBookmark({ charOffset, pageAtSave, snippet }: BookmarkedPlace, auto: boolean): Bookmark {
@@ -17,7 +17,7 @@ function newBookmark({ charOffset, pageAtSave, snippet }: BookmarkedPlace, auto:
 
 /** Each change resolves to whether it was stored. A failure has already been shown. */
 export class Bookmarks {
-  constructor(private readonly marks: Marks) {}
+  constructor(private readonly marks: MarkStore) {}
 
   /** The automatic bookmark first, then the others in reading order. */
   async load(workId: string): Promise<readonly Bookmark[]> {

@@ -1,13 +1,13 @@
 import { randomUUID } from 'expo-crypto';
 import { unitedById } from '@/lib/storage/listShape';
-import type { Marks } from './marks';
+import type { MarkStore } from './markStore';
 import { clipped, MAX_NOTE_LENGTH, type Highlight } from './schema';
 
 type NewHighlight = Pick<Highlight, 'start' | 'end' | 'color' | 'text'> & { note?: string };
 
 /** Each change but `add` resolves to whether it was stored. A failure has already been shown. */
 export class Highlights {
-  constructor(private readonly marks: Marks) {}
+  constructor(private readonly marks: MarkStore) {}
 
   /** In reading order. */
   async load(workId: string): Promise<readonly Highlight[]> {

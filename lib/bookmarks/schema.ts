@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { count } from '@/lib/library/records';
+import { countSchema } from '@/lib/storage/countSchema';
 import { unitedById } from '@/lib/storage/listShape';
 
 export const MAX_LABEL_LENGTH = 40;
@@ -8,7 +8,7 @@ export const HIGHLIGHT_COLORS = ['yellow', 'green', 'blue', 'pink'] as const;
 
 export const bookmarkSchema = z.object({
   id: z.uuid(),
-  charOffset: count,
+  charOffset: countSchema,
   /** Null when the page index had not reached the place. */
   pageAtSave: z.number().int().nullable(),
   /** Empty until the reader names it. */
@@ -20,8 +20,8 @@ export const bookmarkSchema = z.object({
 
 export const highlightSchema = z.object({
   id: z.uuid(),
-  start: count,
-  end: count,
+  start: countSchema,
+  end: countSchema,
   color: z.enum(HIGHLIGHT_COLORS),
   note: z.string(),
   /** The displayed text, as it was when the reader marked it. */

@@ -1,4 +1,4 @@
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 
 export function fromBrowserFile(file: File, name: string): PickedFile {
   return {

@@ -2,8 +2,8 @@ import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { asRefusal, Refusal } from '@/engine/refusal';
 import { MAX_FILE_BYTES } from '@/engine/source/limits';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { readWholeFile } from '@/lib/files/wholeFile';
-import type { PickedFile } from '@/lib/library/pickedFile';
 
 /** Where iOS leaves its copy of a file that is opened with this app. */
 const IN_INBOX = /[/-]Inbox\/[^/]+$/;

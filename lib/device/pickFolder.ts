@@ -1,5 +1,5 @@
 import type { Pacer } from '@/engine/pacing';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { folderSourceOf } from './folderEntries';
 import { filesInFolder, pickFolderUri } from './folders';
 

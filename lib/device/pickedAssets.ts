@@ -1,8 +1,8 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
 import { File } from 'expo-file-system';
 import { once } from '@/engine/once';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { handedCopies, readWholeFile } from '@/lib/files/wholeFile';
-import type { PickedFile } from '@/lib/library/pickedFile';
 
 /** The picker hands over a copy in the cache, whose own name is generated. */
 export function fromPickedAsset({ uri, name }: DocumentPickerAsset): PickedFile {

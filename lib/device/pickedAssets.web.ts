@@ -1,5 +1,5 @@
 import type { DocumentPickerAsset } from 'expo-document-picker';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { fromBrowserFile } from './browserFile';
 
 export function fromPickedAsset({ uri, file, name }: DocumentPickerAsset): PickedFile {

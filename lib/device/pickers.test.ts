@@ -4,7 +4,7 @@ import { Directory } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { Cancelled, Pacer } from '@/engine/pacing';
 import { LIMITS } from '@/engine/source/limits';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { cancelNextPick, failNextPick, offerToPicker } from '@/test/documentPicker';
 import { bytesOf } from '@/test/sourceFiles';
 import { deletePickedCopies } from './pickedAssets';

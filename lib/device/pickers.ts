@@ -1,5 +1,5 @@
 import { getDocumentAsync } from 'expo-document-picker';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { fromPickedAsset } from './pickedAssets';
 
 /** Providers label files inconsistently, so these are wide, and the import judges by the bytes. */

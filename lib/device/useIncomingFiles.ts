@@ -1,7 +1,7 @@
 import { addEventListener, clearInitialURL, getLinkingURL } from 'expo-linking';
 import pLimit from 'p-limit';
 import { useEffect, useEffectEvent } from 'react';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { isFileUrl, takeIncomingFile } from './incomingFile';
 
 /**

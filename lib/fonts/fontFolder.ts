@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { Refusal } from '@/engine/refusal';
 import { filesInFolder } from '@/lib/device/folders';
-import type { PickedFile } from '@/lib/library/pickedFile';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { Observable } from '@/lib/observable';
 import { StoredRecord, type RecordHome } from '@/lib/storage/storedRecord';
 import { FONT_EXTENSION, type Fonts } from './fonts';

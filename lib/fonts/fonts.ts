@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { baseNameOf } from '@/engine/source/paths';
 import type { FileStore } from '@/lib/files/fileStore';
-import { readPicked, type PickedFile } from '@/lib/library/pickedFile';
-import { refuseUnlessFont } from '@/lib/reading/validate';
+import { readPicked, type PickedFile } from '@/lib/files/pickedFile';
+import { refuseUnlessFont } from '@/lib/files/validate';
 import type { SavedSettings } from '@/lib/settings/savedSettings';
 import { BUILTIN_FONT_ID } from '@/lib/settings/schema';
 import { listShape, unitedById } from '@/lib/storage/listShape';

@@ -4,7 +4,7 @@ import type { FileSet } from '@/engine/source/fileSet';
 import type { SetEntry, SourceFile } from '@/engine/source/sourceFile';
 import type { FileStore } from '@/lib/files/fileStore';
 import { keyForContent, sizeInKey } from '@/lib/files/keys';
-import { readPicked, type PickedFile } from './pickedFile';
+import { readPicked, type PickedFile } from '@/lib/files/pickedFile';
 import type { StoredFile } from './records';
 
 /** A file of a set, whether it has just been picked or was stored earlier. */

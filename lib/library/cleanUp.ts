@@ -70,7 +70,8 @@ async function sweepBackgrounds(stores: Stores): Promise<void> {
 
 /** Deletes the files that no record names, except in a folder whose record failed to load. */
 export async function cleanUp(stores: Stores): Promise<void> {
-  // These come first: Settings stores a background before it saves the setting that names it.
+  // Swept first, before the reader can pick a background: a new one is stored before a setting names it, and would
+  // look unused.
   await Promise.allSettled([sweepBackgrounds(stores), sweepFonts(stores)]);
   await stores.catalogue.loadAll();
   await stores.cache.discard(

@@ -17,7 +17,7 @@ import { withEachWriteFailing } from '@/test/doubles/memoryStorage';
 import { formatOneStorage } from '@/test/formatOneStorage';
 import { bytesOf, pngHeader, zipOf } from '@/test/sourceFiles';
 
-jest.mock('@/lib/reading/validate');
+jest.mock('@/lib/files/validate');
 
 const STRAY = 'books/1-00';
 const SERIAL = {

@@ -20,7 +20,7 @@ export async function forEachFile<T extends { size: number }>(
   await pLimit(FILES_AT_ONCE).map(entries, async (entry, index) => {
     try {
       if (failures.length > 0) return;
-      // In turn, or all would find the same slice unspent and start in one block.
+      // One at a time, or every file would see time left in the same slice, and all would start without a pause.
       await starting(() => pacer.breathe());
       await (entry.size > SMALL_FILE_BYTES ? large(step, entry, index) : step(entry, index));
     } catch (error) {

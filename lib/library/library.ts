@@ -6,7 +6,7 @@ import { Backgrounds } from '@/lib/settings/backgrounds';
 import type { KeyValueStore } from '@/lib/storage/keyValueStore';
 import { yieldThread } from '@/lib/threadPacer';
 import { cleanUp } from './cleanUp';
-import { Opener } from './importing/opener';
+import { Importer } from './importing/importer';
 import { Sets } from './sets/sets';
 import { Shelf } from './shelf';
 import { Stores } from './stores';
@@ -20,7 +20,7 @@ export function createLibrary(values: KeyValueStore, disk: Disk) {
   const { notices, settings, fonts, files, catalogue, marks, background } = stores;
   const works = new Works(stores);
   const sets = new Sets(stores);
-  const opener = new Opener(stores, sets);
+  const importer = new Importer(stores, sets);
   let starting: Promise<void> | undefined;
 
   async function catchUp(): Promise<void> {
@@ -49,8 +49,8 @@ export function createLibrary(values: KeyValueStore, disk: Disk) {
     highlights: new Highlights(marks),
     backup: new Backup(stores, sets),
     storing: background.progress,
-    openFiles: opener.openFiles.bind(opener),
-    openEntry: opener.openEntry.bind(opener),
+    openFiles: importer.openFiles.bind(importer),
+    openEntry: importer.openEntry.bind(importer),
     /** Reads what the first screen needs, once. It never rejects: a failure is a notice. */
     start: (): Promise<void> => (starting ??= start()),
     /** Resolves once nothing is being stored, read or cleaned up in the background. */

@@ -1,8 +1,8 @@
 import { z } from 'zod';
 import { compareStrings } from '@/engine/source/naturalOrder';
 import { SETTING_CHOICES } from '@/lib/settings/schema';
+import { countSchema } from '@/lib/storage/countSchema';
 
-export const count = z.number().int().nonnegative();
 export const encodingSchema = z.enum(['sjis', 'utf8', 'utf16']);
 
 const headSchema = z.object({
@@ -15,7 +15,7 @@ const headSchema = z.object({
 export const storedFileSchema = z.object({
   /** Its path in the set that it came in. */
   name: z.string(),
-  size: count,
+  size: countSchema,
   /** Its key in the file store, or that of the archive that holds it. Null until it has been stored. */
   key: z.string().nullable(),
   /** Its name in that archive. Null for a plain file. */
@@ -29,12 +29,12 @@ export const storedFileSchema = z.object({
 });
 
 const placeSchema = z.object({
-  lastCharOffset: count,
+  lastCharOffset: countSchema,
   /** Null until a page number has been known. */
-  lastPage: count.nullable(),
-  totalPages: count.nullable(),
+  lastPage: countSchema.nullable(),
+  totalPages: countSchema.nullable(),
   /** Where the reader last turned a page before a jump. */
-  wayBack: z.object({ charOffset: count, turnsSince: count }).nullable(),
+  wayBack: z.object({ charOffset: countSchema, turnsSince: countSchema }).nullable(),
 });
 
 /** All that a page turn changes in a work. */
@@ -45,9 +45,9 @@ export const progressSchema = placeSchema.extend({
   /** When the reader last moved, which decides between this place and a backup's. */
   movedAt: z.iso.datetime().nullable(),
   /** Rises with every change, and so tells which of two stored places is the newer. */
-  revision: count,
+  revision: countSchema,
   /** Rises when the work's files or its encoding change. An open Reader then loads it again. */
-  edition: count,
+  edition: countSchema,
 });
 
 const itemFields = {
@@ -65,7 +65,7 @@ const itemFields = {
   /** The keys of the documents that list its files. */
   fileLists: z.array(z.string()),
   /** How many of its files are not in storage. */
-  missingFiles: count,
+  missingFiles: countSchema,
   /** Whether titles have yet to be read from its files. */
   hasUnreadHeads: z.boolean(),
 };
@@ -83,7 +83,7 @@ const workSchema = z.object({
   /** Its first text. A work that has no other file has no lists. */
   source: storedFileSchema,
   /** Its lists hold this many texts in reading order, and then its pictures. */
-  textCount: count,
+  textCount: countSchema,
   /** The file name of its last text, by which a next chapter is recognised. */
   lastTextName: z.string(),
   /** The set in whose contents it was last chosen. */
@@ -96,7 +96,7 @@ const setSchema = z.object({
   ...itemFields,
   kind: z.literal('set'),
   isArchive: z.boolean(),
-  workCount: count,
+  workCount: countSchema,
   /** False when the reader has asked for its sequences to be read file by file. */
   isJoined: z.boolean(),
   /** The sequence setting that its lists are ordered and joined for. */

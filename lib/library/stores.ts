@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { OpenedText } from '@/engine/source/openSet';
-import { Marks } from '@/lib/bookmarks/marks';
+import { MarkStore } from '@/lib/bookmarks/markStore';
 import type { Disk } from '@/lib/files/disk';
 import { FileStore } from '@/lib/files/fileStore';
 import { Fonts } from '@/lib/fonts/fonts';
@@ -27,7 +27,7 @@ export class Stores {
   readonly fonts: Fonts;
   readonly documents: Documents;
   readonly catalogue: Catalogue;
-  readonly marks: Marks;
+  readonly marks: MarkStore;
   readonly books: StoredBooks;
   readonly cache: WorkCache;
 
@@ -40,7 +40,7 @@ export class Stores {
     this.fonts = new Fonts(this, this.files, this.settings);
     this.documents = new Documents(disk);
     this.catalogue = new Catalogue(this, this.documents);
-    this.marks = new Marks(this.catalogue, this.documents, this.notices);
+    this.marks = new MarkStore(this.catalogue, this.documents, this.notices);
     this.books = new StoredBooks(this.files);
     this.cache = new WorkCache(disk, this.background);
   }

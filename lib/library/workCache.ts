@@ -24,11 +24,11 @@ export class WorkCache {
   ) {}
 
   /** Null when there is none. It may be stale or cut short, so the caller must check what it gets. */
-  readPageIndex(work: Work): Promise<string | null> {
+  readSavedIndex(work: Work): Promise<string | null> {
     return this.disk.read(indexKey(work)).then(strFromU8, () => null);
   }
 
-  savePageIndex(work: Work, text: string): void {
+  saveIndex(work: Work, text: string): void {
     this.write(indexKey(work), strToU8(text));
   }
 

@@ -76,9 +76,9 @@ test("the reader's own title outlasts a change of encoding, and an empty one bri
 
 test('deleting a work frees its book, its bookmarks and its cache at once', async () => {
   const size = Buffer.byteLength(BOOK);
-  works.savePageIndex(id, 'index');
+  works.saveIndex(id, 'index');
   await Promise.all([mark(library, id, 3), library.idle()]);
-  expect(await works.readPageIndex(id)).toBe('index');
+  expect(await works.readSavedIndex(id)).toBe('index');
   expect(await library.shelf.spaceUsed()).toEqual({ books: size, fonts: 0, backgrounds: 0, cache: 5 });
   expect(await library.shelf.spaceFreedBy(id)).toBe(size);
   await library.shelf.deleteFromDevice(id);
@@ -88,11 +88,11 @@ test('deleting a work frees its book, its bookmarks and its cache at once', asyn
 test('only the latest works keep their cache', async () => {
   library = await startLibrary((storage = formatOneStorage(40)));
   const ids = library.shelf.recent().map((work) => work.id);
-  for (const workId of ids) library.works.savePageIndex(workId, 'index');
+  for (const workId of ids) library.works.saveIndex(workId, 'index');
   await library.idle();
   library = await startLibrary(storage);
   await library.idle();
-  expect(await Promise.all([ids[0], ids[40]].map((workId) => library.works.readPageIndex(workId)))).toEqual([
+  expect(await Promise.all([ids[0], ids[40]].map((workId) => library.works.readSavedIndex(workId)))).toEqual([
     'index',
     null,
   ]);

@@ -26,7 +26,7 @@ export interface ReachedPlace {
   /** Null while not yet known, which keeps the last known figure. */
   page: number | null;
   totalPages: number | null;
-  /** Whether the last page is on screen. */
+  /** Whether to mark the work finished. */
   isAtEnd?: boolean;
   /** Left out, it stays as it is. */
   wayBack?: WayBack | null;
@@ -66,14 +66,14 @@ export class Works {
     throw new Refusal('vanished');
   }
 
-  async readPageIndex(id: string): Promise<string | null> {
+  async readSavedIndex(id: string): Promise<string | null> {
     const work = this.find(id);
-    return work && !this.stores.catalogue.isDraft(id) ? this.stores.cache.readPageIndex(work) : null;
+    return work && !this.stores.catalogue.isDraft(id) ? this.stores.cache.readSavedIndex(work) : null;
   }
 
-  savePageIndex(id: string, text: string): void {
+  saveIndex(id: string, text: string): void {
     const work = this.find(id);
-    if (work) this.stores.cache.savePageIndex(work, text);
+    if (work) this.stores.cache.saveIndex(work, text);
   }
 
   /** For when the first page is on screen. Moves the work to the top of the Library, and its set next to it. */

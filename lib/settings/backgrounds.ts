@@ -1,6 +1,6 @@
 import type { FileStore } from '@/lib/files/fileStore';
-import { readPicked, type PickedFile } from '@/lib/library/pickedFile';
-import { refuseUnlessPicture } from '@/lib/reading/validate';
+import { readPicked, type PickedFile } from '@/lib/files/pickedFile';
+import { refuseUnlessPicture } from '@/lib/files/validate';
 import { threadPacer } from '@/lib/threadPacer';
 
 /** Background pictures. One that the settings no longer name is deleted by the clean-up. */

@@ -35,7 +35,7 @@ async function readRange(path: string, start: number, end: number): Promise<Uint
   }
 }
 
-/** Touches the disk only when asked, since a folder may hold the whole library. */
+/** Touches the disk only when asked, since a folder may hold all of Aozora Bunko. */
 function fileOnDisk(root: string, name: string): SourceFile {
   return {
     name,

@@ -7,7 +7,7 @@ import { threadPacer } from '@/lib/threadPacer';
 
 /** Storing a large set changes the shelf many times a second, and a list need not follow every change. */
 const LEAST_REST_MS = 250;
-/** After a slow answer the rest is longer, which leaves most of the thread to the storing. */
+/** Listing 20,000 files can outlast that rest. Resting in proportion leaves most of the thread to the storing. */
 const REST_PER_MS_ASKED = 3;
 
 /**

@@ -45,7 +45,7 @@ export async function locateDirectory(file: SourceFile): Promise<DirectorySpan> 
     if (span) spans.push(span);
   }
   // A comment may hold what looks like an end record, so a shifted one counts only when no exact one does.
-  // If what precedes it is an archive too, that one has lost its end, and this is only one of its entries.
+  // If the file itself starts with "PK", it is a cut-off ZIP, and this end record belongs to a ZIP stored inside it.
   if (spans.length === 0 || startsWithBytes(await file.read(0, 2), 'PK')) throw archiveRefusal('damaged');
   return spans[0];
 }

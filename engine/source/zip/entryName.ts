@@ -12,7 +12,7 @@ function translatedName(raw: Uint8Array, field: Uint8Array | null): string | nul
   return viewOfBytes(field).getInt32(1, true) === crc32(raw) ? utf8.decode(field.subarray(5)) : null;
 }
 
-/** Backslashes are left for later: 表 and ソ end in the same byte. */
+/** Backslashes become slashes only after decoding: in Shift_JIS the second byte of 表 or ソ is a backslash's. */
 export function decodeEntryName(
   raw: Uint8Array,
   flaggedUtf8: boolean,

@@ -18,7 +18,7 @@ export async function openSession(
   { typefaces }: ReadingFonts,
   start: () => { place: number; shape: PageShape },
 ): Promise<ReadingSession> {
-  const [parts, savedIndex] = await Promise.all([works.parts(workId), works.readPageIndex(workId)]);
+  const [parts, savedIndex] = await Promise.all([works.parts(workId), works.readSavedIndex(workId)]);
   const book = new Book(parts, {
     ...options,
     canDraw: typefaces.canDraw,
@@ -26,6 +26,6 @@ export async function openSession(
     // A lone file that cannot be read is an error, not a note.
     onNote: (note) => (note.kind !== 'skipped' || parts.length > 1) && notices.show(noticeFor(note)),
   });
-  const saveIndex = (index: string): void => void works.savePageIndex(workId, index);
+  const saveIndex = (index: string): void => void works.saveIndex(workId, index);
   return new ReadingSession(book, { ...start(), savedIndex, saveIndex, afterDrawing });
 }

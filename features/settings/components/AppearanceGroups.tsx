@@ -1,5 +1,5 @@
 import { t } from '@/lib/i18n/strings';
-import { useChosenFont } from '@/lib/settings/useChosenFont';
+import { useChosenFont } from '@/lib/reading/useChosenFont';
 import { AmountField } from './AmountField';
 import { ColorsGroup } from './ColorsGroup';
 import { Group } from './Group';

@@ -96,7 +96,7 @@ test('a work that was removed from the list can be returned to it', async () => 
 
 test('clearing the cache shows at once', async () => {
   const library = await startLibrary();
-  await library.works.savePageIndex(await openWork(library, { 'a.txt': '本文。' }), 'x'.repeat(2048));
+  await library.works.saveIndex(await openWork(library, { 'a.txt': '本文。' }), 'x'.repeat(2048));
   await showApp('/storage', undefined, library);
   expect(screen.getByTestId('space-used')).toHaveTextContent('2 KB');
   await press('Clear cache');

@@ -11,13 +11,13 @@ import type { Stores } from '../stores';
 import type { Comparison } from './knownWorks';
 import { mergeTexts } from './mergeTexts';
 import { pairRevised } from './pairTexts';
-import type { Destination } from './relocate';
+import type { TextMove } from './relocate';
 
 /** An updated work's files, and what became of each old text. */
 interface NewEdition extends WorkFiles {
   /** By the index of each old text, and of each new one. */
-  oldTexts: Destination[];
-  newTexts: Destination[];
+  oldTexts: TextMove[];
+  newTexts: TextMove[];
   added: number;
   changed: number;
 }

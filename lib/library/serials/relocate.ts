@@ -10,7 +10,7 @@ import type { BookEntry } from '../bookFile';
 import { placeOf, type Place } from '../records';
 
 /** Where an old text is among the new ones, and whether its bytes are the same. */
-export interface Destination {
+export interface TextMove {
   index: number;
   isUnchanged: boolean;
 }
@@ -22,7 +22,7 @@ export class Relocator {
   constructor(
     olds: readonly BookEntry[],
     news: readonly BookEntry[],
-    destinations: readonly Destination[],
+    moves: readonly TextMove[],
     mode: EncodingMode,
     pacer: Pacer,
   ) {
@@ -31,7 +31,7 @@ export class Relocator {
 
     function estimate(position: number): { near: number; isExact: boolean } {
       const old = lastAtMost(oldParts.length, (i) => oldParts[i].charStart, position);
-      const { index, isUnchanged } = destinations[old];
+      const { index, isUnchanged } = moves[old];
       const offset = position - oldParts[old].charStart;
       const { charStart, size } = newParts[index];
       return { near: charStart + (isUnchanged ? offset : Math.min(offset, size)), isExact: isUnchanged };

@@ -112,7 +112,7 @@ export class Listing {
     return this.grouped.get(mode)!;
   }
 
-  /** Like `works`, and keeps the result in the list itself, which spares each later run the sorting. */
+  /** Groups the files into works and keeps them in that order, so that later starts need not sort them. */
   arrange(mode: SequenceMode): string[][] {
     const works = this.works(mode);
     for (const paths of works) {

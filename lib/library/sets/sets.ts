@@ -86,9 +86,9 @@ export class Sets {
 
   /** Reads the heads of the rows on screen. Rows that were scrolled past meanwhile are left for later. */
   readHeadsFirst(setId: string, paths: readonly string[]): void {
-    const request = (this.visible = { setId, paths });
+    const asked = (this.visible = { setId, paths });
     const read = async (): Promise<void> => {
-      if (request === this.visible)
+      if (asked === this.visible)
         await readHeads(this.stores, (await this.load(setId)).listing, paths, threadPacer());
     };
     this.stores.background.follow(this.readingVisible(read));

@@ -14,7 +14,7 @@ import { Cancelled, Pacer } from '@/engine/pacing';
 import { writeBackup } from '@/lib/backup/writeBackup';
 import { bytesOf, zipOf } from '@/test/sourceFiles';
 
-jest.mock('@/lib/reading/validate');
+jest.mock('@/lib/files/validate');
 
 const SERIAL = {
   'ch1.txt': '一の巻。',

@@ -87,7 +87,10 @@ export class Backup {
     ];
   }
 
-  /** Merges a backup into the library. One that is refused, or cancelled, changes nothing. */
+  /**
+   * Merges a backup into the library. A foreign, newer, damaged or cancelled one changes nothing. If its records
+   * cannot be written, they stay in memory.
+   */
   async restore(
     entries: readonly BackupEntry[],
     { onProgress, pacer = threadPacer() }: { onProgress?: ProgressListener; pacer?: Pacer } = {},

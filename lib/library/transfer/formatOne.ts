@@ -3,13 +3,14 @@ import pLimit from 'p-limit';
 import { z } from 'zod';
 import { bookmarkSchema } from '@/lib/bookmarks/schema';
 import { sizeInKey } from '@/lib/files/keys';
+import { countSchema } from '@/lib/storage/countSchema';
 import { setAside } from '@/lib/storage/keyValueStore';
 import { listShape } from '@/lib/storage/listShape';
 import { parseRecord } from '@/lib/storage/storedRecord';
 import { threadPacer } from '@/lib/threadPacer';
 import { unlessLost } from '../bookFile';
 import type { WorkFiles } from '../fileLists';
-import { count, encodingSchema, NEW_WORK, progressSchema, type ReadingStatus } from '../records';
+import { encodingSchema, NEW_WORK, progressSchema, type ReadingStatus } from '../records';
 import type { Sets } from '../sets/sets';
 import type { Stores } from '../stores';
 import { adoptBundles } from './adopt';
@@ -35,19 +36,19 @@ const oldWorkSchema = oldPlaceSchema.extend({
   /** The key of the first text's file, or of its archive. */
   sourceUri: z.string(),
   zipEntry: z.string().nullable(),
-  textSize: count,
+  textSize: countSchema,
   /** The key of the list of its files, if it has more than one. */
   sequenceGroup: z.string().nullable(),
   /** For each time that the sequence grew: positions from `from` on, up to the next shift, moved `by` this much. */
-  growth: z.array(z.array(z.object({ from: count, by: z.number().int() }))),
+  growth: z.array(z.array(z.object({ from: countSchema, by: z.number().int() }))),
   listed: z.boolean(),
 });
 
 /** `growthSeen` is how much of the work's `growth` the position already includes. */
-const oldBookmarkSchema = bookmarkSchema.extend({ growthSeen: count });
+const oldBookmarkSchema = bookmarkSchema.extend({ growthSeen: countSchema });
 
 const oldFilesSchema = z.object({
-  members: z.array(z.object({ name: z.string(), size: count, uri: z.string().nullable() })).min(1),
+  members: z.array(z.object({ name: z.string(), size: countSchema, uri: z.string().nullable() })).min(1),
   pictures: z.array(z.object({ name: z.string(), uri: z.string() })),
 });
 

@@ -1,5 +1,5 @@
 import { useFontFiles, useSetting } from '@/lib/library/context';
-import { BUNDLED_FONTS } from './schema';
+import { BUNDLED_FONTS } from '@/lib/settings/schema';
 
 /** The font that the settings name, or the default one if that font has gone. */
 export function useChosenFont(): { id: string; name: string } {

@@ -1,7 +1,7 @@
 import type { Ruby } from './content';
+import { findRubyBase } from './findRubyBase';
 import type { Paragraphs } from './paragraphs';
 import type { UnitRange } from './ranges';
-import { findRubyBase } from './rubyBase';
 import { flagRubyBase, type TextBuffer } from './textBuffer';
 
 const SPACE = 0x20;
@@ -10,7 +10,7 @@ const MOST_KANA_A_KANJI = 4;
 const HIRAGANA = /^[ぁ-ゞ]+$/;
 
 /** Gives each reading its base. */
-export class Readings {
+export class RubyBases {
   readonly all: Ruby[] = [];
   /** The descriptions of gaiji and the placeholders of pictures. */
   readonly spelledOut: UnitRange[] = [];
@@ -35,7 +35,7 @@ export class Readings {
     let end = buffer.length;
     if (from >= 0) paragraphs.keepFrom((start = Math.max(start, from)));
     else {
-      // The library sets Western words off with spaces, which some works type before the reading.
+      // Aozora Bunko sets Western words off with spaces, which some works type before the reading.
       while (buffer.units[end - 1] === SPACE && this.hasLegend) end--;
       if (this.wordEnd > start) start = Math.max(start, this.wordStart(end, text));
       start = findRubyBase(buffer, start, end, this.gaiji, text, this.hasLegend);
@@ -52,14 +52,14 @@ export class Readings {
     this.gaiji.set(this.buffer.length, start);
   }
 
-  /** The same, but they are words, among which a line may end. */
+  /** Like `noteGaiji`, for a description or "[image]", inside which a line may break. */
   noteSpelledOut(start: number): void {
     this.noteGaiji(start);
     this.spelledOutEnd = this.buffer.length;
     this.spelledOut.push({ start, end: this.spelledOutEnd });
   }
 
-  /** A run does not reach back over this place. */
+  /** A later reading with no ｜ takes no base from before this point. */
   endWord(): void {
     if (this.wordEnd === this.buffer.length) return;
     this.earlierWordEnd = this.wordEnd;

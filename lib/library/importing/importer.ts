@@ -7,11 +7,11 @@ import { openChoice, openSet, type Opened } from '@/engine/source/openSet';
 import { baseNameOf, isTextName } from '@/engine/source/paths';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { asNotStored } from '@/lib/files/fileStore';
+import type { PickedFile } from '@/lib/files/pickedFile';
 import { threadPacer } from '@/lib/threadPacer';
 import { PickedBookFile, type BookFile } from '../bookFile';
 import { readFiles, splitFiles } from '../fileLists';
 import type { OpenedWork, OpenOptions, OpenResult } from '../openResult';
-import type { PickedFile } from '../pickedFile';
 import type { Work } from '../records';
 import { compareWork, KnownWorks, type Recognition } from '../serials/knownWorks';
 import { updateWork } from '../serials/updateWork';
@@ -31,7 +31,7 @@ interface ChosenRow {
 }
 
 /** Answers "open these files". Nothing is thrown but `Cancelled`: a refusal is an answer too. */
-export class Opener {
+export class Importer {
   constructor(
     private readonly stores: Stores,
     private readonly sets: Sets,

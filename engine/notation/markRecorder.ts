@@ -1,6 +1,6 @@
-import { offsetOfUnit, unitAtOffset } from './anchors';
 import { ofFamily, type Effect } from './effects';
 import { nearestMatches } from './nearestMatches';
+import { offsetOfUnit, unitAtOffset } from './offsetPairs';
 import type { TextBuffer } from './textBuffer';
 
 const BLOCK_LINES = 200;
@@ -36,7 +36,7 @@ interface PendingTarget {
 }
 
 /** Pairs openers with closers, and finds quoted targets. */
-export class Marks {
+export class MarkRecorder {
   /** In the order of their annotations. */
   readonly all: Mark[] = [];
   private line = 0;
@@ -115,10 +115,10 @@ export class Marks {
   }
 
   private findTargets(): void {
-    const { units, anchors, length } = this.buffer;
+    const { units, offsetPairs, length } = this.buffer;
     const { targets } = this;
     this.targets = [];
-    const unitAt = (offset: number): number => unitAtOffset(anchors, length, offset);
+    const unitAt = (offset: number): number => unitAtOffset(offsetPairs, length, offset);
     const from = unitAt(this.lineStart);
     const lasts = nearestMatches(
       units,
@@ -134,8 +134,8 @@ export class Marks {
       const [first, last] = [firsts[i], lasts[i]];
       if (!first || !last) return;
       for (const mark of marks) {
-        mark.start = offsetOfUnit(anchors, first.start);
-        mark.end = offsetOfUnit(anchors, last.end - 1) + 1;
+        mark.start = offsetOfUnit(offsetPairs, first.start);
+        mark.end = offsetOfUnit(offsetPairs, last.end - 1) + 1;
       }
     });
   }

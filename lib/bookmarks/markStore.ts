@@ -1,9 +1,14 @@
 import pLimit from 'p-limit';
 import { z } from 'zod';
-import type { Catalogue } from '@/lib/library/catalogue';
 import type { Notices } from '@/lib/notices';
 import type { Documents } from '@/lib/storage/documents';
 import { bookmarkSchema, highlightSchema, NO_MARKS, tidyMarks, unitedMarks, type WorkMarks } from './schema';
+
+/** The part of the catalogue that says which documents hold each work's marks. */
+interface MarkedWorks {
+  findWork(id: string): { marks: readonly string[] } | null;
+  change(id: string, changes: { marks: string[] }): Promise<boolean>;
+}
 
 interface MarksDocument extends WorkMarks {
   /** Items that were not understood. They are written back as they were. */
@@ -34,11 +39,11 @@ function parseDocument(data: unknown): MarksDocument {
 }
 
 /** Stores each work's bookmarks and highlights as a document that its record names. */
-export class Marks {
+export class MarkStore {
   private readonly inTurn = pLimit(1);
 
   constructor(
-    private readonly catalogue: Catalogue,
+    private readonly catalogue: MarkedWorks,
     private readonly documents: Documents,
     private readonly notices: Notices,
   ) {}
