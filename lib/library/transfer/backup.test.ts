@@ -124,6 +124,12 @@ describe('a library that already has a later edition of the serial', () => {
     expect(await library.sets.textAfter(sea.id)).toMatchObject({ path: 'sky.txt' });
   });
 
+  test('does not call the backup damaged when its own list of files cannot be read', async () => {
+    storage.unreadable = new Set(library.works.find(ownId).fileLists);
+    const own = await backUp(library);
+    await expect(restore(await startLibrary(storage), own)).rejects.toMatchObject({ reason: 'unreadable' });
+  });
+
   test('keeps its own place if the reader moved there later', async () => {
     await turnTo(library, ownId, await positionOf(library, ownId, '一の巻'));
     await restore(library, files);

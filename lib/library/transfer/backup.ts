@@ -123,7 +123,9 @@ export class Backup {
         ? { kind: 'restored', works: countWorks(bundles) }
         : { kind: 'refused', cause: 'notStored' };
     } catch (error) {
-      if (error instanceof Cancelled) throw error;
+      // A read that fails says nothing about the backup, and may succeed next time.
+      const isFailedRead = error instanceof Refusal && error.reason === 'unreadable' && !error.detail;
+      if (error instanceof Cancelled || isFailedRead) throw error;
       return {
         kind: 'refused',
         cause: error instanceof Refusal && error.reason === 'notStored' ? 'notStored' : 'damaged',

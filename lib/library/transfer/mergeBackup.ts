@@ -43,7 +43,7 @@ export function mergeBackup(
     async function load(): Promise<Uint8Array> {
       const bytes = await reading(read, name);
       // A key is made from the bytes, so another key means that the file or its record is damaged.
-      if ((await keyForContent(folder, bytes, pacer)) !== key) throw new Refusal('unreadable');
+      if ((await keyForContent(folder, bytes, pacer)) !== key) throw new Refusal('unreadable', 'damagedFile');
       added.push(key);
       return bytes;
     }
