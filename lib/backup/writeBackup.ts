@@ -2,8 +2,9 @@ import type { Pacer } from '@/engine/pacing';
 import { Refusal } from '@/engine/refusal';
 import type { ProgressListener, SourceFile } from '@/engine/source/sourceFile';
 import { batchesOf } from '@/lib/batches';
+import type { ByteSink } from '@/lib/files/disk';
 import { progressCounter } from '@/lib/library/progressCounter';
-import { ZipWriter, type ByteSink } from './zipWriter';
+import { ZipWriter } from './zipWriter';
 
 const PIECE_BYTES = 512 * 1024;
 /** A browser takes a millisecond or two over any read, however short, but serves many at once. */

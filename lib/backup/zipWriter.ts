@@ -1,9 +1,7 @@
 import { buf as crc32 } from 'crc-32';
 import { Zip, type ZipInputFile } from 'fflate';
 import type { Pacer } from '@/engine/pacing';
-
-/** Takes the archive's next bytes, and may keep them. */
-export type ByteSink = (bytes: Uint8Array) => Promise<void>;
+import type { ByteSink } from '@/lib/files/disk';
 
 /** Each write to a phone's picked folder is a call into another app, so small entries are gathered. */
 const WRITE_BYTES = 2 * 1024 * 1024;

@@ -1,6 +1,6 @@
 import { Directory, FileMode, type File } from 'expo-file-system';
 import { Platform } from 'react-native';
-import type { ByteSink } from '@/lib/backup/zipWriter';
+import type { ByteSink } from '@/lib/files/disk';
 import { bufferReleaser } from './bufferReleaser';
 import { pickFolderUri } from './folders';
 

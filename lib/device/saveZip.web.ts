@@ -1,5 +1,5 @@
 import { createStore, del, get, set } from 'idb-keyval';
-import type { ByteSink } from '@/lib/backup/zipWriter';
+import type { ByteSink } from '@/lib/files/disk';
 import { download } from './download';
 
 /**

@@ -18,3 +18,6 @@ export interface Disk {
   remove(key: string): Promise<void>;
   keysIn(folder: Folder): Promise<string[]>;
 }
+
+/** Takes a file's next bytes, and may keep them. */
+export type ByteSink = (bytes: Uint8Array) => Promise<void>;
