@@ -5,8 +5,8 @@ const TEXT =
   '風の強い燈台守《とうだいもり》はランプを磨く。朝だ。\n二行目の文。\n［＃改ページ］\n次の頁の文。\n［＃改ページ］\n三頁目。';
 const NO_GRIP = { x: 0, y: 0 };
 
-async function open() {
-  const session = startSession(TEXT);
+async function open(text = TEXT) {
+  const session = startSession(text);
   await session.whenIdle();
   const selector = new TextSelector(session);
   selector.followPages();
@@ -116,4 +116,13 @@ test('a screen reader steps through the sentences, and moves an end by one chara
   selector.nudge('start', 'next');
   selector.nudge('end', 'previous');
   expect(await selected()).toBe('の強い燈台守はランプを磨く');
+});
+
+test('a sentence takes its closing bracket and no indent, and ends at any stop or with its paragraph', async () => {
+  const wrapped = `${'長い'.repeat(15)}朝だ。`;
+  const { selector, selected } = await open(`　「行こう。」と言った．本当か!?\n「ああ」\n\n　${wrapped}`);
+  for (const sentence of ['「行こう。」', 'と言った．', '本当か!?', '「ああ」', wrapped]) {
+    selector.selectNextSentence();
+    expect(await selected()).toBe(sentence);
+  }
 });

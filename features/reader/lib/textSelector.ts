@@ -1,13 +1,13 @@
 import type { Direction } from '@/engine/book/reading';
+import { sentenceAround } from '@/engine/book/sentences';
 import type { ReadingSession } from '@/engine/book/session';
 import type { PageGeometry } from '@/engine/layout/geometry';
-import type { TextGlyph, TextRange } from '@/engine/layout/page';
+import type { PageLine, TextGlyph, TextRange } from '@/engine/layout/page';
 import { boxesOf, glyphAt, positionAt, type PagePoint } from '@/engine/layout/pagePositions';
 import { Observable } from '@/lib/observable';
 
 /** How long a handle rests beyond the text before the page turns under it. */
 export const REST_TO_TURN_MS = 500;
-const SENTENCE_END = /[。！？]/;
 
 export type RangeEnd = keyof TextRange;
 
@@ -34,6 +34,19 @@ function sideBeyond({ textBox, linePitch, cellPitch }: PageGeometry, point: Page
   if (fromLeft < (fromBottom < offEnd ? linePitch : 0)) return 'next';
   if (fromRight < (fromTop < offEnd ? linePitch : 0)) return 'previous';
   return null;
+}
+
+function sentencesIn(lines: readonly PageLine[]): TextRange[] {
+  // One character stands for each glyph, and a line feed comes before each paragraph.
+  const cells = lines.flatMap(({ glyphs, continues }) => (continues ? glyphs : [null, ...glyphs]));
+  const text = cells.map((glyph) => glyph?.text[0] ?? '\n').join('');
+  const sentences: TextRange[] = [];
+  for (let at = 0; at < text.length;) {
+    const [from, to] = sentenceAround(text, at);
+    if (from < to) sentences.push({ start: cells[from]!.start, end: cells[to - 1]!.end });
+    at = Math.max(to, at + 1);
+  }
+  return sentences;
 }
 
 /** The selected text of an open work, and the moves of a finger or a screen reader that change it. */
@@ -111,16 +124,10 @@ export class TextSelector {
 
   /** For screen readers: selects the sentence after the selection, or else the page's first. */
   selectNextSentence(): void {
-    const glyphs = this.glyphs();
+    const sentences = sentencesIn(this.session.getState().current?.lines ?? []);
     const after = this.selection.get()?.end ?? 0;
-    const rest = glyphs.slice(
-      Math.max(
-        0,
-        glyphs.findIndex(({ start }) => start >= after),
-      ),
-    );
-    const last = rest.find(({ text }) => SENTENCE_END.test(text)) ?? rest.at(-1);
-    if (last) this.select({ start: rest[0].start, end: last.end });
+    const next = sentences.find(({ end }) => end > after) ?? sentences.at(0);
+    if (next) this.select(next);
   }
 
   /** For screen readers: moves one end by a character. */
