@@ -1,5 +1,5 @@
-import { SearchScreen } from '@/features/search/views/SearchScreen';
+import { SearchView } from '@/features/search/views/SearchView';
 
 export default function SearchRoute() {
-  return <SearchScreen />;
+  return <SearchView />;
 }

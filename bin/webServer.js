@@ -37,15 +37,15 @@ function fileAt(folder, urlPath) {
 
 /**
  * @param {string} folder
- * @param {http.IncomingMessage} request
+ * @param {http.IncomingMessage} incoming
  * @param {http.ServerResponse} response
  */
-function answer(folder, request, response) {
-  if (request.method !== 'GET' && request.method !== 'HEAD') {
+function answer(folder, incoming, response) {
+  if (incoming.method !== 'GET' && incoming.method !== 'HEAD') {
     response.writeHead(405, { Allow: 'GET, HEAD' }).end();
     return;
   }
-  const urlPath = (request.url ?? '/').split('?')[0];
+  const urlPath = (incoming.url ?? '/').split('?')[0];
   // Any other path without an extension is one of the app's routes.
   const isRoute = !path.extname(urlPath) && !HASHED.test(urlPath);
   const file = fileAt(folder, urlPath) ?? (isRoute ? fileAt(folder, 'index.html') : null);
@@ -72,7 +72,7 @@ async function serveWebBuild({ port = 0, folder = WEB_BUILD } = {}) {
   if (!fileAt(root, 'index.html')) {
     throw new Error(`There is no web build in ${root}. Make one with "npm run build:web".`);
   }
-  const server = http.createServer((request, response) => answer(root, request, response));
+  const server = http.createServer((incoming, response) => answer(root, incoming, response));
   await new Promise((resolve, reject) =>
     server.once('error', reject).listen(port, HOST, () => resolve(null)),
   );

@@ -28,7 +28,7 @@ test('12. Airplane mode', async ({ app, page, context }) => {
   );
   await context.setOffline(true);
   const errors: string[] = [];
-  page.on('requestfailed', (request) => errors.push(request.url()));
+  page.on('requestfailed', (failed) => errors.push(failed.url()));
   page.on(
     'console',
     (message) => message.type() === 'error' && errors.push(`${message.text()} ${message.location().url}`),

@@ -1,11 +1,11 @@
 import type { Locator } from '@playwright/test';
 import { numberedPages } from '../test/books';
-import { centreOf, type Point } from './support/finger';
+import { centreOf, type ScreenPoint } from './support/finger';
 import { expect, test } from './support/fixtures';
 import type { ReaderApp } from './support/readerApp';
 
 /** Taps twice, with the app's clock held so that a slow machine cannot stretch the gap. `opened` shows in between. */
-async function doubleTap({ page }: ReaderApp, { x, y }: Point, opened: Locator) {
+async function doubleTap({ page }: ReaderApp, { x, y }: ScreenPoint, opened: Locator) {
   await expect(page.getByTestId('double-tap-cover')).toHaveCount(0);
   await page.clock.pauseAt(await page.evaluate(() => Date.now() + 60_000));
   await page.touchscreen.tap(x, y);

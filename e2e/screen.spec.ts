@@ -32,8 +32,8 @@ test('the wake lock lasts while the Reader is open', async ({ app, page }) => {
   // A headless browser has no screen to hold, and refuses the real lock.
   const locks = await page.evaluateHandle(() => {
     const counter = { held: 0 };
-    const request = async () => (counter.held++, { release: async () => void counter.held-- });
-    Object.defineProperty(navigator, 'wakeLock', { value: { request } });
+    const acquire = async () => (counter.held++, { release: async () => void counter.held-- });
+    Object.defineProperty(navigator, 'wakeLock', { value: { request: acquire } });
     return counter;
   });
   await app.inSettings(() => app.toggle('Keep screen awake'));

@@ -2,7 +2,7 @@
 import { act, fireEvent, screen, settle, showApp } from './screens';
 import { router } from 'expo-router';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import ReadingPage from '@/app/reader/[id]';
+import ReadingRoute from '@/app/reader/[id]';
 import { PageCanvas } from '@/shared/page/PageCanvas';
 import { openWork, startLibrary } from './library';
 
@@ -27,7 +27,7 @@ export async function showReader(files, settings = {}) {
   const library = await startLibrary();
   await library.settings.save(settings);
   const workId = await openWork(library, files);
-  const app = await showApp('/', ReadingPage, library);
+  const app = await showApp('/', ReadingRoute, library);
   fireEvent(screen.UNSAFE_getByType('RNCSafeAreaProvider'), 'insetsChange', {
     nativeEvent: {
       frame: { x: 0, y: 0, width: 320, height: 640 },

@@ -4,7 +4,7 @@ export const GAP = { x1: 4, x2: 8, x3: 12, x4: 16, x6: 24, x8: 32 } as const;
 export const CORNER = { tile: 4, field: 12, card: 16, sheet: 24, round: 999 } as const;
 
 /** The least width and height of anything that can be tapped. */
-export const THUMB = 44;
+export const TOUCH_TARGET = 44;
 
 /** What every row of a list has in common. */
 export const LIST_ROW = {

@@ -17,8 +17,8 @@ export const test = base.extend<{ app: ReaderApp }, { origin: string }>({
   app: async ({ page, context, origin }, provide) => {
     const faults: string[] = [];
     context.on('weberror', (error) => faults.push(`Uncaught: ${error.error().stack}`));
-    context.on('request', (request) => {
-      const url = request.url();
+    context.on('request', (sent) => {
+      const url = sent.url();
       if (!url.startsWith('data:') && new URL(url).origin !== origin) faults.push(`Requested: ${url}`);
     });
     const app = new ReaderApp(page);

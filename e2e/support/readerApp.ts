@@ -155,8 +155,7 @@ export class ReaderApp {
   async expectPlaceStored(pageNumber: number): Promise<void> {
     const stored = () =>
       this.page.evaluate(async () => {
-        const resultOf = (request) =>
-          new Promise((resolve) => (request.onsuccess = () => resolve(request.result)));
+        const resultOf = (query) => new Promise((resolve) => (query.onsuccess = () => resolve(query.result)));
         const records = await resultOf(indexedDB.open('vertical-text-book-reader-records'));
         const values = await resultOf(records.transaction('values').objectStore('values').getAll());
         records.close();

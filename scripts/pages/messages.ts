@@ -1,5 +1,6 @@
 import type { BookNote } from '../../engine/book/partReader';
 import type { Refusal } from '../../engine/refusal';
+import { refusalLines } from '../../lib/i18n/refusalLines';
 import { translate } from '../../lib/i18n/translate';
 import { noticeFor } from '../../lib/reading/bookNotice';
 
@@ -8,9 +9,7 @@ export function noteMessage(note: BookNote): string {
   return translate('en', key, values);
 }
 
-export function refusalJson({ reason, detail }: Refusal): object {
-  return {
-    error: translate('en', `refusal.${reason}`),
-    cause: detail && translate('en', `refusalCause.${detail}`),
-  };
+export function refusalJson(refusal: Refusal): object {
+  const { title, hint } = refusalLines(refusal, (key) => translate('en', key));
+  return { error: title, cause: hint };
 }

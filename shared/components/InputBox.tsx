@@ -2,7 +2,7 @@ import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { isDarkColor } from '@/paint/contrast';
 import { LETTERING } from '@/theme/lettering';
-import { CORNER, GAP, THUMB } from '@/theme/measures';
+import { CORNER, GAP, TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 
 interface Props extends TextInputProps {
@@ -53,7 +53,7 @@ export function InputBox({ label, invalid, value, onChangeText, style, ...rest }
 const styles = StyleSheet.create({
   box: {
     minWidth: 0,
-    minHeight: THUMB,
+    minHeight: TOUCH_TARGET,
     paddingHorizontal: GAP.x3,
     borderWidth: 1,
     borderRadius: CORNER.field,

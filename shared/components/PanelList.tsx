@@ -7,7 +7,6 @@ import { Panel } from './Panel';
 type Passed =
   | 'ListHeaderComponent'
   | 'ListFooterComponent'
-  | 'ListEmptyComponent'
   | 'initialScrollIndex'
   | 'getItemType'
   | 'onViewableItemsChanged'

@@ -1,7 +1,7 @@
 import { useRef } from 'react';
 import { StyleSheet, View, type TextInput, type TextInputProps } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { CORNER, GAP, THUMB } from '@/theme/measures';
+import { CORNER, GAP, TOUCH_TARGET } from '@/theme/measures';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { InputBox } from './InputBox';
@@ -52,7 +52,7 @@ export function QueryField(props: Props) {
 const styles = StyleSheet.create({
   field: { justifyContent: 'center' },
   input: { paddingLeft: GAP.x8 + GAP.x2, borderRadius: CORNER.round },
-  besideClear: { paddingRight: THUMB },
+  besideClear: { paddingRight: TOUCH_TARGET },
   glass: { position: 'absolute', left: GAP.x4 - 2, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });

@@ -1,6 +1,6 @@
 import Slider from '@react-native-community/slider';
 import { StyleSheet } from 'react-native';
-import { THUMB } from '@/theme/measures';
+import { TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { useThumb } from './useThumb';
 
@@ -59,5 +59,5 @@ export function RangeTrack({
 }
 
 const styles = StyleSheet.create({
-  track: { flexGrow: 1, flexShrink: 1, height: THUMB },
+  track: { flexGrow: 1, flexShrink: 1, height: TOUCH_TARGET },
 });

@@ -1,4 +1,4 @@
-import { THUMB } from '@/theme/measures';
+import { TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import type { RangeTrackProps } from './RangeTrack';
 import { useThumb } from './useThumb';
@@ -44,7 +44,7 @@ export function RangeTrack({
   );
 }
 
-const INPUT = { appearance: 'none', flex: '1 1 auto', minWidth: 0, height: THUMB, margin: 0 } as const;
+const INPUT = { appearance: 'none', flex: '1 1 auto', minWidth: 0, height: TOUCH_TARGET, margin: 0 } as const;
 
 const THUMB_RULES = ['-webkit-slider-thumb', '-moz-range-thumb']
   .map(

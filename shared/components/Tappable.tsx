@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import { useReducedMotion } from 'react-native-reanimated';
-import { DURATION, THUMB } from '@/theme/measures';
+import { DURATION, TOUCH_TARGET } from '@/theme/measures';
 
 const SinkingPressable = Animated.createAnimatedComponent(Pressable);
 
@@ -50,5 +50,5 @@ export function Tappable({ style, disabled, ...rest }: TappableProps) {
 }
 
 const styles = StyleSheet.create({
-  target: { minWidth: THUMB, minHeight: THUMB, userSelect: 'none' },
+  target: { minWidth: TOUCH_TARGET, minHeight: TOUCH_TARGET, userSelect: 'none' },
 });

@@ -1,7 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/lib/i18n/strings';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP, TOUCH_TARGET } from '@/theme/measures';
 import { InputBox } from './InputBox';
 import { InputError } from './InputError';
 import { PillButton } from './PillButton';
@@ -92,5 +92,5 @@ export function TextEntrySheet(props: Props) {
 
 const styles = StyleSheet.create({
   buttons: { flexDirection: 'row', gap: GAP.x2 },
-  lines: { height: 2 * THUMB, paddingVertical: GAP.x2, textAlignVertical: 'top' },
+  lines: { height: 2 * TOUCH_TARGET, paddingVertical: GAP.x2, textAlignVertical: 'top' },
 });

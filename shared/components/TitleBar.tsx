@@ -2,7 +2,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { goBack } from '@/lib/navigation';
 import { t } from '@/lib/i18n/strings';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP, TOUCH_TARGET } from '@/theme/measures';
 import { IconButton } from './IconButton';
 import { AppText } from './AppText';
 
@@ -29,5 +29,5 @@ export function TitleBar({ title, ofBook = false, action }: Props) {
 const styles = StyleSheet.create({
   bar: { minHeight: 52, flexDirection: 'row', alignItems: 'center', padding: GAP.x1 },
   title: { flex: 1, textAlign: 'center' },
-  action: { minWidth: THUMB },
+  action: { minWidth: TOUCH_TARGET },
 });

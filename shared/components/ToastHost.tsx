@@ -6,7 +6,7 @@ import { useLibrary, useNotice } from '@/lib/library/context';
 import type { Notice } from '@/lib/notices';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { DURATION, GAP, THUMB } from '@/theme/measures';
+import { DURATION, GAP, TOUCH_TARGET } from '@/theme/measures';
 import { TONES, TonesContext } from '@/theme/tones';
 import { AppText } from './AppText';
 import { Tappable } from './Tappable';
@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     pointerEvents: 'box-none',
   },
   // An action takes taps, so it keeps clear of the title bar's buttons.
-  betweenButtons: { paddingHorizontal: THUMB + GAP.x1 },
+  betweenButtons: { paddingHorizontal: TOUCH_TARGET + GAP.x1 },
   toast: {
     maxWidth: '100%',
     minHeight: HEIGHT,
@@ -102,6 +102,6 @@ const styles = StyleSheet.create({
     paddingVertical: GAP.x1,
     pointerEvents: 'none',
   },
-  overhang: { marginVertical: (HEIGHT - THUMB) / 2 - 1, marginLeft: -GAP.x4 },
+  overhang: { marginVertical: (HEIGHT - TOUCH_TARGET) / 2 - 1, marginLeft: -GAP.x4 },
   action: { justifyContent: 'center', paddingLeft: GAP.x3, paddingRight: GAP.x4 },
 });

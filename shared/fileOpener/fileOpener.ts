@@ -1,6 +1,7 @@
 import { router, type Href } from 'expo-router';
 import type { Pacer } from '@/engine/pacing';
 import { asRefusal } from '@/engine/refusal';
+import { refusalLines } from '@/lib/i18n/refusalLines';
 import { t } from '@/lib/i18n/strings';
 import type { OpenOptions, OpenResult, UpdateChoice, UpdateQuestion } from '@/lib/library/openResult';
 import { Observable } from '@/lib/observable';
@@ -74,8 +75,8 @@ export class FileOpener {
 
   /** Says why a file was not taken. The second line is the cause, or else `reassurance`. */
   showRefusal = (error: unknown, reassurance?: string): void => {
-    const { reason, detail } = asRefusal(error);
-    this.showMessage(t(`refusal.${reason}`), detail ? t(`refusalCause.${detail}`) : reassurance);
+    const { title, hint } = refusalLines(asRefusal(error), t);
+    this.showMessage(title, hint ?? reassurance);
   };
 
   showMessage = (title: string, hint?: string): void => this.sheet.set({ kind: 'message', title, hint });

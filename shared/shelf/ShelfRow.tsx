@@ -4,7 +4,7 @@ import { t } from '@/lib/i18n/strings';
 import { AppText } from '@/shared/components/AppText';
 import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
-import { GAP, LIST_ROW, THUMB } from '@/theme/measures';
+import { GAP, LIST_ROW, TOUCH_TARGET } from '@/theme/measures';
 
 export const TILE_WIDTH = 44;
 
@@ -67,7 +67,7 @@ const styles = StyleSheet.create({
   row: { ...LIST_ROW, gap: GAP.x4 },
   raised: { paddingVertical: GAP.x4 },
   about: { flex: 1, gap: 2 },
-  besideButton: { marginRight: THUMB - GAP.x4 },
+  besideButton: { marginRight: TOUCH_TARGET - GAP.x4 },
   minor: { fontSize: 14, lineHeight: 20 },
   button: { position: 'absolute', top: 2, right: 2 },
 });

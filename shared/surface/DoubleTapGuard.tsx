@@ -66,7 +66,7 @@ export function DoubleTapGuard({ children }: { children: ReactNode }) {
     lastTouch.current = { spot: { pageX, pageY }, wasCovered: false };
   }
 
-  // A long press outlasts its cover, and a browser clicks whatever is under the finger when it lifts.
+  // Cover the spot again on release: after a long press the cover has gone, and a browser would click what is there.
   function onUp() {
     if (lastTouch.current?.wasCovered) coverLastTouch();
   }

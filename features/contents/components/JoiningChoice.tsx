@@ -5,7 +5,7 @@ import type { BookSet } from '@/lib/library/records';
 import { AppText } from '@/shared/components/AppText';
 import { Panel } from '@/shared/components/Panel';
 import { PillButton } from '@/shared/components/PillButton';
-import { GAP, LIST_ROW, THUMB } from '@/theme/measures';
+import { GAP, LIST_ROW, TOUCH_TARGET } from '@/theme/measures';
 
 /** Says whether a set's numbered files are read as one work, and offers the other way for this set alone. */
 export function JoiningChoice({ set: { id, isJoined } }: { set: BookSet }) {
@@ -28,5 +28,5 @@ export function JoiningChoice({ set: { id, isJoined } }: { set: BookSet }) {
 const styles = StyleSheet.create({
   card: { ...LIST_ROW, flexWrap: 'wrap', marginBottom: GAP.x3 },
   state: { flex: 1, minWidth: 96 },
-  button: { minHeight: THUMB },
+  button: { minHeight: TOUCH_TARGET },
 });

@@ -10,7 +10,7 @@ import { ScreenFrame } from '@/shared/components/ScreenFrame';
 import { CoverTile } from '@/shared/shelf/CoverTile';
 import { FindBar } from '@/shared/shelf/FindBar';
 import { FEW_ROWS, NO_QUERY } from '@/shared/shelf/query';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP, TOUCH_TARGET } from '@/theme/measures';
 import { LibraryList } from '../components/LibraryList';
 import { OpenButtons } from '../components/OpenButtons';
 import { useLibraryRows } from '../hooks/useLibraryRows';
@@ -66,7 +66,7 @@ export function LibraryView() {
 
 const styles = StyleSheet.create({
   masthead: { rowGap: GAP.x2, columnGap: GAP.x6, padding: GAP.x2, paddingLeft: GAP.x4 },
-  oneLine: { flexDirection: 'row', paddingRight: GAP.x2 + THUMB },
+  oneLine: { flexDirection: 'row', paddingRight: GAP.x2 + TOUCH_TARGET },
   title: { marginLeft: GAP.x1, paddingVertical: GAP.x1 },
   findBeside: { flex: 1 },
   settings: { position: 'absolute', top: GAP.x2, right: GAP.x2 },

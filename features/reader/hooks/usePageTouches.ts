@@ -2,13 +2,12 @@ import { useMemo } from 'react';
 import { AccessibilityInfo } from 'react-native';
 import type { Direction } from '@/engine/book/reading';
 import type { ReadingSession } from '@/engine/book/session';
-import type { PagePicture } from '@/engine/layout/page';
+import { holds, type PagePicture } from '@/engine/layout/page';
 import { glyphAt, pictureAt, type PagePoint } from '@/engine/layout/pagePositions';
 import type { Highlight } from '@/lib/bookmarks/schema';
 import { t } from '@/lib/i18n/strings';
 import type { Settings } from '@/lib/settings/schema';
-import { holds } from '../lib/ranges';
-import { plateZoomedAt, zoneAt } from '../lib/tapZones';
+import { pictureZoomedAt, zoneAt } from '../lib/tapZones';
 import type { TextSelector } from '../lib/textSelector';
 
 /** What can be opened over the page. */
@@ -52,7 +51,7 @@ export function usePageTouches({
       const page = session.getState().current;
       if (!page) return;
       if (selector.selection.get()) return selector.clear();
-      const picture = plateZoomedAt(page, point);
+      const picture = pictureZoomedAt(page, point);
       if (picture) return open({ kind: 'picture', picture });
       const glyph = glyphAt(page, point);
       // Of two that overlap, the later may lie wholly inside the other.

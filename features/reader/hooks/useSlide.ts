@@ -4,7 +4,7 @@ import { clamp, Easing, useSharedValue, withTiming, type SharedValue } from 'rea
 /** Both are counts of turns, and change on the UI thread. */
 export interface Slide {
   /** What is in view, with a fraction while pages slide. */
-  position: SharedValue<number>;
+  turnsInView: SharedValue<number>;
   /** Where the slide will end. */
   target: SharedValue<number>;
 }
@@ -16,14 +16,14 @@ export function slideTo(turns: number, duration: number): number {
 
 /** Slides after each turn. */
 export function useSlide(turns: number, duration: number): Slide {
-  const position = useSharedValue(turns);
+  const turnsInView = useSharedValue(turns);
   const target = useSharedValue(turns);
   useLayoutEffect(() => {
     // After a swipe the slide is already under way.
     if (target.get() === turns) return;
     target.set(turns);
-    position.set(clamp(position.get(), turns - 1, turns + 1));
-    position.set(slideTo(turns, duration));
-  }, [turns, duration, position, target]);
-  return useMemo(() => ({ position, target }), [position, target]);
+    turnsInView.set(clamp(turnsInView.get(), turns - 1, turns + 1));
+    turnsInView.set(slideTo(turns, duration));
+  }, [turns, duration, turnsInView, target]);
+  return useMemo(() => ({ turnsInView, target }), [turnsInView, target]);
 }

@@ -3,7 +3,7 @@ import type { Highlight } from '@/lib/bookmarks/schema';
 import { t } from '@/lib/i18n/strings';
 import type { PageCover, PageTouches } from '../hooks/usePageTouches';
 import { overlapping } from './ranges';
-import { platesOf } from './tapZones';
+import { zoomablePicturesOf } from './tapZones';
 import type { TextSelector } from './textSelector';
 
 const QUOTED_LENGTH = 12;
@@ -32,7 +32,7 @@ export function pageActions(page: Page, { selector, highlights, onTurn, open }: 
       label: t('highlights.editQuoted', { text: Array.from(text).slice(0, QUOTED_LENGTH).join('') }),
       run: () => open({ kind: 'highlight', id }),
     })),
-    ...platesOf(page).map((picture, index) => ({
+    ...zoomablePicturesOf(page).map((picture, index) => ({
       name: `picture${index}`,
       label: t('picture.open', { number: index + 1 }),
       run: () => open({ kind: 'picture', picture }),

@@ -68,7 +68,7 @@ export class PlaceKeeper {
     this.record(session, {
       charOffset: state.place,
       wayBack: wayBackAfterMove(work.wayBack, work.lastCharOffset, before, state),
-      // A slider that touches the end finishes nothing.
+      // Turning to the last page finishes the work. Jumping there does not.
       isAtEnd: state.isLastPage && state.turns > before.turns,
     });
   }

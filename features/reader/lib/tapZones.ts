@@ -3,7 +3,7 @@ import type { Region } from '@/engine/layout/geometry';
 import type { Page, PagePicture } from '@/engine/layout/page';
 import type { PagePoint } from '@/engine/layout/pagePositions';
 import type { Settings } from '@/lib/settings/schema';
-import { THUMB } from '@/theme/measures';
+import { TOUCH_TARGET } from '@/theme/measures';
 
 /** What a tap asks for, by the third of the screen that it is in. */
 export function zoneAt(
@@ -17,20 +17,20 @@ export function zoneAt(
 }
 
 /** The pictures that have room for a button. The smaller ones stand for characters. */
-export const platesOf = (page: Page): PagePicture[] =>
-  page.pictures.filter(({ width, height }) => Math.min(width, height) >= 1.5 * THUMB);
+export const zoomablePicturesOf = (page: Page): PagePicture[] =>
+  page.pictures.filter(({ width, height }) => Math.min(width, height) >= 1.5 * TOUCH_TARGET);
 
 /** Only this corner opens a picture, so that one which fills the page leaves the tap zones working. */
 export const zoomCornerOf = ({ x, y, width, height }: Region): Region => ({
-  x: x + width - THUMB,
-  y: y + height - THUMB,
-  width: THUMB,
-  height: THUMB,
+  x: x + width - TOUCH_TARGET,
+  y: y + height - TOUCH_TARGET,
+  width: TOUCH_TARGET,
+  height: TOUCH_TARGET,
 });
 
-export function plateZoomedAt(page: Page, point: PagePoint): PagePicture | undefined {
-  return platesOf(page).find((plate) => {
-    const corner = zoomCornerOf(plate);
-    return [point.x - corner.x, point.y - corner.y].every((offset) => offset >= 0 && offset <= THUMB);
+export function pictureZoomedAt(page: Page, point: PagePoint): PagePicture | undefined {
+  return zoomablePicturesOf(page).find((picture) => {
+    const corner = zoomCornerOf(picture);
+    return [point.x - corner.x, point.y - corner.y].every((offset) => offset >= 0 && offset <= TOUCH_TARGET);
   });
 }

@@ -1,6 +1,6 @@
 import type { SessionState } from '@/engine/book/session';
+import { holds } from '@/engine/layout/page';
 import type { WayBack } from '@/lib/library/records';
-import { holds } from './ranges';
 
 /** A reader who has turned this many pages since a jump has settled there. */
 export const TURNS_TO_SETTLE = 6;
@@ -13,7 +13,7 @@ function afterTurn(wayBack: WayBack | null): WayBack | null {
 }
 
 function afterJump(wayBack: WayBack | null, from: number, { pageRange }: Moment): WayBack {
-  // Taking the way back may be a slip too, which must not lose the pages that were read meanwhile.
+  // If the reader turned pages and then took the way back, it now leads to the page that they left.
   const leavesReading = !wayBack || (wayBack.turnsSince > 0 && holds(pageRange, wayBack.charOffset));
   return { charOffset: leavesReading ? from : wayBack.charOffset, turnsSince: 0 };
 }

@@ -3,7 +3,7 @@ import type { Reading } from '@/engine/book/reading';
 import { useSettings } from '@/lib/library/context';
 import { useReadingState } from '@/lib/reading/openReading';
 import { placed } from '@/shared/page/placed';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP, TOUCH_TARGET } from '@/theme/measures';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
 import { LEAST_PILL_HEIGHT, paperRoundText } from '../../lib/marginRoom';
 import { FinishedLink } from './FinishedLink';
@@ -28,7 +28,9 @@ export function FooterLinks({ workId, reading, areas }: Props) {
     height: paperRoundText(areas).below,
   };
   return (
-    <View style={[placed({ ...safe, y: safe.y + safe.height - THUMB, height: THUMB }), styles.row]}>
+    <View
+      style={[placed({ ...safe, y: safe.y + safe.height - TOUCH_TARGET, height: TOUCH_TARGET }), styles.row]}
+    >
       {isLastPage && <FinishedLink workId={workId} room={room} />}
       <View style={styles.between} />
       {/* It stays for several pages, so it must never hide text. The menu has it too. */}

@@ -4,7 +4,7 @@ import { AppText } from '@/shared/components/AppText';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { CORNER, GAP, THUMB } from '@/theme/measures';
+import { CORNER, GAP, TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { fitPill } from '../../lib/marginRoom';
 
@@ -36,7 +36,7 @@ export function MarginLink({ label, fullLabel, children, room, onPress }: Props)
     onPress();
   }
   return (
-    <TouchBarrier style={{ maxWidth: room.width, marginTop: height + inset - THUMB }}>
+    <TouchBarrier style={{ maxWidth: room.width, marginTop: height + inset - TOUCH_TARGET }}>
       <Tappable aria-label={fullLabel} onPress={press} style={[styles.target, { paddingBottom: inset }]}>
         <View
           testID="margin-pill"

@@ -9,7 +9,7 @@ import { IconButton } from '@/shared/components/IconButton';
 import { Tappable } from '@/shared/components/Tappable';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { TouchBarrier } from '@/shared/surface/TouchBarrier';
-import { CORNER, GAP, THUMB } from '@/theme/measures';
+import { CORNER, GAP, TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
 import { fitPill, paperRoundText } from '../../lib/marginRoom';
@@ -37,7 +37,7 @@ export function MatchStepper({ reading, search, areas }: OpenReading & { areas: 
   const { safe } = areas;
   const { height, inset } = fitPill(HEIGHT, paperRoundText(areas).above);
   // The buttons' touch targets are higher than the pill, and reach past it on both sides.
-  const overhang = (THUMB - height) / 2;
+  const overhang = (TOUCH_TARGET - height) / 2;
   const place = { left: safe.x, width: safe.width, top: safe.y + inset - overhang };
   return (
     <TouchBarrier style={[styles.bar, place]}>

@@ -1,9 +1,9 @@
 import type { Reading } from '@/engine/book/reading';
+import { holds } from '@/engine/layout/page';
 import { t } from '@/lib/i18n/strings';
 import { useWork } from '@/lib/library/context';
 import { useReadingState } from '@/lib/reading/openReading';
 import { Icon } from '@/shared/components/Icon';
-import { holds } from '../../lib/ranges';
 import { MarginLink, type LinkRoom } from './MarginLink';
 
 /** What "Back to page 1234" needs. With less, only the page is named. */

@@ -8,7 +8,7 @@ import { InputError } from '@/shared/components/InputError';
 import { PillButton } from '@/shared/components/PillButton';
 import { RangeTrack } from '@/shared/components/RangeTrack';
 import { AppText } from '@/shared/components/AppText';
-import { GAP, THUMB } from '@/theme/measures';
+import { GAP, TOUCH_TARGET } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
 import { WayBackLink } from '../margins/WayBackLink';
 import { ChapterLine } from './ChapterLine';
@@ -91,6 +91,6 @@ const styles = StyleSheet.create({
   place: { flex: 1, alignItems: 'flex-start', gap: 2 },
   number: { fontVariant: ['tabular-nums'] },
   field: { width: '39%', maxWidth: 180 },
-  go: { minHeight: THUMB },
+  go: { minHeight: TOUCH_TARGET },
   error: { alignItems: 'flex-end' },
 });

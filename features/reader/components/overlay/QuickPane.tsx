@@ -27,7 +27,7 @@ export function QuickPane() {
           label={t('settings.lineSpacing')}
           value={lineSpacing}
           range={LINE_SPACINGS}
-          onChange={(spacing) => settings.save({ lineSpacing: spacing })}
+          onChange={(lineSpacing) => settings.save({ lineSpacing })}
         />
       </View>
       <View role="radiogroup" aria-label={t('settings.font')} style={styles.pair}>

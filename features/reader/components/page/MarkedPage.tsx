@@ -1,6 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import type { Page, TextRange } from '@/engine/layout/page';
+import { holds, type Page, type TextRange } from '@/engine/layout/page';
 import { boxesOf, rubiesIn } from '@/engine/layout/pagePositions';
 import type { Bookmark, Highlight } from '@/lib/bookmarks/schema';
 import type { ShownSearch } from '@/lib/reading/openReading';
@@ -10,22 +10,22 @@ import { placed } from '@/shared/page/placed';
 import { MARK_COLORS, washOf, type MarkKind } from '@/theme/markColors';
 import { CORNER } from '@/theme/measures';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
-import { bookmarksOn, holds, overlapping } from '../../lib/ranges';
-import { platesOf } from '../../lib/tapZones';
+import { bookmarksOn, overlapping } from '../../lib/ranges';
+import { zoomablePicturesOf } from '../../lib/tapZones';
 import { ZoomBadge } from '../picture/ZoomBadge';
 import { Ribbon } from './Ribbon';
 
 const NOTE_DOT = 7;
 
 /** All that is marked in a work, of which each page shows its share. */
-export interface Marks {
+export interface PageMarks {
   bookmarks: readonly Bookmark[];
   highlights: readonly Highlight[];
   search: ShownSearch | null;
   selection: TextRange | null;
 }
 
-interface Props extends Marks {
+interface Props extends PageMarks {
   page: Page;
   painter: PagePainter;
   areas: ScreenAreas;
@@ -73,8 +73,8 @@ export const MarkedPage = memo(function MarkedPage({ page, painter, areas, showR
         />
       ))}
       {selection && <Wash page={page} range={selection} style={tint('selection')} />}
-      {platesOf(page).map((plate, index) => (
-        <ZoomBadge key={index} plate={plate} />
+      {zoomablePicturesOf(page).map((picture, index) => (
+        <ZoomBadge key={index} picture={picture} />
       ))}
       {bookmarksOn(page, bookmarks).length > 0 && <Ribbon header={areas.header} />}
     </>

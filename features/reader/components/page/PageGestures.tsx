@@ -35,7 +35,7 @@ export function PageGestures({ state, settings, slide, width, touches }: Props) 
   const { pageTurn, animSpeedMs: duration } = settings;
 
   const gesture = useMemo(() => {
-    const { position, target } = slide;
+    const { turnsInView, target } = slide;
     const { onTurn, onTap, onHold, onHeldMove, onHeldLift } = touches;
     const swipe = Gesture.Pan()
       .withTestId('page-swipe')
@@ -43,14 +43,14 @@ export function PageGestures({ state, settings, slide, width, touches }: Props) 
       .activeOffsetX([-TAP_DRIFT, TAP_DRIFT])
       .onUpdate(({ translationX }) => {
         const isOpen = translationX > 0 ? hasNext : hasPrevious;
-        position.set(turns + clamp(translationX / width, -1, 1) * (isOpen ? 1 : END_GIVE));
+        turnsInView.set(turns + clamp(translationX / width, -1, 1) * (isOpen ? 1 : END_GIVE));
       })
       .onEnd(({ translationX, velocityX }, isFinished) => {
         const reach = (translationX + velocityX * FLING_SECONDS) / width;
         const step =
           isFinished && Math.abs(reach) > TURN_SHARE && reach * translationX > 0 ? Math.sign(reach) : 0;
         target.set(turns + ((step > 0 ? hasNext : hasPrevious) ? step : 0));
-        position.set(slideTo(target.get(), duration));
+        turnsInView.set(slideTo(target.get(), duration));
         if (step !== 0) scheduleOnRN(onTurn, step > 0 ? 'next' : 'previous');
       });
     const hold = Gesture.Pan()

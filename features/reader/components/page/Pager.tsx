@@ -8,7 +8,7 @@ import type { PageTouches } from '../../hooks/usePageTouches';
 import type { ScreenAreas } from '../../hooks/useScreenAreas';
 import { useSlide } from '../../hooks/useSlide';
 import type { PageAction } from '../../lib/pageActions';
-import { MarkedPage, type Marks } from './MarkedPage';
+import { MarkedPage, type PageMarks } from './MarkedPage';
 import { PageGestures } from './PageGestures';
 import { SlidingPage } from './SlidingPage';
 
@@ -17,7 +17,7 @@ interface Props {
   painter: PagePainter;
   settings: Settings;
   areas: ScreenAreas;
-  marks: Marks;
+  marks: PageMarks;
   touches: PageTouches;
   actions: PageAction[];
 }
@@ -50,7 +50,7 @@ export function Pager({ state, painter, settings, areas, marks, touches, actions
             key={view}
             page={[previous, current, next][step + 1]}
             turns={turns + step}
-            position={slide.position}
+            turnsInView={slide.turnsInView}
             width={width}
           >
             {(page) => <MarkedPage {...{ page, painter, areas }} {...marks} showRuby={settings.showRuby} />}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { Component, type ReactNode } from 'react';
 import { Refusal } from '@/engine/refusal';
+import { refusalLines } from '@/lib/i18n/refusalLines';
 import { t } from '@/lib/i18n/strings';
 import { Message } from '@/shared/components/Message';
 import { PillButton } from '@/shared/components/PillButton';
@@ -23,7 +24,7 @@ export class ReaderBoundary extends Component<{ children: ReactNode }, State> {
     const { error } = this.state.failure;
     const words =
       error instanceof Refusal
-        ? { title: t(`refusal.${error.reason}`), hint: error.detail && t(`refusalCause.${error.detail}`) }
+        ? refusalLines(error, t)
         : { title: t('reader.failed'), hint: t('common.failedHint') };
     return (
       <ScreenFrame>

@@ -8,16 +8,18 @@ interface Props {
   page: Page | null;
   /** The count of turns at which this page fills the screen. Later pages lie to the left. */
   turns: number;
-  position: SharedValue<number>;
+  turnsInView: SharedValue<number>;
   width: number;
   children: (page: Page) => ReactNode;
 }
 
-export function SlidingPage({ turns, position, page, width, children }: Props) {
+export function SlidingPage({ turns, turnsInView, page, width, children }: Props) {
   // With no page, the old one stays unseen: making a native canvas in the middle of a slide would stall it.
   const [kept, setKept] = useState(page);
   if (page && page !== kept) setKept(page);
-  const offset = useAnimatedStyle(() => ({ transform: [{ translateX: (position.get() - turns) * width }] }));
+  const offset = useAnimatedStyle(() => ({
+    transform: [{ translateX: (turnsInView.get() - turns) * width }],
+  }));
   if (!kept) return null;
   return (
     <Animated.View style={[styles.page, !page && styles.unseen, offset]}>{children(kept)}</Animated.View>

@@ -7,9 +7,9 @@ import { TONES, TonesContext } from '@/theme/tones';
 import { zoomCornerOf } from '../../lib/tapZones';
 
 /** Marks the corner of a picture that opens it. It is dark by day too, since most pictures are lines on white. */
-export function ZoomBadge({ plate }: { plate: PagePicture }) {
+export function ZoomBadge({ picture }: { picture: PagePicture }) {
   return (
-    <View testID="zoom-badge" style={[placed(zoomCornerOf(plate)), styles.corner]}>
+    <View testID="zoom-badge" style={[placed(zoomCornerOf(picture)), styles.corner]}>
       <View style={styles.badge}>
         <TonesContext value={TONES.night}>
           <Icon name="maximize-2" size={14} />

@@ -4,7 +4,7 @@ import type { Region } from '@/engine/layout/geometry';
 import { t } from '@/lib/i18n/strings';
 import { placed } from '@/shared/page/placed';
 import { MARK_COLORS } from '@/theme/markColors';
-import { CORNER, THUMB } from '@/theme/measures';
+import { CORNER, TOUCH_TARGET } from '@/theme/measures';
 import type { RangeEnd, TextSelector } from '../../lib/textSelector';
 
 const KNOB = 13;
@@ -30,10 +30,20 @@ export function SelectionHandle({ end, box, text, selector }: Props) {
   const isStart = end === 'start';
   const { x, y, width, height } = box ?? NO_BOX;
   const tip = { x: x + width / 2, y: isStart ? y : y + height };
-  const barTop = isStart ? THUMB - INWARD_REACH : INWARD_REACH;
-  const target = { x: x - THUMB / 2, y: tip.y - barTop, width: width + THUMB, height: THUMB };
-  const bar = { x: THUMB / 2 - BAR, y: barTop - BAR / 2, width: width + 2 * BAR, height: BAR };
-  const knob = { x: THUMB / 2 + (isStart ? width : -KNOB), y: barTop - KNOB / 2, width: KNOB, height: KNOB };
+  const barTop = isStart ? TOUCH_TARGET - INWARD_REACH : INWARD_REACH;
+  const target = {
+    x: x - TOUCH_TARGET / 2,
+    y: tip.y - barTop,
+    width: width + TOUCH_TARGET,
+    height: TOUCH_TARGET,
+  };
+  const bar = { x: TOUCH_TARGET / 2 - BAR, y: barTop - BAR / 2, width: width + 2 * BAR, height: BAR };
+  const knob = {
+    x: TOUCH_TARGET / 2 + (isStart ? width : -KNOB),
+    y: barTop - KNOB / 2,
+    width: KNOB,
+    height: KNOB,
+  };
 
   const drag = Gesture.Pan()
     .withTestId(`selection-${end}`)

@@ -1,9 +1,10 @@
-import { useEffect, useState } from 'react';
-import { AccessibilityInfo, ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
+import { useState } from 'react';
+import { ScrollView, StyleSheet, View, type LayoutRectangle } from 'react-native';
 import type { Region } from '@/engine/layout/geometry';
 import { AppText } from '@/shared/components/AppText';
 import { Icon } from '@/shared/components/Icon';
 import { Tappable } from '@/shared/components/Tappable';
+import { useAnnouncement } from '@/shared/components/useAnnouncement';
 import { useCoverLastTouch } from '@/shared/surface/DoubleTapGuard';
 import { CORNER, GAP } from '@/theme/measures';
 import { useTones } from '@/theme/tones';
@@ -26,7 +27,7 @@ export function SelectionPanel({ text, reading, actions, boxes, room }: Props) {
   const coverLastTouch = useCoverLastTouch();
   const [size, setSize] = useState<LayoutRectangle | null>(null);
   const place = size && placeBeside(boxes, size, room);
-  useEffect(() => AccessibilityInfo.announceForAccessibility(text), [text]);
+  useAnnouncement(text);
 
   return (
     <View
