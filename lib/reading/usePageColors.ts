@@ -1,4 +1,4 @@
-import { useColorScheme } from 'react-native';
+import { useIsSystemDark } from '@/lib/device/useIsSystemDark';
 import { useSetting } from '@/lib/library/context';
 import { PAGE_COLORS, type Settings } from '@/lib/settings/schema';
 
@@ -9,6 +9,6 @@ export function usePageColors(): PageColors {
   const followsSystemColors = useSetting((settings) => settings.followsSystemColors);
   const textColor = useSetting((settings) => settings.textColor);
   const bgColor = useSetting((settings) => settings.bgColor);
-  const systemColors = PAGE_COLORS[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  const systemColors = PAGE_COLORS[useIsSystemDark() ? 'dark' : 'light'];
   return followsSystemColors ? systemColors : { textColor, bgColor };
 }

@@ -1,5 +1,6 @@
 import { createContext, use, useLayoutEffect, useReducer, type ReactNode } from 'react';
-import { Platform, useColorScheme, View } from 'react-native';
+import { Platform, View } from 'react-native';
+import { useIsSystemDark } from '@/lib/device/useIsSystemDark';
 import { useReaderBrightness } from '@/lib/device/useReaderBrightness';
 import { useSetting } from '@/lib/library/context';
 import { usePageColors } from '@/lib/reading/usePageColors';
@@ -21,7 +22,7 @@ export function useReadingLight(): void {
 export function Lighting({ children }: { children: ReactNode }) {
   const [openBooks, countOpenBooks] = useReducer((count: number, change: 1 | -1) => count + change, 0);
   const isPageDark = isDarkColor(usePageColors().bgColor);
-  const isSystemDark = useColorScheme() === 'dark';
+  const isSystemDark = useIsSystemDark();
   const isNight = openBooks > 0 ? isPageDark : isSystemDark;
   const brightness = useSetting((settings) => settings.brightness);
   useReaderBrightness(brightness, openBooks > 0);

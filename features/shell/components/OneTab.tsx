@@ -1,6 +1,6 @@
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
 import { useActiveTab } from '@/lib/device/useActiveTab';
+import { useIsSystemDark } from '@/lib/device/useIsSystemDark';
 import { t } from '@/lib/i18n/strings';
 import { Message } from '@/shared/components/Message';
 import { PillButton } from '@/shared/components/PillButton';
@@ -10,7 +10,7 @@ import { TONES, TonesContext } from '@/theme/tones';
 /** Runs the app in one browser tab at a time. Any other tab says so, and offers to take over. */
 export function OneTab({ children }: { children: ReactNode }) {
   const { active, takeOver } = useActiveTab();
-  const tones = useColorScheme() === 'dark' ? TONES.night : TONES.day;
+  const tones = useIsSystemDark() ? TONES.night : TONES.day;
   if (active === 'this') return children;
   if (active === null) return null;
   return (
