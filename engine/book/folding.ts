@@ -62,7 +62,7 @@ function joinMark(previous: string, mark: string): string {
   return previous + (mark === 'ゞ' ? (previous + VOICING).normalize('NFC')[0] : previous);
 }
 
-export interface Folded {
+interface Folded {
   text: string;
   /** For each of its units, and for its end, the index in the original text. */
   origins: number[];

@@ -6,7 +6,7 @@ import type { Heading } from './reading';
 export const ENGINE_VERSION = 2;
 
 /** A complete count of a work's pages. */
-export interface Count {
+interface Count {
   /** Names the page shape, the font and the settings that move pages. */
   shapeKey: string;
   starts: number[];

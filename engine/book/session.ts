@@ -1,6 +1,6 @@
 import pLimit from 'p-limit';
 import type { PageGeometry } from '../layout/geometry';
-import type { TextRange } from '../layout/page';
+import { holds, type TextRange } from '../layout/page';
 import { Cancelled } from '../pacing';
 import type { Book } from './book';
 import { currentHeading, headingAt } from './headings';
@@ -18,7 +18,7 @@ export type { PageShape, SessionState };
 const REPORTED_PROGRESS = 0.05;
 const REPORTED_BYTES = 1024 * 1024;
 
-export interface SessionOptions {
+interface SessionOptions {
   place: number;
   shape: PageShape;
   savedIndex: string | null;
@@ -86,7 +86,7 @@ export class ReadingSession implements Reading {
   goToPosition(place: number): void {
     this.jump(async (moves) => {
       const { pageRange } = this.state;
-      if (pageRange && pageRange.start <= place && place < pageRange.end) this.publish({ place, moves });
+      if (pageRange && holds(pageRange, place)) this.publish({ place, moves });
       else await this.showPlace({ place, moves });
     });
   }

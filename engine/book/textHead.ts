@@ -36,7 +36,7 @@ export async function readHead(read: RangeReader, mode: EncodingMode, pacer: Pac
   }
 }
 
-/** A new part is described and then opened, and judging its encoding may take as long as its first page. */
+/** Import and the Reader both need a file's head, and detecting its encoding is slow, so it is read once. */
 const knownHeads = new WeakMap<TextPart, { mode: EncodingMode; head: TextHead }>();
 
 /** `readHead`, done once for a part whose bytes `read` gives. */

@@ -1,5 +1,6 @@
 import { createStore, del, getMany, promisifyRequest, setMany } from 'idb-keyval';
 import { LRUCache } from 'lru-cache';
+import type { Pacer } from '@/engine/pacing';
 import { batched } from '@/lib/batches';
 import type { Disk } from './disk';
 import { sizeInKey } from './keys';
@@ -7,10 +8,21 @@ import { sizeInKey } from './keys';
 /** A longer file is kept as a blob, which can be read by ranges. A shorter one is quicker as plain bytes. */
 const BLOCK_BYTES = 128 * 1024;
 const CACHED_BLOCKS = 64;
+const COPIED_BYTES = 2 * 1024 * 1024;
 
 type Content = Blob | Uint8Array;
 
 const isBook = (key: string): boolean => key.startsWith('books/');
+
+/** Making a blob copies its bytes, so a long one is made in pieces. */
+async function blobOf(bytes: Uint8Array, pacer: Pacer): Promise<Blob> {
+  const pieces = [];
+  for (let start = 0; start < bytes.length; start += COPIED_BYTES) {
+    await pacer.breathe();
+    pieces.push(new Blob([bytes.subarray(start, start + COPIED_BYTES) as Uint8Array<ArrayBuffer>]));
+  }
+  return new Blob(pieces);
+}
 
 export function deviceDisk(): Disk {
   const store = createStore('vertical-text-book-reader', 'files');
@@ -48,9 +60,8 @@ export function deviceDisk(): Disk {
       return block.slice(start - blockStart, end - blockStart);
     },
 
-    write(key, bytes) {
-      const isLong = bytes.length > BLOCK_BYTES;
-      return set([key, isLong ? new Blob([bytes as Uint8Array<ArrayBuffer>]) : bytes.slice()]);
+    async write(key, bytes, pacer) {
+      return set([key, bytes.length > BLOCK_BYTES ? await blobOf(bytes, pacer) : bytes.slice()]);
     },
 
     remove: (key) => del(key, store),

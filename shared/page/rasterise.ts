@@ -16,10 +16,11 @@ export function rasterise(drawing: PageDrawing, scale: number): ImageData {
     height: Math.max(1, Math.round(drawing.height * scale)),
   };
   const canvas = surfaces.memo(`${size.width}x${size.height}`, { context: size }).getCanvas();
+  // The last page left its scale on this canvas.
+  canvas.restoreToCount(1);
   canvas.save();
   canvas.scale(scale, scale);
   drawPage(canvas, drawing);
-  canvas.restore();
   const pixels = canvas.readPixels(0, 0, {
     ...size,
     colorType: ColorType.RGBA_8888,

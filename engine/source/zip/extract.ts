@@ -11,7 +11,7 @@ const LOCAL_HEADER = { signature: 0x04034b50, bytes: 30 };
 const READ_BYTES = 256 * 1024;
 /** Inflates in a few milliseconds without a JIT, and to no more than about 4 MB whatever it holds. */
 const STEP_BYTES = 4 * 1024;
-/** Twice deflate's longest stored block. A stream that is silent for longer has ended early. */
+/** Sound deflate data gives output at least every 64 KB of input. Twice that with none means that it is damaged. */
 const LONGEST_SILENCE = 128 * 1024;
 
 async function dataStart(file: SourceFile, { headerAt, packedSize }: DirectoryRecord): Promise<number> {
