@@ -1,10 +1,12 @@
 import '@expo/metro-runtime';
+// Installs the loader behind import().
+import 'expo';
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web';
 import skiaUrl from 'canvaskit-wasm/bin/full/canvaskit.wasm';
 
-// Skia's modules read CanvasKit as they are evaluated, so the app is required only once it has loaded.
-LoadSkiaWeb({ locateFile: () => skiaUrl }).then(
-  () => require('expo-router/entry'),
+// The app is a bundle of its own, so that the browser fetches and compiles it and Skia side by side.
+Promise.all([import('./startApp.web'), LoadSkiaWeb({ locateFile: () => skiaUrl })]).then(
+  ([{ startApp }]) => startApp(),
   (error) => {
     console.error(error);
     document.getElementById('start-failure').hidden = false;
