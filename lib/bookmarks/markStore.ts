@@ -54,11 +54,13 @@ export class MarkStore {
     return keys.length === 1 ? this.documents.peek<MarksDocument>(keys[0]) : undefined;
   }
 
+  readDocument(key: string): Promise<MarksDocument> {
+    return this.documents.read(key, parseDocument);
+  }
+
   /** Never rejects: a document that cannot be read is a notice. */
   async read(keys: readonly string[]): Promise<LoadedMarks> {
-    const attempts = await Promise.all(
-      keys.map((key) => this.documents.read(key, parseDocument).catch(() => null)),
-    );
+    const attempts = await Promise.all(keys.map((key) => this.readDocument(key).catch(() => null)));
     const unread = keys.filter((_, i) => attempts[i] === null);
     if (unread.length > 0) this.notices.show({ key: 'note.readFailed' });
     const read = attempts.filter((document) => document !== null);

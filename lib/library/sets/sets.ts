@@ -6,7 +6,7 @@ import { choicesIn } from '@/engine/source/fileSet';
 import { baseNameOf, chapterNameOf, isArchiveName } from '@/engine/source/paths';
 import type { SequenceMode } from '@/engine/source/sequence';
 import { threadPacer } from '@/lib/threadPacer';
-import { unlessRefused } from '../bookFile';
+import { unlessLost, unlessRefused } from '../bookFile';
 import { readFiles } from '../fileLists';
 import { isSet, withOwnTitle, type BookSet, type Work } from '../records';
 import { flatMapPaced, matchingRows, sortedRows, type EntryRow, type Query } from '../rows';
@@ -130,12 +130,12 @@ export class Sets {
     return set.id;
   }
 
-  /** Rejects with the `Refusal` 'vanished'. */
+  /** Rejects with the `Refusal` 'vanished' or 'unreadable'. */
   async load(id: string): Promise<{ set: BookSet; listing: Listing }> {
     if (!this.find(id)) await this.stores.catalogue.loadAll();
     const record = this.find(id);
     if (record && !this.listings.has(id)) {
-      const files = await readFiles(this.stores.documents, record).catch(() => null);
+      const files = await unlessLost(readFiles(this.stores.documents, record));
       if (files && !this.listings.has(id)) this.listings.set(id, new Listing(this.stores, record, files));
     }
     const [set, listing] = [this.find(id), this.listings.get(id)];

@@ -1,6 +1,6 @@
 import type { Pacer } from '@/engine/pacing';
 import { unitedMarks } from '@/lib/bookmarks/schema';
-import { unlessRefused } from '../bookFile';
+import { unlessLost } from '../bookFile';
 import { fileFields, splitFiles, workFileFields } from '../fileLists';
 import {
   isSet,
@@ -105,7 +105,7 @@ class Adopter {
     );
     const same = catalogue.findSet(this.ownIdOf(theirs.id));
     for (const { id } of same ? [same] : namesakes) {
-      const { set, listing } = (await unlessRefused(this.sets.load(id))) ?? {};
+      const { set, listing } = (await unlessLost(this.sets.load(id))) ?? {};
       if (!set || !listing) continue;
       const shared = files.filter(({ name, key }) => listing.file(name)?.key === key);
       if (!same && shared.length * 2 <= files.length) continue;

@@ -137,6 +137,22 @@ describe('a library that already has a later edition of the serial', () => {
   });
 });
 
+test('no backup is made without bookmarks that cannot be read just now', async () => {
+  await restore(library, files);
+  storage.unreadable = new Set(library.works.find(serialId).marks);
+  await expect(backUp(await startLibrary(storage))).rejects.toMatchObject({ reason: 'unreadable' });
+});
+
+test('a set whose list cannot be read just now is not replaced by the one in a backup', async () => {
+  await restore(library, files);
+  const setOf = ({ shelf }) => shelf.recent().find(({ kind }) => kind === 'set');
+  const { fileLists } = setOf(library);
+  storage.unreadable = new Set(fileLists);
+  const restarted = await startLibrary(storage);
+  await expect(restore(restarted, files)).rejects.toMatchObject({ reason: 'unreadable' });
+  expect(setOf(restarted).fileLists).toEqual(fileLists);
+});
+
 test('a later backup brings the labels, notes and automatic bookmark made since the last one', async () => {
   const place = (charOffset) => ({ charOffset, pageAtSave: 1, snippet: '' });
   await restore(library, files);
