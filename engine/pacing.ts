@@ -14,9 +14,14 @@ export class Pacer {
   async breathe(): Promise<void> {
     if (this.rest && performance.now() >= this.sliceEnd) {
       await this.rest();
-      this.sliceEnd = performance.now() + SLICE_MS;
+      this.startSlice();
     }
     if (this.cancelled) throw new Cancelled();
+  }
+
+  /** For work that begins after a pause, which would otherwise find its slice spent and rest at once. */
+  startSlice(): void {
+    this.sliceEnd = performance.now() + SLICE_MS;
   }
 
   cancel(): void {

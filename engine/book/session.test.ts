@@ -2,6 +2,7 @@ import * as fc from 'fast-check';
 import { pageSize } from '../../test/annotatedText';
 import { pageFlow } from '../../test/pageFlow';
 import { bookOf, pageText, partsOf, shapeOf, typeset } from '../../test/typeset';
+import { Pacer } from '../pacing';
 import { ReadingSession } from './session';
 
 const NUMBERED = Array.from(
@@ -11,9 +12,9 @@ const NUMBERED = Array.from(
 const tick = () => new Promise(setImmediate);
 
 /** With `held`, nothing runs in the background until `release` is called. */
-async function open(texts, { place = 0, savedIndex = null, held = false, pictures, ...layout } = {}) {
+async function open(texts, { place = 0, savedIndex = null, held = false, pictures, rest, ...layout } = {}) {
   const parts = partsOf([texts].flat(), pictures);
-  const { book, notes } = bookOf(parts);
+  const { book, notes } = bookOf(parts, { pacer: new Pacer(rest) });
   let release;
   const gate = held ? new Promise((resolve) => (release = resolve)) : null;
   const saves = [];
@@ -87,6 +88,20 @@ describe.each([
     expect(read).toContain(`第${paragraph}段`);
     expect(NUMBERED.replace(/《みなと》|\n/g, '').includes(read)).toBe(true);
   });
+});
+
+test('a change of size after a pause shows its page without first resting', async () => {
+  const clock = jest.spyOn(performance, 'now').mockReturnValue(0);
+  const rest = jest.fn(tick);
+  const { session } = await open(NUMBERED, { place: NUMBERED.indexOf('第100段'), rest });
+  clock.mockReturnValue(60_000);
+  const restsBeforePage = await new Promise((resolve) => {
+    session.subscribe(() => resolve(rest.mock.calls.length));
+    session.reshape(shapeOf({ chars: 13 }).geometry);
+  });
+  session.close();
+  clock.mockRestore();
+  expect(restsBeforePage).toBe(0);
 });
 
 test('a jump within the page on screen moves the place and not the page', async () => {

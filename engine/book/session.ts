@@ -133,7 +133,10 @@ export class ReadingSession implements Reading {
   }
 
   private enqueue<T>(task: () => Promise<T>): Promise<T | void> {
-    return this.queue(task).catch(this.fail);
+    return this.queue(() => {
+      this.book.pacer.startSlice();
+      return task();
+    }).catch(this.fail);
   }
 
   private fail = (error: unknown): void => {
