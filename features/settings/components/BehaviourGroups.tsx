@@ -1,18 +1,15 @@
-import { formatSize } from '@/lib/i18n/formatSize';
 import { t } from '@/lib/i18n/strings';
 import { BrightnessControl } from '@/shared/components/BrightnessControl';
-import { useSpaceUsed } from '@/shared/shelf/useSpaceUsed';
 import { AmountField } from './AmountField';
 import { ChoiceField } from './ChoiceField';
 import { EncodingField } from './EncodingField';
 import { Field } from './Field';
 import { Group } from './Group';
-import { LinkField } from './LinkField';
+import { StorageField } from './StorageField';
 import { SwitchField } from './SwitchField';
 
 /** How the Reader, the screen and files behave. */
 export function BehaviourGroups() {
-  const space = useSpaceUsed();
   return (
     <>
       <Group title={t('settings.group.reading')}>
@@ -33,7 +30,7 @@ export function BehaviourGroups() {
       <Group title={t('settings.group.files')}>
         <EncodingField />
         <ChoiceField name="sequenceMode" hint={t('settings.sequenceHint')} />
-        <LinkField label={t('storage.title')} value={space && formatSize(space.total)} screen="/storage" />
+        <StorageField />
       </Group>
     </>
   );
